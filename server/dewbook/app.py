@@ -1,0 +1,59 @@
+"""The API. Run it with `uvicorn --factory dewbook.app:create_app`."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+from fastapi.middleware.gzip import GZipMiddleware
+
+from dewbook.auth.router import router as auth_router
+from dewbook.core.errors import ERROR_RESPONSES, register_error_handlers
+from dewbook.core.resources import create_resources
+from dewbook.core.settings import Settings
+from dewbook.health.router import router as health_router
+from dewbook.sync.router import router as sync_router
+
+ROUTERS = [
+    health_router,
+    auth_router,
+    sync_router,
+]
+
+
+def create_routes() -> FastAPI:
+    """Return the routes without resources, which is enough to generate the OpenAPI document."""
+    app = FastAPI(
+        title="Dewbook API",
+        version="0.1.0",
+        lifespan=lifespan,
+        responses=ERROR_RESPONSES,
+        generate_unique_id_function=lambda route: route.name,
+        docs_url=None,
+        redoc_url=None,
+    )
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app(settings: Settings | None = None) -> FastAPI:
+    settings = settings or Settings()
+    app = create_routes()
+    app.state.resources = create_resources(settings)
+    app.add_middleware(GZipMiddleware, compresslevel=1)
+    if settings.cors_origin_regex:
+        app.add_middleware(
+            CORSMiddleware,
+            allow_origin_regex=settings.cors_origin_regex,
+            allow_methods=["*"],
+            allow_headers=["*"],
+        )
+    return app
+
+
+@asynccontextmanager
+async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    app.state.resources.close()

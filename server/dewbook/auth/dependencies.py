@@ -1,0 +1,30 @@
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from dewbook.auth.service import authenticate_access_token
+from dewbook.core.database import begin_transaction
+from dewbook.core.errors import UnauthorizedError
+from dewbook.core.resources import ResourcesDependency
+
+_bearer_scheme = HTTPBearer(scheme_name="accessToken", auto_error=False)
+
+
+async def get_access_token(
+    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(_bearer_scheme)],
+) -> str:
+    if credentials is None:
+        raise UnauthorizedError("The Authorization header has no bearer token")
+    return credentials.credentials
+
+
+AccessToken = Annotated[str, Depends(get_access_token)]
+
+
+def get_consultant_id(resources: ResourcesDependency, access_token: AccessToken) -> str:
+    with begin_transaction(resources.engine) as session:
+        return authenticate_access_token(session, resources.settings, access_token=access_token)
+
+
+ConsultantId = Annotated[str, Depends(get_consultant_id)]

@@ -1,0 +1,24 @@
+"""Input limits. The OpenAPI document exports them, so the app's forms apply the same values."""
+
+MAX_NAME_LENGTH = 100
+MAX_EMAIL_LENGTH = 254
+EMAIL_PATTERN = (
+    r'^[^\s\x00-\x1f@<>(),;:"\\]+@[^\s\x00-\x1f@<>(),;:"\\.]+(\.[^\s\x00-\x1f@<>(),;:"\\.]+)+$'
+)
+MAX_PHONE_LENGTH = 40
+MAX_PHONE_COUNT = 10
+MAX_SHORT_TEXT_LENGTH = 200
+MAX_NOTE_LENGTH = 2000
+MAX_TAG_LENGTH = 30
+MAX_SIX_THINGS_ITEM_LENGTH = 60
+MAX_PASSWORD_LENGTH = 256
+MAX_AMOUNT_CENTS = 9_999_999
+MAX_QUANTITY = 9999
+MAX_LINE_COUNT = 500
+MAX_RATE_PPM = 1_000_000
+MAX_PUSH_CHANGE_COUNT = 500
+MAX_PULL_PAGE_SIZE = 10_000
+
+
+def export_limits() -> dict[str, int | str]:
+    return {name: value for name, value in globals().items() if name.isupper()}

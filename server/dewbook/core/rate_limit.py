@@ -1,0 +1,36 @@
+import math
+import time
+
+from limits import RateLimitItem
+from limits.storage import RedisStorage
+from limits.strategies import FixedWindowRateLimiter
+
+from dewbook.core.errors import RateLimitError
+from dewbook.core.resources import Resources
+
+
+class RateLimit:
+    """A counter in Redis, shared by all API processes and identified by `key_parts`."""
+
+    def __init__(self, resources: Resources, limit: RateLimitItem, *key_parts: str) -> None:
+        storage = RedisStorage(
+            str(resources.settings.redis_url),
+            connection_pool=resources.redis.connection_pool,
+            key_prefix=f"{resources.settings.redis_key_prefix}:rate",
+        )
+        self._limiter = FixedWindowRateLimiter(storage)
+        self._limit = limit
+        self._key_parts = key_parts
+
+    def count_request(self) -> None:
+        """Count one request, and raise `RateLimitError` when it exceeds the limit."""
+        if self._limiter.hit(self._limit, *self._key_parts):
+            return
+        reset_time = self._limiter.get_window_stats(self._limit, *self._key_parts).reset_time
+        raise RateLimitError(
+            f"The limit of {self._limit} is exceeded",
+            retry_after_seconds=max(1, math.ceil(reset_time - time.time())),
+        )
+
+    def reset_count(self) -> None:
+        self._limiter.clear(self._limit, *self._key_parts)

@@ -1,0 +1,44 @@
+from dataclasses import dataclass
+from typing import Annotated
+
+from fastapi import Depends, Request
+from redis import Redis
+from sqlalchemy import Engine
+
+from dewbook.core.database import create_database_engine
+from dewbook.core.settings import Settings
+
+REDIS_TIMEOUT_SECONDS = 2
+
+
+@dataclass(frozen=True)
+class Resources:
+    """The settings and connection pools of one API or worker process."""
+
+    settings: Settings
+    engine: Engine
+    redis: Redis
+
+    def close(self) -> None:
+        self.engine.dispose()
+        self.redis.close()
+
+
+def create_resources(settings: Settings) -> Resources:
+    return Resources(
+        settings=settings,
+        engine=create_database_engine(settings),
+        redis=Redis.from_url(
+            str(settings.redis_url),
+            socket_timeout=REDIS_TIMEOUT_SECONDS,
+            socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
+        ),
+    )
+
+
+async def get_resources(request: Request) -> Resources:
+    resources: Resources = request.app.state.resources
+    return resources
+
+
+ResourcesDependency = Annotated[Resources, Depends(get_resources)]

@@ -1,0 +1,26 @@
+from dewbook.core.clock import format_timestamp
+from dewbook.sync.entity import ACCEPTED, SUPERSEDED, MergeResult, RecordT, Upsert
+from dewbook.sync.unit_of_work import UnitOfWork
+
+
+def merge_fields(unit: UnitOfWork, upsert: Upsert[RecordT]) -> MergeResult:
+    """The last write wins for each changed field. On equal timestamps the later arrival wins."""
+    entity, incoming = upsert.entity, upsert.record
+    write_time = format_timestamp(incoming.updated_at)
+    stored = unit.get_stored(entity, entity.get_key(incoming))
+    if stored is None:
+        field_times = dict.fromkeys(upsert.changed_fields, write_time)
+        unit.put_record(entity, incoming, field_times=field_times)
+        return ACCEPTED
+
+    winning_fields = [
+        name for name in upsert.changed_fields if write_time >= stored.field_times.get(name, "")
+    ]
+    values = {name: getattr(incoming, name) for name in winning_fields}
+    values["updated_at"] = max(stored.record.updated_at, incoming.updated_at)
+    unit.put_record(
+        entity,
+        stored.record.model_copy(update=values),
+        field_times=stored.field_times | dict.fromkeys(winning_fields, write_time),
+    )
+    return ACCEPTED if winning_fields or not upsert.changed_fields else SUPERSEDED

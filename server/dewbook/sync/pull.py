@@ -1,0 +1,80 @@
+from collections.abc import Sequence
+from functools import cache
+
+from sqlalchemy import ColumnElement, Select, Table, Text, and_, bindparam, func, select
+from sqlmodel import Session
+
+from dewbook.catalog.models import ProductRow
+from dewbook.catalog.schemas import Product
+from dewbook.core.database import get_table
+from dewbook.sync.cursor import Cursor, calculate_page_range
+from dewbook.sync.models import ServerState, SyncCounter
+from dewbook.sync.postgres_store import TOMBSTONES
+from dewbook.sync.record_json import aggregate_json_array, select_fields, select_records
+from dewbook.sync.registry import ENTITIES
+from dewbook.sync.schemas import Tombstone
+from dewbook.sync.unit_of_work import AnyEntity
+
+
+def get_latest_cursor(session: Session, *, consultant_id: str) -> Cursor:
+    state, counter = get_table(ServerState), get_table(SyncCounter)
+    version = select(counter.c.version).where(counter.c.consultant_id == consultant_id)
+    query = select(state.c.sync_epoch, state.c.catalog_version, version.scalar_subquery())
+    return Cursor(*session.connection().execute(query).one())
+
+
+def read_page_json(
+    session: Session,
+    *,
+    consultant_id: str,
+    since: str | None,
+    page_size: int,
+    entities: Sequence[AnyEntity] = ENTITIES,
+) -> str:
+    """Return a serialized `PullResponse`. `session` must come from `begin_snapshot`."""
+    latest = get_latest_cursor(session, consultant_id=consultant_id)
+    page = calculate_page_range(since, latest, page_size)
+    parameters = {
+        "consultant_id": consultant_id,
+        "start_version": page.start.consultant_version,
+        "end_version": page.end.consultant_version,
+        "start_catalog_version": page.start.catalog_version,
+        "end_catalog_version": page.end.catalog_version,
+    }
+    query = _build_page_query(tuple(entities))
+    records_json, tombstones_json = session.connection().execute(query, parameters).one()
+    progress_members = page.describe_progress().model_dump_json()[1:-1]
+    return f'{{{progress_members},"records":{records_json},"tombstones":{tombstones_json}}}'
+
+
+def _match_page(table: Table) -> ColumnElement[bool]:
+    return and_(
+        table.c.consultant_id == bindparam("consultant_id"),
+        table.c.version > bindparam("start_version"),
+        table.c.version <= bindparam("end_version"),
+    )
+
+
+@cache
+def _build_page_query(entities: tuple[AnyEntity, ...]) -> Select[str, str]:
+    products = get_table(ProductRow)
+    queries = {
+        "product": select_fields(products, Product).where(
+            products.c.version > bindparam("start_catalog_version"),
+            products.c.version <= bindparam("end_catalog_version"),
+        ),
+        **{
+            entity.name: select_records(entity).where(_match_page(get_table(entity.model)))
+            for entity in entities
+        },
+    }
+    records = select(
+        *(aggregate_json_array(query).label(name) for name, query in queries.items())
+    ).subquery()
+    tombstones = select_fields(TOMBSTONES, Tombstone).where(
+        _match_page(TOMBSTONES), TOMBSTONES.c.entity.in_([entity.name for entity in entities])
+    )
+    return select(
+        func.row_to_json(records.table_valued()).cast(Text),
+        aggregate_json_array(tombstones).cast(Text),
+    )

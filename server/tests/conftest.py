@@ -1,0 +1,41 @@
+import pytest
+from fastapi.testclient import TestClient
+
+from dewbook_dev.databases import use_temporary_database
+from dewbook_dev.test_app import create_test_app
+from tests.device import Device, create_account
+
+
+@pytest.fixture(scope="session")
+def settings():
+    with use_temporary_database() as temporary_settings:
+        yield temporary_settings
+
+
+@pytest.fixture(scope="session")
+def real_client(settings):
+    with TestClient(create_test_app(settings)) as test_client:
+        yield test_client
+
+
+@pytest.fixture
+def resources(real_client):
+    return real_client.app.state.resources
+
+
+@pytest.fixture
+def client(real_client, resources):
+    """The real API, with its rate limits reset."""
+    for key in resources.redis.scan_iter(f"{resources.settings.redis_key_prefix}:rate*", 1000):
+        resources.redis.delete(key)
+    return real_client
+
+
+@pytest.fixture
+def account(client):
+    return create_account(client)
+
+
+@pytest.fixture
+def device(client, account):
+    return Device(client, account)
