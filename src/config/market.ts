@@ -1,0 +1,1 @@
+export const MARKET = { locale: 'en-US', currencyCode: 'USD', phoneRegionCode: 'US' } as const;

@@ -1,0 +1,23 @@
+import type { DatePicker } from './datePicker';
+import type { Haptics } from './haptics';
+import type { Links } from './links';
+import type { Network } from './network';
+import type { SecureStore } from './secureStore';
+import type { SqliteDriver } from './sqlite';
+
+/** What accounts, storage and sync need. None of it depends on a screen. */
+export interface CoreServices {
+  apiUrl: string;
+  createId(): string;
+  getCurrentTime(): Date;
+  network: Network;
+  secureStore: SecureStore;
+  sqlite: SqliteDriver;
+}
+
+/** Everything outside the app's own code. An entry point builds it and passes it in. */
+export interface DeviceServices extends CoreServices {
+  DatePicker: DatePicker;
+  haptics: Haptics;
+  links: Links;
+}

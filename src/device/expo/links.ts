@@ -1,0 +1,48 @@
+import * as Linking from 'expo-linking';
+import * as MailComposer from 'expo-mail-composer';
+import * as Sms from 'expo-sms';
+import { Platform } from 'react-native';
+
+import type { Links } from '../links';
+
+/** `canOpenURL` needs manifest entries, so this opens the URL and handles the rejection. */
+function openUrl(url: string): Promise<boolean> {
+  return Linking.openURL(url).then(
+    () => true,
+    () => false,
+  );
+}
+
+export const expoLinks: Links = {
+  dialNumber: (phone) => openUrl(`tel:${phone.replace(/[^\d+]/g, '')}`),
+
+  openDirections(address) {
+    const query = encodeURIComponent(address);
+    return openUrl(Platform.OS === 'ios' ? `maps://?daddr=${query}` : `geo:0,0?q=${query}`);
+  },
+
+  openSettings: () => Linking.openSettings(),
+
+  async composeText({ phone, body }) {
+    if (!(await Sms.isAvailableAsync())) return 'unavailable';
+    try {
+      return (await Sms.sendSMSAsync(phone, body)).result;
+    } catch {
+      return 'unavailable';
+    }
+  },
+
+  async composeEmail({ address, subject, body }) {
+    try {
+      const { status } = await MailComposer.composeAsync({ recipients: [address], subject, body });
+      // Android reports "sent" whatever she did.
+      if (Platform.OS === 'android') return 'unknown';
+      return status === MailComposer.MailComposerStatus.SENT ? 'sent' : 'cancelled';
+    } catch {
+      // iOS throws without an Apple Mail account, but another mail app can handle the link.
+      const query = `subject=${encodeURIComponent(subject)}&body=${encodeURIComponent(body)}`;
+      const recipient = encodeURIComponent(address).replace('%40', '@');
+      return (await openUrl(`mailto:${recipient}?${query}`)) ? 'unknown' : 'unavailable';
+    }
+  },
+};

@@ -1,0 +1,95 @@
+/** Schemas that convert the text of a form field to the value that is stored. */
+import * as z from 'zod/mini';
+
+import * as limits from './limits.generated';
+import { formatMoney, parseMoneyInput } from './money';
+import { parsePercentInput } from './rate';
+import type { Address } from './records';
+
+const EMAIL_REGEX = new RegExp(limits.EMAIL_PATTERN);
+
+function createTextField(maxLength: number) {
+  return z.string().check(z.trim(), z.maxLength(maxLength, `Use up to ${maxLength} characters`));
+}
+
+export function createRequiredTextField(maxLength: number, requiredMessage: string) {
+  return createTextField(maxLength).check(z.minLength(1, requiredMessage));
+}
+
+/** Empty text becomes null. */
+export function createOptionalTextField(maxLength: number) {
+  return z.pipe(
+    createTextField(maxLength),
+    z.transform((text) => text || null),
+  );
+}
+
+/** `parseText` returns null for invalid text, which shows `message`. */
+export function createParsedField<Value>(
+  parseText: (text: string) => Value | null,
+  message: string,
+) {
+  return z.pipe(
+    z.string().check(z.refine((text) => parseText(text) !== null, message)),
+    z.transform((text) => parseText(text) as Value),
+  );
+}
+
+export function isValidEmail(text: string): boolean {
+  return text.length <= limits.MAX_EMAIL_LENGTH && EMAIL_REGEX.test(text);
+}
+
+export function parseQuantityInput(text: string): number | null {
+  return /^\d+$/.test(text.trim()) && Number(text) <= limits.MAX_QUANTITY ? Number(text) : null;
+}
+
+const MONEY_MESSAGE = `Enter an amount like 12.50, up to ${formatMoney(limits.MAX_AMOUNT_CENTS)}`;
+
+export const moneyField = createParsedField(parseMoneyInput, MONEY_MESSAGE);
+
+/** Empty text means 0. */
+export const optionalMoneyField = createParsedField(
+  (text) => parseMoneyInput(text.trim() || '0'),
+  MONEY_MESSAGE,
+);
+
+/** Empty text means 0. */
+export const percentField = createParsedField(
+  (text) => parsePercentInput(text.trim() || '0'),
+  'Enter a percentage from 0 to 100, like 8.25',
+);
+
+export const quantityField = createParsedField(
+  parseQuantityInput,
+  `Enter a whole number up to ${limits.MAX_QUANTITY}`,
+);
+
+export const emailField = createOptionalTextField(limits.MAX_EMAIL_LENGTH).check(
+  z.refine((text) => text === null || isValidEmail(text), 'Enter an email like name@example.com'),
+);
+
+export const phoneField = createOptionalTextField(limits.MAX_PHONE_LENGTH).check(
+  z.refine((text) => text === null || /\d/.test(text), 'Enter a phone number'),
+);
+
+/** An address without any part becomes null. */
+export const addressField = z.pipe(
+  z.object({
+    street: createOptionalTextField(limits.MAX_SHORT_TEXT_LENGTH),
+    city: createOptionalTextField(limits.MAX_NAME_LENGTH),
+    region: createOptionalTextField(limits.MAX_NAME_LENGTH),
+    postalCode: createOptionalTextField(limits.MAX_NAME_LENGTH),
+  }),
+  z.transform((address): Address | null => (Object.values(address).some(Boolean) ? address : null)),
+);
+
+export type AddressInput = z.input<typeof addressField>;
+
+export function toAddressInput(address: Address | null): AddressInput {
+  return {
+    street: address?.street ?? '',
+    city: address?.city ?? '',
+    region: address?.region ?? '',
+    postalCode: address?.postalCode ?? '',
+  };
+}

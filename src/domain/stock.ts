@@ -1,0 +1,3 @@
+export function isLowStock(item: { onHand: number; lowThreshold: number }): boolean {
+  return item.onHand <= item.lowThreshold;
+}

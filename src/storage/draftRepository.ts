@@ -1,0 +1,140 @@
+/** A draft is stored from its first line on, so that an abandoned ticket uses no number. */
+import { and, desc, eq, gte, lt, sql } from 'drizzle-orm';
+
+import { formatFullName } from '../domain/personName';
+import type { Product, Ticket } from '../domain/records';
+import { RuleError } from '../domain/ruleError';
+import { addLine, createLine, formatTicketNumber } from '../domain/ticketDraft';
+import { getCustomer } from './customerRepository';
+import type { Reader, Transaction } from './database';
+import { defineLocalValue, getLocalValue, setLocalValue } from './localValues';
+import { deleteRecords, saveRecord } from './localWrites';
+import { getProfile } from './profileRepository';
+import { getRecord } from './recordStore';
+import { tickets } from './schema/tickets';
+
+/** Identifies the ticket in the editor. `customerId` applies until the draft is stored. */
+export interface DraftTarget {
+  ticketId: string;
+  customerId: string;
+}
+
+const LAST_TICKET_SEQUENCE = defineLocalValue('lastTicketSequence', 0);
+
+/** Returns the stored ticket, else a blank draft, or null when the customer is deleted too. */
+export async function getTicketOrBlankDraft(
+  reader: Reader,
+  target: DraftTarget,
+): Promise<Ticket | null> {
+  return (await getRecord(reader, 'ticket', target.ticketId)) ?? buildBlankDraft(reader, target);
+}
+
+export async function editDraft(
+  transaction: Transaction,
+  { target, applyEdit }: { target: DraftTarget; applyEdit: (draft: Ticket) => Ticket },
+): Promise<void> {
+  const storedDraft = await getRecord(transaction, 'ticket', target.ticketId);
+  const draft = storedDraft ?? (await buildBlankDraft(transaction, target));
+  if (!draft) throw new RuleError('This customer was deleted. Choose another one.');
+  if (draft.status !== 'draft') throw new RuleError('This ticket is already completed.');
+
+  const editedDraft = applyEdit(draft);
+  if (storedDraft) {
+    await saveRecord(transaction, 'ticket', editedDraft);
+  } else if (editedDraft.lines.length > 0) {
+    await saveRecord(transaction, 'ticket', { ...editedDraft, createdAt: transaction.now });
+    await setLocalValue(transaction, LAST_TICKET_SEQUENCE, parseSequence(draft.number));
+  }
+}
+
+export async function addProductToDraft(
+  transaction: Transaction,
+  { target, product }: { target: DraftTarget; product: Product },
+): Promise<void> {
+  const { wholesaleDiscountPpm } = await getProfile(transaction);
+  const line = createLine(transaction.createId(), product, wholesaleDiscountPpm);
+  await editDraft(transaction, { target, applyEdit: (draft) => addLine(draft, line) });
+}
+
+/** Assigns the draft to `target.customerId`. */
+export async function changeDraftCustomer(
+  transaction: Transaction,
+  target: DraftTarget,
+): Promise<void> {
+  const customer = await getCustomer(transaction, target.customerId);
+  if (!customer) throw new RuleError('This customer was deleted. Choose another one.');
+  const customerFields = { customerId: customer.id, customerName: formatFullName(customer) };
+  await editDraft(transaction, { target, applyEdit: (draft) => ({ ...draft, ...customerFields }) });
+}
+
+/** Deletes the drafts that this installation numbered and that have no line left. */
+export async function deleteEmptyDrafts(transaction: Transaction): Promise<void> {
+  const drafts = await transaction.db
+    .select({ id: tickets.id, number: tickets.number })
+    .from(tickets)
+    .where(and(eq(tickets.status, 'draft'), eq(tickets.itemCount, 0)));
+  const ownDrafts = drafts.filter(({ number }) =>
+    number.startsWith(`${transaction.ticketPrefix}-`),
+  );
+  await deleteRecords(
+    transaction,
+    'ticket',
+    ownDrafts.map(({ id }) => id),
+  );
+}
+
+async function buildBlankDraft(reader: Reader, target: DraftTarget): Promise<Ticket | null> {
+  const customer = await getCustomer(reader, target.customerId);
+  if (!customer) return null;
+  const profile = await getProfile(reader);
+  return {
+    id: target.ticketId,
+    remoteId: null,
+    number: formatTicketNumber(reader.ticketPrefix, await getNextSequence(reader)),
+    customerId: customer.id,
+    customerName: formatFullName(customer),
+    status: 'draft',
+    source: 'app',
+    lines: [],
+    subtotalCents: 0,
+    discountCents: 0,
+    discountRatePpm: null,
+    taxRatePpm: profile.defaultTaxRatePpm ?? 0,
+    taxCents: 0,
+    shippingCents: 0,
+    totalCents: 0,
+    paymentMethod: null,
+    paymentNote: null,
+    saleDate: reader.today,
+    // Both timestamps are assigned when the draft is stored.
+    createdAt: '',
+    updatedAt: '',
+    completedAt: null,
+    completionId: null,
+    voidedAt: null,
+    movements: [],
+    deliveryOrderStatus: 'none',
+    deliveryAttemptCount: 0,
+    deliveryRejectionReason: null,
+    invoiceEmailStatus: 'none',
+  };
+}
+
+/** The stored tickets cover a sign-out, which deletes the counter; the counter covers deleted drafts. */
+async function getNextSequence(reader: Reader): Promise<number> {
+  const { db, ticketPrefix } = reader;
+  const lastTicket = await db
+    .select({ number: tickets.number })
+    .from(tickets)
+    // "." is the character after "-", so this range holds exactly the numbers with the prefix.
+    .where(and(gte(tickets.number, `${ticketPrefix}-`), lt(tickets.number, `${ticketPrefix}.`)))
+    .orderBy(desc(sql`length(${tickets.number})`), desc(tickets.number))
+    .limit(1)
+    .get();
+  const storedSequence = lastTicket ? parseSequence(lastTicket.number) : 0;
+  return Math.max(storedSequence, await getLocalValue(reader, LAST_TICKET_SEQUENCE)) + 1;
+}
+
+function parseSequence(ticketNumber: string): number {
+  return Number(/-(\d+)$/.exec(ticketNumber)?.[1] ?? 0);
+}

@@ -1,0 +1,103 @@
+/** Every synced entity. Adding one takes a table and a declaration here. */
+import { isNull } from 'drizzle-orm';
+
+import type { EntityName } from '../domain/records';
+import { buildSearchKey, normalizeSearchText } from '../domain/searchText';
+import { countItems } from '../domain/ticketDraft';
+import { type ChildCollection, defineEntity, type Entity } from './entityDefinition';
+import { customers, customerTags, notes, tags } from './schema/customers';
+import { inventoryItems, movements, products, shipments } from './schema/inventory';
+import { reminders, sixThingsLists } from './schema/planning';
+import { profiles } from './schema/profile';
+import { payments, ticketLines, tickets } from './schema/tickets';
+
+const CUSTOMER_PARENT = { name: 'customer', field: 'customerId' } as const;
+
+const MOVEMENT_CHILDREN: ChildCollection = {
+  field: 'movements',
+  table: movements,
+  parentField: 'referenceId',
+  orderBy: [movements.occurredAt, movements.id],
+};
+
+/** A record comes after the records that the server needs in order to accept it. */
+export const ENTITIES: { [Name in EntityName]: Entity<Name> } = {
+  product: defineEntity({
+    name: 'product',
+    table: products,
+    keyField: 'sku',
+    derivedColumns: { searchKey: ({ name, shade, sku }) => buildSearchKey(name, shade, sku) },
+    isReadOnly: true,
+  }),
+  profile: defineEntity({ name: 'profile', table: profiles, keyField: 'id' }),
+  customer: defineEntity({
+    name: 'customer',
+    table: customers,
+    keyField: 'id',
+    derivedColumns: {
+      searchKey: ({ firstName, lastName, email, phones }) =>
+        buildSearchKey(
+          firstName,
+          lastName,
+          email,
+          ...phones.map((phone) => phone.replace(/\D/g, '')),
+        ),
+      sortKey: ({ firstName, lastName }) => normalizeSearchText(`${lastName ?? ''} ${firstName}`),
+    },
+  }),
+  tag: defineEntity({ name: 'tag', table: tags, keyField: 'id' }),
+  customerTag: defineEntity({
+    name: 'customerTag',
+    table: customerTags,
+    keyField: 'id',
+    parent: CUSTOMER_PARENT,
+  }),
+  note: defineEntity({ name: 'note', table: notes, keyField: 'id', parent: CUSTOMER_PARENT }),
+  inventoryItem: defineEntity({ name: 'inventoryItem', table: inventoryItems, keyField: 'sku' }),
+  movement: defineEntity({
+    name: 'movement',
+    table: movements,
+    keyField: 'id',
+    rowFilter: isNull(movements.referenceId),
+  }),
+  shipment: defineEntity({
+    name: 'shipment',
+    table: shipments,
+    keyField: 'number',
+    children: [MOVEMENT_CHILDREN],
+  }),
+  ticket: defineEntity({
+    name: 'ticket',
+    table: tickets,
+    keyField: 'id',
+    derivedColumns: {
+      itemCount: countItems,
+      searchKey: ({ number, customerName }) => buildSearchKey(number, customerName),
+    },
+    children: [
+      {
+        field: 'lines',
+        table: ticketLines,
+        parentField: 'ticketId',
+        indexField: 'lineIndex',
+        orderBy: [ticketLines.ticketId, ticketLines.lineIndex],
+      },
+      MOVEMENT_CHILDREN,
+    ],
+    isReplaceable: (ticket) => ticket.status === 'draft',
+  }),
+  payment: defineEntity({ name: 'payment', table: payments, keyField: 'id' }),
+  reminder: defineEntity({
+    name: 'reminder',
+    table: reminders,
+    keyField: 'id',
+    parent: CUSTOMER_PARENT,
+  }),
+  sixThingsList: defineEntity({ name: 'sixThingsList', table: sixThingsLists, keyField: 'id' }),
+};
+
+export const ENTITY_NAMES = Object.keys(ENTITIES) as EntityName[];
+
+export function getEntity(name: EntityName): Entity {
+  return ENTITIES[name];
+}

@@ -1,0 +1,77 @@
+import type { CheckoutMethod, Ticket } from '../domain/records';
+import { RuleError } from '../domain/ruleError';
+import { getDiscountError } from '../domain/ticketDraft';
+import { deductStock, restoreStock } from '../domain/ticketStock';
+import type { Transaction } from './database';
+import { saveRecord } from './localWrites';
+import { getPaidCents } from './paymentRepository';
+import { getRecord } from './recordStore';
+import { getMovementTime, getOnHandQuantities } from './stockRepository';
+
+export interface Checkout {
+  ticketId: string;
+  method: CheckoutMethod;
+}
+
+/** Completes a draft, moves its stock and records its payment. A repeat has no effect. */
+export async function completeTicket(
+  transaction: Transaction,
+  { ticketId, method }: Checkout,
+): Promise<void> {
+  const draft = await requireTicket(transaction, ticketId);
+  if (draft.status !== 'draft') return;
+  const ruleMessage = draft.lines.length === 0 ? 'Add a product first.' : getDiscountError(draft);
+  if (ruleMessage) throw new RuleError(ruleMessage);
+
+  const skus = draft.lines.map(({ sku }) => sku);
+  const completionId = transaction.createId();
+  const sale = deductStock(
+    {
+      ...draft,
+      status: 'completed',
+      completionId,
+      completedAt: transaction.now,
+      saleDate: transaction.today,
+      paymentMethod: method,
+      lines: draft.lines.map((line) => ({ ...line, backorderedQuantity: line.quantity })),
+    },
+    draft.lines.map(({ id }) => id),
+    await getOnHandQuantities(transaction, skus),
+    await getMovementTime(transaction, skus),
+  );
+  await saveRecord(transaction, 'ticket', sale);
+
+  const unpaidCents = sale.totalCents - (await getPaidCents(transaction, ticketId));
+  if (method !== 'later' && unpaidCents > 0) {
+    await saveRecord(transaction, 'payment', {
+      id: transaction.createId(),
+      ticketId,
+      amountCents: unpaidCents,
+      method,
+      note: sale.paymentNote,
+      paidAt: transaction.now,
+      completionId,
+    });
+  }
+}
+
+/** Voids a completed ticket and restores its stock. A repeat has no effect. */
+export async function voidTicket(transaction: Transaction, ticketId: string): Promise<void> {
+  const sale = await requireTicket(transaction, ticketId);
+  if (sale.status !== 'completed') return;
+  const voidedAt = await getMovementTime(
+    transaction,
+    sale.lines.map(({ sku }) => sku),
+  );
+  await saveRecord(
+    transaction,
+    'ticket',
+    restoreStock({ ...sale, status: 'voided', voidedAt }, voidedAt),
+  );
+}
+
+export async function requireTicket(transaction: Transaction, ticketId: string): Promise<Ticket> {
+  const ticket = await getRecord(transaction, 'ticket', ticketId);
+  if (!ticket) throw new RuleError('This ticket was deleted on another device.');
+  return ticket;
+}

@@ -1,0 +1,125 @@
+import type { AuthenticatedApi } from '../api/authenticatedApi';
+import { ApiError, hasErrorCode, NetworkError } from '../api/errors';
+import type { components } from '../api/schema.generated';
+import { MAX_PULL_PAGE_SIZE } from '../domain/limits.generated';
+import {
+  listUnsentChanges,
+  type PendingChange,
+  recordFailedAttempt,
+  recordPushResults,
+} from '../storage/changeQueue';
+import type { Database, Transaction } from '../storage/database';
+import { setLocalValue } from '../storage/localValues';
+import {
+  applyPulledRecords,
+  applyRetainedRecords,
+  enqueueAllRecords,
+} from '../storage/serverRecords';
+import { getCursor, LAST_SYNC_AT, setClockOffset, setCursor } from './syncState';
+
+type PullResponse = components['schemas']['PullResponse'];
+
+const INITIAL_BATCH_SIZE = 200;
+const INITIAL_PAGE_SIZE = MAX_PULL_PAGE_SIZE / 2;
+
+/** Performs one sync: pushes the queue, then pulls. `SyncScheduler` decides when. */
+export class SyncEngine {
+  private batchSize = INITIAL_BATCH_SIZE;
+  private pageSize = INITIAL_PAGE_SIZE;
+
+  constructor(
+    private readonly database: Database,
+    private readonly api: AuthenticatedApi,
+    private readonly getCurrentTime: () => Date,
+  ) {}
+
+  async runSync(onProgress: (fraction: number) => void): Promise<void> {
+    try {
+      await this.exchangeChanges(onProgress);
+    } catch (error) {
+      if (!hasErrorCode(error, 'cursor_expired')) throw error;
+      // The server was restored from a backup, so it may lack anything that this device has.
+      await this.database.write(async (transaction) => {
+        await enqueueAllRecords(transaction);
+        await setCursor(transaction, null);
+      });
+      await this.exchangeChanges(onProgress);
+    }
+  }
+
+  private async exchangeChanges(onProgress: (fraction: number) => void): Promise<void> {
+    for (let batch = await this.readBatch(); batch.length > 0; batch = await this.readBatch()) {
+      await this.pushBatch(batch);
+    }
+    let page: PullResponse;
+    do {
+      page = await this.pullPage();
+      onProgress(page.progress);
+    } while (page.hasMore);
+  }
+
+  private readBatch(): Promise<PendingChange[]> {
+    return this.database.read((reader) => listUnsentChanges(reader, this.batchSize));
+  }
+
+  private async pushBatch(batch: PendingChange[]): Promise<void> {
+    const changeIds = batch.map(({ id }) => id);
+    const changes = batch.map(({ id, entity, entityId, op, payload, changedFields }) => ({
+      id,
+      entity,
+      entityId,
+      op,
+      payload,
+      changedFields,
+    }));
+    try {
+      const { results } = await this.api.sendRequest((client, options) =>
+        client.POST('/sync/push', { ...options, body: { changes } }),
+      );
+      await this.database.write((transaction) =>
+        recordPushResults(transaction, changeIds, results),
+      );
+    } catch (error) {
+      if (isTooLarge(error)) this.batchSize = Math.ceil(batch.length / 2);
+      await this.database.write((transaction) => recordFailedAttempt(transaction, changeIds));
+      throw error;
+    }
+    this.batchSize = Math.min(INITIAL_BATCH_SIZE, this.batchSize * 2);
+  }
+
+  private async pullPage(): Promise<PullResponse> {
+    const query = { since: await this.database.read(getCursor), limit: this.pageSize };
+    try {
+      const page = await this.api.sendRequest((client, options) =>
+        client.GET('/sync/pull', { ...options, params: { query } }),
+      );
+      const receivedAt = this.getCurrentTime();
+      await this.database.write((transaction) => applyPage(transaction, page, receivedAt));
+      return page;
+    } catch (error) {
+      if (isTooLarge(error)) this.pageSize = Math.ceil(this.pageSize / 2);
+      throw error;
+    }
+  }
+}
+
+/** A page and its cursor commit together, so an interrupted pull resumes at the next page. */
+export async function applyPage(
+  transaction: Transaction,
+  page: PullResponse,
+  receivedAt: Date,
+): Promise<void> {
+  await applyPulledRecords(transaction, page.records, page.tombstones);
+  await setCursor(transaction, page.cursor);
+  if (page.hasMore) return;
+  await applyRetainedRecords(transaction);
+  await setClockOffset(transaction, page.serverTime, receivedAt);
+  await setLocalValue(transaction, LAST_SYNC_AT, receivedAt.toISOString());
+}
+
+function isTooLarge(error: unknown): boolean {
+  return (
+    (error instanceof NetworkError && error.isTimeout) ||
+    (error instanceof ApiError && error.status === 413)
+  );
+}
