@@ -1,0 +1,12 @@
+import { FakeHaptics } from './fakeHaptics';
+import { FakeLinks } from './fakeLinks';
+
+/** The stand-ins that the browser preview and Jest share. */
+export function createDeviceFakes() {
+  return {
+    haptics: new FakeHaptics(),
+    links: new FakeLinks(),
+  };
+}
+
+export type DeviceFakes = ReturnType<typeof createDeviceFakes>;

@@ -1,0 +1,31 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { DeviceServices } from '../src/device/deviceServices';
+import { expoNetwork } from '../src/device/expo/network';
+import { expoSqlite } from '../src/device/expo/sqlite';
+import { BrowserDatePicker } from './fakes/BrowserDatePicker';
+import { createDeviceFakes, type DeviceFakes } from './fakes/deviceFakes';
+
+declare global {
+  /** Lets browser tests and the browser console inspect and drive the fakes. */
+  var deviceFakes: DeviceFakes;
+}
+
+/** Services for the browser preview. SQLite and the network are real. */
+export function createPreviewServices(apiUrl: string): DeviceServices {
+  globalThis.deviceFakes = createDeviceFakes();
+  return {
+    ...globalThis.deviceFakes,
+    apiUrl,
+    createId: randomUUID,
+    getCurrentTime: () => new Date(),
+    network: expoNetwork,
+    sqlite: expoSqlite,
+    DatePicker: BrowserDatePicker,
+    secureStore: {
+      getItem: async (key) => localStorage.getItem(key),
+      setItem: async (key, value) => localStorage.setItem(key, value),
+      deleteItem: async (key) => localStorage.removeItem(key),
+    },
+  };
+}

@@ -1,0 +1,33 @@
+import { createTestAccount } from '../../dev/testing/testAccount';
+import { test } from '../support/phone';
+import { captureScreen } from '../support/screenshot';
+
+test('a sale', async ({ installApp }) => {
+  const phone = await installApp(await createTestAccount({ dataset: 'demo' }));
+  await phone.signIn();
+  await phone.tapButton('New ticket');
+  await captureScreen(phone, 'ticket-customer');
+  await phone.tapButton(/^Maria Alvarez/);
+  await captureScreen(phone, 'ticket-editor-empty');
+  await phone.tapButton('Add a product');
+  await phone.fillField('Product, shade or item number', 'silk beige 3');
+  await phone.tapButton(/^Add Silk Foundation, Beige 3/);
+  await phone.fillField('Product, shade or item number', 'satin');
+  await phone.tapButton(/^Add Satin Lipstick, Rosewood/);
+  await captureScreen(phone, 'ticket-products');
+  await phone.tapButton(/^Done/);
+  await phone.tapButton(/^Satin Lipstick/);
+  await phone.fillField('Quantity', '12');
+  await phone.tapButton('Save');
+  await phone.tapButton(/^Discount/);
+  await phone.tapControl('radio', 'Percent');
+  await phone.fillField('Percent off', '10');
+  await captureScreen(phone, 'ticket-discount');
+  await phone.tapButton('Save');
+  await phone.tapControl('radio', 'Card');
+  await captureScreen(phone, 'ticket-editor');
+  await phone.tapButton(/^Complete/);
+  await captureScreen(phone, 'ticket-complete');
+  await phone.tapButton(/^View ticket/);
+  await captureScreen(phone, 'ticket-detail');
+});

@@ -1,0 +1,20 @@
+import type { Phone } from './phone';
+
+const VIEWPORTS = [
+  { width: 320, height: 568 },
+  { width: 390, height: 844 },
+];
+const TRANSITION_MS = 350;
+
+/** Saves the current screen in both color schemes and both sizes, under screenshots/. */
+export async function captureScreen({ page }: Phone, name: string): Promise<void> {
+  await page.mouse.move(0, 0);
+  for (const viewport of VIEWPORTS) {
+    await page.setViewportSize(viewport);
+    for (const colorScheme of ['dark', 'light'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(TRANSITION_MS);
+      await page.screenshot({ path: `screenshots/${name}-${viewport.width}-${colorScheme}.png` });
+    }
+  }
+}

@@ -1,0 +1,62 @@
+import { View } from 'react-native';
+
+import type { ColorName } from '../theme/colors';
+import { createStylesHook } from '../theme/themeContext';
+import { Card } from './Card';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** Longer values use smaller type, so that three cards fit a 320 dp screen. */
+const MAX_FIGURE_LENGTH = 6;
+
+interface MetricCardProps {
+  value: string;
+  label: string;
+  color?: ColorName;
+  onPress?(): void;
+}
+
+/** Put several in a row `Stack`. */
+export function MetricCard({ value, label, color, onPress }: MetricCardProps) {
+  const styles = useStyles();
+  const content = (
+    <>
+      <Text
+        variant={value.length > MAX_FIGURE_LENGTH ? 'amount' : 'figure'}
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.value}
+      >
+        {value}
+      </Text>
+      <Text variant="caption" color="textMuted">
+        {label}
+      </Text>
+    </>
+  );
+  return (
+    <Card style={styles.card}>
+      {onPress ? (
+        <Touchable
+          aria-label={`${label}: ${value}`}
+          onPress={() => onPress()}
+          style={styles.content}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible style={styles.content}>
+          {content}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook(({ spacing, typography }) => ({
+  // Cards share the width equally unless a long value needs more.
+  card: { flexGrow: 1, flexShrink: 1, minWidth: '28%' },
+  content: { flexGrow: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.sm + 2 },
+  value: { lineHeight: typography.figure.lineHeight },
+}));

@@ -1,0 +1,16 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+
+import { formatCount } from '../domain/text';
+import { useSyncStatus } from '../hooks/appContext';
+import { Banner } from './Banner';
+
+export function OfflineBanner() {
+  const isOffline = useSyncStatus((status) => status.outcome === 'offline');
+  const unsentCount = useSyncStatus((status) => status.unsentCount);
+  if (!isOffline) return null;
+  const detail =
+    unsentCount === 0
+      ? 'You can keep working.'
+      : `${formatCount(unsentCount, 'change is', 'changes are')} saved on this phone.`;
+  return <Banner icon={CloudOff} message={`Offline. ${detail}`} />;
+}

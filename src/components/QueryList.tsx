@@ -1,0 +1,98 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { RefreshControl, View } from 'react-native';
+
+import { useAccount } from '../hooks/appContext';
+import { useExclusiveAction } from '../hooks/useExclusiveAction';
+import type { PagedQuery } from '../hooks/useLocalQuery';
+import { createStylesHook, useCurrentTheme } from '../theme/themeContext';
+import { NoMatchView, ReadErrorView } from './MessageView';
+import { buildListEntries, getListState, type ListEntry } from './queryList.model';
+import { useScrollClearance } from './Screen';
+import { SkeletonRows } from './SkeletonRows';
+import { Text } from './Text';
+
+interface QueryListProps<Item> {
+  /** The result of `usePagedQuery`, or `{ query }` for a list that loads whole. */
+  source: Pick<PagedQuery<Item>, 'query'> & Partial<PagedQuery<Item>>;
+  getKey(item: Item): string;
+  /** Return a memoized component, so that unchanged rows do not render again. */
+  renderItem(item: Item): ReactElement;
+  getSectionTitle?(item: Item): string;
+  emptyView: ReactNode;
+  /** Set while a search or filter is active. */
+  onClearFilters?(): void;
+  listHeader?: ReactElement;
+  hasFloatingButton?: boolean;
+}
+
+/** A sectioned list with its loading, error, empty and no-match states, and pull to sync. */
+export function QueryList<Item>({
+  source,
+  getKey,
+  renderItem,
+  getSectionTitle,
+  emptyView,
+  onClearFilters,
+  listHeader,
+  hasFloatingButton,
+}: QueryListProps<Item>) {
+  const styles = useStyles();
+  const { colors } = useCurrentTheme();
+  const { sync } = useAccount();
+  const [syncNow, isRefreshing] = useExclusiveAction(() => sync.syncNow());
+  const paddingBottom = useScrollClearance(hasFloatingButton);
+  const listRef = useRef<FlashListRef<ListEntry<Item>>>(null);
+  const { query, parametersKey, loadNextPage } = source;
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [parametersKey]);
+
+  const state = getListState({
+    itemCount: query.data?.length,
+    hasError: query.isError,
+    isFiltered: Boolean(onClearFilters),
+  });
+  if (state === 'loading') return <SkeletonRows />;
+  if (state === 'error') return <ReadErrorView onRetry={query.refetch} />;
+  if (state === 'noMatch') return <NoMatchView onClearFilters={() => onClearFilters?.()} />;
+  if (state === 'empty') return emptyView;
+  return (
+    <FlashList
+      ref={listRef}
+      data={buildListEntries(query.data ?? [], getKey, getSectionTitle)}
+      keyExtractor={({ key }) => key}
+      getItemType={({ type }) => type}
+      renderItem={({ item: entry }) =>
+        entry.type === 'section' ? (
+          <Text role="heading" variant="overline" color="textMuted" style={styles.section}>
+            {entry.title}
+          </Text>
+        ) : (
+          <View style={styles.item}>{renderItem(entry.item)}</View>
+        )
+      }
+      ListHeaderComponent={listHeader}
+      ListHeaderComponentStyle={listHeader && styles.item}
+      // A new first row must come into view instead of staying above the scroll position.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={2}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom }}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={syncNow}
+          tintColor={colors.primary}
+          colors={[colors.primary]}
+          progressBackgroundColor={colors.surface}
+        />
+      }
+    />
+  );
+}
+
+const useStyles = createStylesHook(({ spacing }) => ({
+  section: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  item: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+}));

@@ -1,0 +1,133 @@
+import { type ReactNode, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING } from '../theme/theme';
+import { createStylesHook } from '../theme/themeContext';
+import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
+
+interface ScreenProps {
+  /** Stays fixed at the top: the title, search field and filters. */
+  header?: ReactNode;
+  /** Stays fixed at the bottom, above the keyboard: the main action. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A screen whose child, a list or `ScrollContent`, shrinks when the keyboard opens. */
+export function Screen({ header, footer, children }: ScreenProps) {
+  const styles = useStyles();
+  return (
+    <ScreenFrame header={header}>
+      <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.body}>
+        <View style={styles.body}>{children}</View>
+        {footer && <Footer>{footer}</Footer>}
+      </KeyboardAvoidingView>
+    </ScreenFrame>
+  );
+}
+
+/** A scrolling screen that keeps the focused field and the footer above the keyboard. */
+export function FormScreen({ header, footer, children }: ScreenProps) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const raisedFooterHeight = Math.max(0, footerHeight - bottom);
+  return (
+    <ScreenFrame header={header}>
+      <KeyboardAwareScrollView
+        bottomOffset={raisedFooterHeight + SPACING.xxl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.content,
+          styles.formContent,
+          { paddingBottom: SPACING.xl + bottom },
+        ]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {footer && (
+        <KeyboardStickyView
+          offset={{ opened: bottom }}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        >
+          <Footer>{footer}</Footer>
+        </KeyboardStickyView>
+      )}
+    </ScreenFrame>
+  );
+}
+
+export function ScrollContent({
+  children,
+  hasFloatingButton,
+}: {
+  children: ReactNode;
+  hasFloatingButton?: boolean;
+}) {
+  const styles = useStyles();
+  const paddingBottom = useScrollClearance(hasFloatingButton);
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** The bottom padding that lets the last item scroll clear of the home bar or floating button. */
+export function useScrollClearance(hasFloatingButton = false): number {
+  const { bottom } = useSafeAreaInsets();
+  return hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : SPACING.lg + bottom;
+}
+
+function ScreenFrame({ header, children }: ScreenProps) {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.frame, { paddingTop: top }]}>
+      {header && <View style={styles.header}>{header}</View>}
+      {children}
+    </View>
+  );
+}
+
+function Footer({ children }: { children: ReactNode }) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View style={[useStyles().footer, { paddingBottom: SPACING.md + bottom }]}>{children}</View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, spacing }) => ({
+  frame: { flex: 1, backgroundColor: colors.background },
+  header: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+  body: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+  },
+  formContent: { gap: spacing.lg },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
+    backgroundColor: colors.surface,
+    borderTopColor: colors.border,
+    borderTopWidth: 1,
+  },
+}));

@@ -1,0 +1,23 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import type { ColorName } from '../theme/colors';
+import { useCurrentTheme } from '../theme/themeContext';
+import type { TextVariant } from '../theme/typography';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'center' | 'right';
+}
+
+export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps) {
+  const { typography, colors } = useCurrentTheme();
+  const isTitle = variant === 'display' || variant === 'title';
+  return (
+    <NativeText
+      maxFontSizeMultiplier={isTitle ? 1.3 : 2}
+      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { CustomerFormScreen } from '../screens/customers/form/CustomerFormScreen';
+import { TicketDetailScreen } from '../screens/tickets/detail/TicketDetailScreen';
+import { ProductPickerScreen } from '../screens/tickets/editor/ProductPickerScreen';
+import { SaleCompleteScreen } from '../screens/tickets/editor/SaleCompleteScreen';
+import { TicketCustomerScreen } from '../screens/tickets/editor/TicketCustomerScreen';
+import { TicketEditorScreen } from '../screens/tickets/editor/TicketEditorScreen';
+import { MainTabs } from './MainTabs';
+import type { StackRoutes } from './routes';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+// No screen uses a modal presentation: on iOS it would cover dialogs and snackbars.
+const SLIDE_UP = { animation: 'slide_from_bottom' } as const;
+const FADE = { animation: 'fade' } as const;
+
+export function MainStack() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={MainTabs} />
+
+      <Stack.Screen name="CustomerForm" component={CustomerFormScreen} options={SLIDE_UP} />
+
+      <Stack.Screen name="TicketCustomer" component={TicketCustomerScreen} options={SLIDE_UP} />
+      <Stack.Screen name="TicketEditor" component={TicketEditorScreen} />
+      <Stack.Screen name="ProductPicker" component={ProductPickerScreen} options={FADE} />
+      <Stack.Screen name="SaleComplete" component={SaleCompleteScreen} options={FADE} />
+      <Stack.Screen name="TicketDetail" component={TicketDetailScreen} />
+    </Stack.Navigator>
+  );
+}

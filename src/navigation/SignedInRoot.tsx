@@ -1,0 +1,44 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
+
+import { useAccount, useSyncStatus } from '../hooks/appContext';
+import { createLocalQueryClient, invalidateOnCommit } from '../hooks/localQueryCache';
+import { useForeground } from '../hooks/useForeground';
+import { useLocalWrite } from '../hooks/useLocalWrite';
+import { FirstSyncScreen } from '../screens/signIn/FirstSyncScreen';
+import { deleteEmptyDrafts } from '../storage/draftRepository';
+import { createNavigationTheme } from '../theme/libraryThemes';
+import { useCurrentTheme } from '../theme/themeContext';
+import { MainStack } from './MainStack';
+
+export function SignedInRoot() {
+  const { sync } = useAccount();
+  const hasSynced = useSyncStatus((status) => status.lastSyncAt !== null);
+  useEffect(() => {
+    sync.startAutomaticSync();
+    return () => void sync.stopAutomaticSync();
+  }, [sync]);
+  useForeground(() => void sync.syncNow());
+  return hasSynced ? <MainNavigation /> : <FirstSyncScreen />;
+}
+
+function MainNavigation() {
+  const { database } = useAccount();
+  const theme = useCurrentTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const [queryClient] = useState(createLocalQueryClient);
+  useEffect(() => invalidateOnCommit(queryClient, database), [queryClient, database]);
+
+  // The app can be killed while the editor shows a draft whose last line was removed.
+  const writeLocally = useLocalWrite();
+  useEffect(() => void writeLocally(deleteEmptyDrafts), [writeLocally]);
+
+  return (
+    <QueryClientProvider client={queryClient}>
+      <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+        <MainStack />
+      </NavigationContainer>
+    </QueryClientProvider>
+  );
+}

@@ -1,0 +1,45 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { DraftTarget } from '../storage/draftRepository';
+
+export type TabRoutes = {
+  Today: undefined;
+  Customers: undefined;
+  Tickets: undefined;
+  Inventory: undefined;
+  More: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+
+  /** Without `customerId`, creates a customer. */
+  CustomerForm: { customerId?: string } | undefined;
+
+  /** With `ticketId`, changes that draft's customer. Otherwise starts a new ticket. */
+  TicketCustomer: { ticketId?: string } | undefined;
+  TicketEditor: DraftTarget;
+  ProductPicker: DraftTarget;
+  SaleComplete: { ticketId: string };
+  TicketDetail: { ticketId: string };
+};
+
+export type StackScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<
+  StackRoutes,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  NativeStackScreenProps<StackRoutes>
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads this namespace.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- It types `useNavigation`.
+    interface RootParamList extends StackRoutes {}
+  }
+}

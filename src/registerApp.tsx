@@ -1,0 +1,15 @@
+import { registerRootComponent } from 'expo';
+import * as SplashScreen from 'expo-splash-screen';
+
+import { AccountManager } from './account/accountManager';
+import { App } from './App';
+import type { DeviceServices } from './device/deviceServices';
+
+/** Starts the app. An entry point calls it once, at module scope. */
+export function registerApp(services: DeviceServices): void {
+  void SplashScreen.preventAutoHideAsync();
+  const accountManager = new AccountManager(services);
+  registerRootComponent(function Root() {
+    return <App services={services} accountManager={accountManager} />;
+  });
+}

@@ -1,0 +1,87 @@
+import * as z from 'zod/mini';
+
+import { isValidAnnualDate } from '../../../domain/annualDate';
+import {
+  addressField,
+  createOptionalTextField,
+  createRequiredTextField,
+  emailField,
+  phoneField,
+  toAddressInput,
+} from '../../../domain/formFields';
+import { MAX_NAME_LENGTH } from '../../../domain/limits.generated';
+import type { AnnualDate, Customer } from '../../../domain/records';
+
+export const SKIN_TYPES = ['Dry', 'Normal', 'Combination', 'Oily', 'Sensitive'];
+
+const annualDateParts = z.object({
+  month: z.nullable(z.number()),
+  day: z.string().check(z.trim()),
+  year: z.string().check(z.trim()),
+});
+
+export type AnnualDateInput = z.input<typeof annualDateParts>;
+
+function convertAnnualDate({ month, day, year }: AnnualDateInput): AnnualDate | null {
+  if (month === null && !day && !year) return null;
+  return {
+    month: month ?? 0,
+    day: /^\d+$/.test(day) ? Number(day) : 0,
+    year: year ? Number(year) : null,
+  };
+}
+
+const annualDateField = z.pipe(
+  annualDateParts.check(
+    z.refine(({ year }) => /^((19|20)\d\d)?$/.test(year), {
+      message: 'Enter four digits for the year, or leave it empty',
+      abort: true,
+    }),
+    z.refine((parts) => {
+      const date = convertAnnualDate(parts);
+      return date === null || isValidAnnualDate(date);
+    }, 'Choose a month and a day of that month'),
+  ),
+  z.transform(convertAnnualDate),
+);
+
+export const customerFormSchema = z.object({
+  firstName: createRequiredTextField(MAX_NAME_LENGTH, 'Enter a first name'),
+  lastName: createOptionalTextField(MAX_NAME_LENGTH),
+  phones: z.pipe(
+    z.array(z.object({ number: phoneField })),
+    z.transform((phones) => phones.flatMap(({ number }) => number ?? [])),
+  ),
+  email: emailField,
+  address: addressField,
+  birthday: annualDateField,
+  anniversary: annualDateField,
+  skinType: z.nullable(z.string()),
+  isSmsOptedOut: z.boolean(),
+});
+
+export type CustomerFormInput = z.input<typeof customerFormSchema>;
+export type CustomerFormOutput = z.output<typeof customerFormSchema>;
+
+function toAnnualDateInput(date: AnnualDate | null | undefined): AnnualDateInput {
+  return {
+    month: date?.month ?? null,
+    day: String(date?.day ?? ''),
+    year: String(date?.year ?? ''),
+  };
+}
+
+export function toCustomerFormInput(customer: Customer | undefined): CustomerFormInput {
+  const phones = customer?.phones.length ? customer.phones : [''];
+  return {
+    firstName: customer?.firstName ?? '',
+    lastName: customer?.lastName ?? '',
+    phones: phones.map((number) => ({ number })),
+    email: customer?.email ?? '',
+    address: toAddressInput(customer?.address ?? null),
+    birthday: toAnnualDateInput(customer?.birthday),
+    anniversary: toAnnualDateInput(customer?.anniversary),
+    skinType: customer?.skinType ?? null,
+    isSmsOptedOut: customer?.isSmsOptedOut ?? false,
+  };
+}

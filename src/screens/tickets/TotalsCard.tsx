@@ -1,0 +1,95 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { FieldError } from '../../components/form/Field';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { formatMoney } from '../../domain/money';
+import { formatPercent } from '../../domain/rate';
+import type { Ticket } from '../../domain/records';
+import { getDiscountError } from '../../domain/ticketDraft';
+import { createStylesHook } from '../../theme/themeContext';
+
+export type AmountName = 'discount' | 'tax' | 'shipping';
+
+interface TotalsCardProps {
+  ticket: Ticket;
+  /** Makes the discount, tax and shipping rows buttons. */
+  onEdit?(amountName: AmountName): void;
+  /** More `AmountRow`s. */
+  children?: ReactNode;
+}
+
+export function TotalsCard({ ticket, onEdit, children }: TotalsCardProps) {
+  const { discountCents, discountRatePpm } = ticket;
+  const discountError = getDiscountError(ticket);
+  const bindEdit = (amountName: AmountName) => onEdit && (() => onEdit(amountName));
+  return (
+    <Card style={useStyles().card}>
+      <AmountRow label="Subtotal" amount={formatMoney(ticket.subtotalCents)} />
+      <AmountRow
+        label={discountRatePpm ? `Discount ${formatPercent(discountRatePpm)}` : 'Discount'}
+        amount={`${discountCents > 0 ? '−' : ''}${formatMoney(discountCents)}`}
+        onPress={bindEdit('discount')}
+      />
+      {discountError && <FieldError message={discountError} />}
+      <AmountRow
+        label={`Tax ${formatPercent(ticket.taxRatePpm)}`}
+        amount={formatMoney(ticket.taxCents)}
+        onPress={bindEdit('tax')}
+      />
+      <AmountRow
+        label="Shipping"
+        amount={formatMoney(ticket.shippingCents)}
+        onPress={bindEdit('shipping')}
+      />
+      {children}
+    </Card>
+  );
+}
+
+interface AmountRowProps {
+  label: string;
+  amount: string;
+  isEmphasized?: boolean;
+  onPress?(): void;
+}
+
+export function AmountRow({ label, amount, isEmphasized, onPress }: AmountRowProps) {
+  const styles = useStyles();
+  const passiveColor = isEmphasized ? 'text' : 'textMuted';
+  const content = (
+    <>
+      <Text variant={isEmphasized ? 'label' : 'body'} color={onPress ? 'primary' : passiveColor}>
+        {label}
+      </Text>
+      {onPress && <Icon glyph={ChevronRight} color="primary" size={16} />}
+      <Text variant={isEmphasized ? 'amount' : 'bodyAmount'} align="right" style={styles.amount}>
+        {amount}
+      </Text>
+    </>
+  );
+  return onPress ? (
+    <Touchable
+      aria-label={`${label}: ${amount}`}
+      onPress={onPress}
+      style={[styles.row, styles.pressableRow]}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible style={styles.row}>
+      {content}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ sizes, spacing }) => ({
+  card: { paddingHorizontal: spacing.md + 2, paddingVertical: spacing.sm },
+  row: { minHeight: spacing.xxl, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  pressableRow: { minHeight: sizes.touchTarget },
+  amount: { flexGrow: 1 },
+}));

@@ -1,0 +1,61 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import * as z from 'zod/mini';
+
+import { Button } from '../../../components/Button';
+import { FormTextField, INPUT_KINDS } from '../../../components/form/FormTextField';
+import { Sheet } from '../../../components/Sheet';
+import { Stack } from '../../../components/Stack';
+import { moneyField, quantityField } from '../../../domain/formFields';
+import { formatMoneyInput } from '../../../domain/money';
+import { formatProductName } from '../../../domain/productText';
+import type { TicketLine } from '../../../domain/records';
+import { updateLine } from '../../../domain/ticketDraft';
+import type { EditDraft } from './useDraftEditor';
+
+const lineSchema = z.object({ unitPriceCents: moneyField, quantity: quantityField });
+
+interface LineSheetProps {
+  line: TicketLine;
+  editDraft: EditDraft;
+  onClose(): void;
+}
+
+export function LineSheet({ line, editDraft, onClose }: LineSheetProps) {
+  const { control, handleSubmit } = useForm({
+    defaultValues: {
+      unitPriceCents: formatMoneyInput(line.unitPriceCents),
+      quantity: String(line.quantity),
+    },
+    resolver: zodResolver(lineSchema),
+  });
+  const saveLine = handleSubmit(async (changes) => {
+    if (await editDraft((draft) => updateLine(draft, line.id, changes))) onClose();
+  });
+  return (
+    <Sheet
+      title={formatProductName(line)}
+      onClose={onClose}
+      footer={<Button label="Save" onPress={saveLine} />}
+    >
+      <Stack direction="row">
+        <FormTextField
+          formControl={control}
+          name="unitPriceCents"
+          label="Price each"
+          flex={3}
+          autoFocus
+          {...INPUT_KINDS.money}
+        />
+        <FormTextField
+          formControl={control}
+          name="quantity"
+          label="Quantity"
+          flex={2}
+          onSubmit={saveLine}
+          {...INPUT_KINDS.integer}
+        />
+      </Stack>
+    </Sheet>
+  );
+}

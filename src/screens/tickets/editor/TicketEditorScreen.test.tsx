@@ -1,0 +1,115 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  addCustomer,
+  addDraft,
+  addStock,
+  BALM_SKU,
+  type TicketOptions,
+} from '../../../../dev/testing/factories';
+import { listRecords } from '../../../../dev/testing/inspection';
+import {
+  fillField,
+  openTab,
+  pressButton,
+  renderApp,
+  setConnected,
+} from '../../../../dev/testing/renderApp';
+import {
+  createDevicePair,
+  createSyncedDevice,
+  type TestDevice,
+} from '../../../../dev/testing/testDevice';
+
+async function startTicketWithLipBalm(customerName: RegExp): Promise<void> {
+  await pressButton('New ticket');
+  await pressButton(customerName);
+  await pressButton('Add a product');
+  await fillField('Product, shade or item number', 'honey lip balm');
+  await pressButton(/^Add Honey Lip Balm/);
+  await pressButton('Done · 1 item');
+}
+
+async function openDraft(options: TicketOptions = {}): Promise<TestDevice> {
+  const phone = await createSyncedDevice();
+  await addStock(phone, 1);
+  await addDraft(phone, options);
+  await renderApp(phone);
+  await openTab('Tickets');
+  await pressButton(/Maria Alvarez/);
+  return phone;
+}
+
+it('acceptance 5: 2 x 10.00 with a discount of 2.00 and 8% tax totals 19.44', async () => {
+  const phone = await createSyncedDevice();
+  await addCustomer(phone);
+  await renderApp(phone);
+  await startTicketWithLipBalm(/Maria Alvarez/);
+  await pressButton('One more Honey Lip Balm');
+  await screen.findByText('2 items');
+  await pressButton(/^Discount/);
+  await fillField('Amount off', '2.00');
+  await pressButton('Save');
+  await pressButton(/^Tax/);
+  await fillField('Tax rate', '8');
+  await pressButton('Save');
+  await pressButton('Complete · $19.44');
+  expect(await screen.findByRole('heading', { name: '$19.44' })).toBeOnTheScreen();
+});
+
+it.each(['real', 'fake'] as const)(
+  'acceptance 8: an offline customer and ticket reach the %s API after reconnecting',
+  async (apiKind) => {
+    const [phone, companyTool] = await createDevicePair({ apiKind });
+    phone.network.setConnected(false);
+    await renderApp(phone);
+    await openTab('Customers');
+    await pressButton('Add');
+    await fillField('First name', 'Odette');
+    await pressButton('Save');
+    await openTab('Today');
+    await startTicketWithLipBalm(/Odette/);
+    await pressButton(/^Complete/);
+    await pressButton('Done');
+    await screen.findByText('Offline');
+
+    await setConnected(phone, true);
+    await screen.findByText('Synced');
+    await waitFor(() => companyTool.sync());
+    expect(await listRecords(companyTool, 'customer')).toMatchObject([{ firstName: 'Odette' }]);
+    expect(await listRecords(companyTool, 'ticket')).toMatchObject([
+      { status: 'completed', totalCents: 1000 },
+    ]);
+  },
+);
+
+it.each(['12.345', '-3', '1e3', 'abc'])(
+  'shows a field error for the price %j and saves nothing',
+  async (priceText) => {
+    const phone = await openDraft();
+    await pressButton(/^Honey Lip Balm/);
+    await fillField('Price each', priceText);
+    await pressButton('Save');
+    await screen.findByText(/^Enter an amount like/);
+    expect(await listRecords(phone, 'ticket')).toMatchObject([{ subtotalCents: 1000 }]);
+  },
+);
+
+it('blocks completion when a removed item leaves the discount above the subtotal', async () => {
+  await openDraft({ quantities: { [BALM_SKU]: 2 }, discountCents: 1500 });
+  await pressButton('One less Honey Lip Balm');
+  await screen.findByText('The discount is more than the subtotal');
+  expect(screen.getByRole('button', { name: /^Complete/ })).toBeDisabled();
+});
+
+it('warns when a line exceeds the stock', async () => {
+  await openDraft({ quantities: { [BALM_SKU]: 2 } });
+  expect(await screen.findByText('Only 1 on hand')).toBeOnTheScreen();
+});
+
+it('deletes a draft that is closed without a line', async () => {
+  await openDraft();
+  await pressButton('One less Honey Lip Balm');
+  await pressButton('Close');
+  expect(await screen.findByText('No tickets yet')).toBeOnTheScreen();
+});

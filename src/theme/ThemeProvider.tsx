@@ -1,0 +1,19 @@
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useMemo } from 'react';
+import { useColorScheme } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+
+import { createPaperTheme } from './libraryThemes';
+import { DARK_THEME, LIGHT_THEME } from './theme';
+import { ThemeContext } from './themeContext';
+
+export function ThemeProvider({ children }: { children: ReactNode }) {
+  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+      <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,43 @@
+import { DarkTheme, DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
+import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+
+import type { Theme } from './theme';
+import { FONT_FAMILIES } from './typography';
+
+export function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
+  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+  return {
+    ...baseTheme,
+    fonts: configureFonts({ config: { fontFamily: FONT_FAMILIES.regular } }),
+    colors: {
+      ...baseTheme.colors,
+      primary: colors.primary,
+      onPrimary: colors.onPrimary,
+      background: colors.background,
+      surface: colors.surface,
+      surfaceVariant: colors.surfaceMuted,
+      onSurface: colors.text,
+      onSurfaceVariant: colors.textMuted,
+      outline: colors.outline,
+      error: colors.error,
+      backdrop: colors.scrim,
+      inverseSurface: colors.text,
+      inverseOnSurface: colors.background,
+      inversePrimary: colors.primaryTint,
+    },
+  };
+}
+
+export function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
+  return {
+    ...(isDark ? DarkTheme : DefaultTheme),
+    colors: {
+      primary: colors.primary,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.text,
+      border: colors.border,
+      notification: colors.primary,
+    },
+  };
+}
