@@ -4,6 +4,7 @@ import type { DeviceServices } from '../src/device/deviceServices';
 import { expoNetwork } from '../src/device/expo/network';
 import { expoSqlite } from '../src/device/expo/sqlite';
 import { BrowserDatePicker } from './fakes/BrowserDatePicker';
+import { BrowserFiles } from './fakes/browserFiles';
 import { createDeviceFakes, type DeviceFakes } from './fakes/deviceFakes';
 
 declare global {
@@ -13,7 +14,7 @@ declare global {
 
 /** Services for the browser preview. SQLite and the network are real. */
 export function createPreviewServices(apiUrl: string): DeviceServices {
-  globalThis.deviceFakes = createDeviceFakes();
+  globalThis.deviceFakes = { ...createDeviceFakes(), files: new BrowserFiles() };
   return {
     ...globalThis.deviceFakes,
     apiUrl,

@@ -1,9 +1,11 @@
+import { FakeFiles } from './fakeFiles';
 import { FakeHaptics } from './fakeHaptics';
 import { FakeLinks } from './fakeLinks';
 
 /** The stand-ins that the browser preview and Jest share. */
 export function createDeviceFakes() {
   return {
+    files: new FakeFiles(),
     haptics: new FakeHaptics(),
     links: new FakeLinks(),
   };

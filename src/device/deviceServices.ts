@@ -1,4 +1,5 @@
 import type { DatePicker } from './datePicker';
+import type { Files } from './files';
 import type { Haptics } from './haptics';
 import type { Links } from './links';
 import type { Network } from './network';
@@ -18,6 +19,7 @@ export interface CoreServices {
 /** Everything outside the app's own code. An entry point builds it and passes it in. */
 export interface DeviceServices extends CoreServices {
   DatePicker: DatePicker;
+  files: Files;
   haptics: Haptics;
   links: Links;
 }

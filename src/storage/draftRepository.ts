@@ -117,6 +117,7 @@ async function buildBlankDraft(reader: Reader, target: DraftTarget): Promise<Tic
     deliveryAttemptCount: 0,
     deliveryRejectionReason: null,
     invoiceEmailStatus: 'none',
+    invoiceEmailAttemptCount: 0,
   };
 }
 

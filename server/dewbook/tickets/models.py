@@ -38,3 +38,4 @@ class TicketRow(SyncedRow, table=True):
     delivery_attempt_count: int
     delivery_rejection_reason: str | None
     invoice_email_status: str
+    invoice_email_attempt_count: int

@@ -70,6 +70,7 @@ class Ticket(SyncedRecord):
     delivery_attempt_count: int = 0
     delivery_rejection_reason: ShortText | None = None
     invoice_email_status: Literal["none", "sending", "sent", "failed"] = "none"
+    invoice_email_attempt_count: int = 0
 
 
 SERVER_OWNED_FIELDS = (
@@ -77,4 +78,5 @@ SERVER_OWNED_FIELDS = (
     "delivery_attempt_count",
     "delivery_rejection_reason",
     "invoice_email_status",
+    "invoice_email_attempt_count",
 )

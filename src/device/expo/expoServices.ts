@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import type { DeviceServices } from '../deviceServices';
 import { NativeDatePicker } from './DatePicker';
+import { expoFiles } from './files';
 import { expoHaptics } from './haptics';
 import { expoLinks } from './links';
 import { expoNetwork } from './network';
@@ -14,6 +15,7 @@ export function createExpoServices(apiUrl: string): DeviceServices {
     createId: randomUUID,
     getCurrentTime: () => new Date(),
     DatePicker: NativeDatePicker,
+    files: expoFiles,
     haptics: expoHaptics,
     links: expoLinks,
     network: expoNetwork,

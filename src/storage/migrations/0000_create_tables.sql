@@ -215,6 +215,7 @@ CREATE TABLE `tickets` (
 	`delivery_attempt_count` integer NOT NULL,
 	`delivery_rejection_reason` text,
 	`invoice_email_status` text NOT NULL,
+	`invoice_email_attempt_count` integer NOT NULL,
 	`updated_at` text NOT NULL,
 	`item_count` integer NOT NULL,
 	`search_key` text NOT NULL

@@ -31,6 +31,7 @@ export const tickets = sqliteTable(
     deliveryAttemptCount: integer().notNull(),
     deliveryRejectionReason: text(),
     invoiceEmailStatus: text().$type<Ticket['invoiceEmailStatus']>().notNull(),
+    invoiceEmailAttemptCount: integer().notNull(),
     updatedAt: text().notNull(),
     itemCount: integer().notNull(),
     searchKey: text().notNull(),

@@ -1,4 +1,4 @@
-"""Create the account and sync tables"""
+"""Create the initial tables"""
 
 import sqlalchemy as sa
 import sqlmodel.sql.sqltypes
@@ -466,6 +466,7 @@ def upgrade() -> None:
         sa.Column("delivery_attempt_count", sa.Integer(), nullable=False),
         sa.Column("delivery_rejection_reason", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("invoice_email_status", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("invoice_email_attempt_count", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(
             ["consultant_id"], ["consultant.id"], name=op.f("fk_ticket_consultant_id")
         ),
