@@ -2,17 +2,20 @@
 
 from secrets import token_hex
 
+from pwdlib.hashers.argon2 import Argon2Hasher
 from pydantic import Field
 from sqlmodel import Session
 
 from dewbook.auth.accounts import create_account
-from dewbook.auth.passwords import hash_password
 from dewbook.catalog.service import upsert_products
 from dewbook.core.schemas import ApiModel
 from dewbook.sync.service import write_records
 from dewbook_dev.seed.business import seed_business
 from dewbook_dev.seed.catalog import generate_catalog
 from dewbook_dev.seed.context import DATASET_SIZES, DatasetName
+
+# A hash states its own cost, so the real sign-in verifies these in about a millisecond.
+_low_cost_hasher = Argon2Hasher(time_cost=1, memory_cost=64, parallelism=1)
 
 
 class SeededAccount(ApiModel):
@@ -36,7 +39,7 @@ def create_seeded_account(session: Session, account: SeededAccount) -> str:
     consultant = create_account(
         session,
         company_account_id=account.company_account_id,
-        password_hash=hash_password(account.password),
+        password_hash=_low_cost_hasher.hash(account.password),
         display_name=account.display_name,
         email=account.email,
     )

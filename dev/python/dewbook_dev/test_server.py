@@ -18,7 +18,11 @@ from dewbook_dev.test_app import create_test_app
 
 
 def serve_app(app: FastAPI, database_url: str | None) -> None:
-    server = uvicorn.Server(uvicorn.Config(app, log_level="warning", timeout_graceful_shutdown=1))
+    # A test that blocks its event loop would otherwise reuse a connection that was closed as idle.
+    config = uvicorn.Config(
+        app, log_level="warning", timeout_graceful_shutdown=1, timeout_keep_alive=3600
+    )
+    server = uvicorn.Server(config)
 
     def stop_at_end_of_input() -> None:
         sys.stdin.read()

@@ -11,7 +11,8 @@ from dewbook.core.rate_limit import RateLimit
 from dewbook.core.resources import ResourcesDependency
 
 ACCOUNT_ATTEMPT_LIMIT = RateLimitItemPerMinute(10, 15)
-ADDRESS_ATTEMPT_LIMIT = RateLimitItemPerMinute(300, 15)
+# Only failures count, because many consultants can share one address at a company event.
+ADDRESS_FAILURE_LIMIT = RateLimitItemPerMinute(100, 15)
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
@@ -20,7 +21,8 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 def log_in(body: LoginRequest, request: Request, resources: ResourcesDependency) -> LoginResponse:
     """An unknown account gets the same response and rate limit as a wrong password."""
     client_address = request.client.host if request.client else "unknown"
-    RateLimit(resources, ADDRESS_ATTEMPT_LIMIT, "login-address", client_address).count_request()
+    address_limit = RateLimit(resources, ADDRESS_FAILURE_LIMIT, "login-address", client_address)
+    address_limit.check_capacity()
     account_limit = RateLimit(
         resources, ACCOUNT_ATTEMPT_LIMIT, "login-account", body.company_account_id
     )
@@ -31,6 +33,7 @@ def log_in(body: LoginRequest, request: Request, resources: ResourcesDependency)
     # Hashing runs between the two transactions, so that it holds no pooled connection.
     is_verified = verify_password(body.password, consultant.password_hash if consultant else None)
     if consultant is None or not is_verified:
+        address_limit.count_request()
         raise service.InvalidCredentialsError
 
     with begin_transaction(resources.engine) as session:

@@ -24,13 +24,20 @@ class RateLimit:
 
     def count_request(self) -> None:
         """Count one request, and raise `RateLimitError` when it exceeds the limit."""
-        if self._limiter.hit(self._limit, *self._key_parts):
-            return
-        reset_time = self._limiter.get_window_stats(self._limit, *self._key_parts).reset_time
-        raise RateLimitError(
-            f"The limit of {self._limit} is exceeded",
-            retry_after_seconds=max(1, math.ceil(reset_time - time.time())),
-        )
+        if not self._limiter.hit(self._limit, *self._key_parts):
+            raise self._create_error()
+
+    def check_capacity(self) -> None:
+        """Raise `RateLimitError` when the limit is reached, without counting a request."""
+        if not self._limiter.test(self._limit, *self._key_parts):
+            raise self._create_error()
 
     def reset_count(self) -> None:
         self._limiter.clear(self._limit, *self._key_parts)
+
+    def _create_error(self) -> RateLimitError:
+        reset_time = self._limiter.get_window_stats(self._limit, *self._key_parts).reset_time
+        return RateLimitError(
+            f"The limit of {self._limit} is exceeded",
+            retry_after_seconds=max(1, math.ceil(reset_time - time.time())),
+        )
