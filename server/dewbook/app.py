@@ -12,12 +12,14 @@ from dewbook.core.errors import ERROR_RESPONSES, register_error_handlers
 from dewbook.core.resources import create_resources
 from dewbook.core.settings import Settings
 from dewbook.health.router import router as health_router
+from dewbook.inventory.router import router as inventory_router
 from dewbook.sync.router import router as sync_router
 
 ROUTERS = [
     health_router,
     auth_router,
     sync_router,
+    inventory_router,
 ]
 
 

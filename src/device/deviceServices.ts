@@ -1,8 +1,10 @@
+import type { Camera } from './camera';
 import type { DatePicker } from './datePicker';
 import type { Files } from './files';
 import type { Haptics } from './haptics';
 import type { Links } from './links';
 import type { Network } from './network';
+import type { Notifications } from './notifications';
 import type { SecureStore } from './secureStore';
 import type { SqliteDriver } from './sqlite';
 
@@ -18,8 +20,10 @@ export interface CoreServices {
 
 /** Everything outside the app's own code. An entry point builds it and passes it in. */
 export interface DeviceServices extends CoreServices {
+  camera: Camera;
   DatePicker: DatePicker;
   files: Files;
   haptics: Haptics;
   links: Links;
+  notifications: Notifications;
 }

@@ -8,7 +8,7 @@ export type TabRoutes = {
   Today: undefined;
   Customers: undefined;
   Tickets: undefined;
-  Inventory: undefined;
+  Inventory: { view?: 'onHand' | 'toOrder' } | undefined;
   More: undefined;
 };
 
@@ -24,6 +24,14 @@ export type StackRoutes = {
   ProductPicker: DraftTarget;
   SaleComplete: { ticketId: string };
   TicketDetail: { ticketId: string };
+
+  InventoryItem: { sku: string };
+  CountStock: undefined;
+  Scanner: undefined;
+  ShipmentDetail: { number: string };
+  /** With `target`, "Add to ticket" adds to that draft. */
+  Catalog: { target?: DraftTarget } | undefined;
+  ProductDetail: { sku: string; target?: DraftTarget };
 };
 
 export type StackScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<

@@ -1,11 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { DeviceServices } from '../deviceServices';
+import { expoCamera } from './camera';
 import { NativeDatePicker } from './DatePicker';
 import { expoFiles } from './files';
 import { expoHaptics } from './haptics';
 import { expoLinks } from './links';
 import { expoNetwork } from './network';
+import { expoNotifications } from './notifications';
 import { expoSecureStore } from './secureStore';
 import { expoSqlite } from './sqlite';
 
@@ -14,11 +16,13 @@ export function createExpoServices(apiUrl: string): DeviceServices {
     apiUrl,
     createId: randomUUID,
     getCurrentTime: () => new Date(),
+    camera: expoCamera,
     DatePicker: NativeDatePicker,
     files: expoFiles,
     haptics: expoHaptics,
     links: expoLinks,
     network: expoNetwork,
+    notifications: expoNotifications,
     secureStore: expoSecureStore,
     sqlite: expoSqlite,
   };

@@ -6,6 +6,7 @@ from dewbook.sync.unit_of_work import UnitOfWork
 from dewbook_dev.seed.catalog import generate_catalog
 from dewbook_dev.seed.context import DATASET_SIZES, DatasetName, SeedContext
 from dewbook_dev.seed.customers import seed_customers
+from dewbook_dev.seed.incoming_shipment import seed_incoming_shipment
 from dewbook_dev.seed.inventory import seed_inventory
 from dewbook_dev.seed.tickets import TAX_RATE_PPM, seed_tickets
 
@@ -20,6 +21,7 @@ def seed_business(unit: UnitOfWork, dataset: DatasetName, seed: int) -> None:
     customers = seed_customers(context)
     tickets = seed_tickets(context, customers, products)
     seed_inventory(context, products, tickets)
+    seed_incoming_shipment(unit, products)
 
 
 def _seed_profile(unit: UnitOfWork) -> None:
