@@ -17,6 +17,13 @@ export type StackRoutes = {
 
   /** Without `customerId`, creates a customer. */
   CustomerForm: { customerId?: string } | undefined;
+  CustomerDetail: { customerId: string };
+  CustomerProducts: { customerId: string };
+  ContactImport: undefined;
+  /** Without `noteId`, creates a note. */
+  NoteForm: { customerId: string; noteId?: string };
+  /** Without `reminderId`, creates a reminder, for `customerId` when that is given. */
+  ReminderForm: { reminderId?: string; customerId?: string } | undefined;
 
   /** With `ticketId`, changes that draft's customer. Otherwise starts a new ticket. */
   TicketCustomer: { ticketId?: string } | undefined;

@@ -1,12 +1,21 @@
-import { count, sql } from 'drizzle-orm';
+import { and, between, count, eq, gte, lt, ne, or, type SQL, sql } from 'drizzle-orm';
 
+import { type CustomerFilter, EMPTY_CUSTOMER_FILTER } from '../domain/customerFilter';
+import { type DateRange, toTimestampBounds } from '../domain/dateRange';
+import { type ContactPoints, DuplicateIndex, getPhoneSuffix } from '../domain/duplicateIndex';
 import type { Customer } from '../domain/records';
 import type { Reader, Transaction } from './database';
-import { deleteRecords, type RecordValues, saveRecord, updateRecord } from './localWrites';
+import {
+  deleteRecords,
+  type RecordValues,
+  saveRecord,
+  saveRecords,
+  updateRecord,
+} from './localWrites';
 import { getRecord } from './recordStore';
-import { customers } from './schema/customers';
+import { customers, customerTags, tags } from './schema/customers';
 import { tickets } from './schema/tickets';
-import { matchSearchText, selectScalar } from './sqlHelpers';
+import { matchAnyValue, matchSearchText, selectScalar } from './sqlHelpers';
 
 export type CustomerDetails = Omit<Customer, 'id' | 'remoteId' | 'createdAt' | 'updatedAt'>;
 export type NewCustomer = Partial<CustomerDetails> & Pick<Customer, 'firstName'>;
@@ -14,10 +23,17 @@ export type NewCustomer = Partial<CustomerDetails> & Pick<Customer, 'firstName'>
 export interface CustomerSummary extends Pick<Customer, 'id' | 'firstName' | 'lastName'> {
   sortKey: string;
   lastOrderDate: string | null;
+  tagNames: string[];
 }
 
-export interface CustomerQuery {
+export type CustomerContact = Pick<Customer, 'id' | 'firstName' | 'lastName' | 'phones' | 'email'>;
+
+export interface CustomerCriteria {
   searchText: string;
+  filter?: CustomerFilter;
+}
+
+export interface CustomerQuery extends CustomerCriteria {
   limit: number;
 }
 
@@ -26,29 +42,109 @@ export const lastOrderDate = selectScalar<string | null>(
   sql`select max(${tickets.saleDate}) from ${tickets} where ${tickets.customerId} = ${customers.id} and ${tickets.status} = 'completed'`,
 );
 
+const tagNames = selectScalar<string>(
+  sql`select json_group_array(${tags.name} order by lower(${tags.name})) from ${customerTags} join ${tags} on ${tags.id} = ${customerTags.tagId} where ${customerTags.customerId} = ${customers.id} and ${customerTags.isActive} = 1`,
+).mapWith((json: string): string[] => JSON.parse(json));
+
 export const customerSummaryFields = {
   id: customers.id,
   firstName: customers.firstName,
   lastName: customers.lastName,
   sortKey: customers.sortKey,
   lastOrderDate,
+  tagNames,
 };
 
-export function listCustomers(
-  { db }: Reader,
-  { searchText, limit }: CustomerQuery,
-): Promise<CustomerSummary[]> {
+const contactFields = {
+  id: customers.id,
+  firstName: customers.firstName,
+  lastName: customers.lastName,
+  phones: customers.phones,
+  email: customers.email,
+};
+
+/** The condition on `customers` rows for a search text and a filter. */
+export function matchCustomers({
+  searchText,
+  filter = EMPTY_CUSTOMER_FILTER,
+}: CustomerCriteria): SQL | undefined {
+  const { tagIds, orderDateRange, profileDateRange } = filter;
+  return and(
+    matchSearchText(customers.searchKey, searchText),
+    profileDateRange ? matchProfileDate(profileDateRange) : undefined,
+    tagIds.length > 0 ? matchAnyTag(tagIds) : undefined,
+    orderDateRange ? matchOrderDate(orderDateRange) : undefined,
+  );
+}
+
+function matchProfileDate(range: DateRange): SQL | undefined {
+  const { startAt, endAt } = toTimestampBounds(range);
+  return and(gte(customers.createdAt, startAt), lt(customers.createdAt, endAt));
+}
+
+function matchAnyTag(tagIds: string[]): SQL {
+  const isMatchingLink = and(
+    matchAnyValue(customerTags.tagId, tagIds),
+    eq(customerTags.isActive, true),
+  );
+  return sql`${customers.id} in (select ${customerTags.customerId} from ${customerTags} where ${isMatchingLink})`;
+}
+
+function matchOrderDate({ startDate, endDate }: DateRange): SQL {
+  const isMatchingTicket = and(
+    eq(tickets.customerId, customers.id),
+    eq(tickets.status, 'completed'),
+    between(tickets.saleDate, startDate, endDate),
+  );
+  return sql`exists (select 1 from ${tickets} where ${isMatchingTicket})`;
+}
+
+export function listCustomers({ db }: Reader, query: CustomerQuery): Promise<CustomerSummary[]> {
   return db
     .select(customerSummaryFields)
     .from(customers)
-    .where(matchSearchText(customers.searchKey, searchText))
+    .where(matchCustomers(query))
     .orderBy(customers.sortKey)
-    .limit(limit);
+    .limit(query.limit);
 }
 
-export async function countCustomers({ db }: Reader): Promise<number> {
-  const row = await db.select({ customerCount: count() }).from(customers).get();
+export function countCustomers(reader: Reader): Promise<number> {
+  return countMatchingCustomers(reader, { searchText: '' });
+}
+
+export async function countMatchingCustomers(
+  { db }: Reader,
+  criteria: CustomerCriteria,
+): Promise<number> {
+  const row = await db
+    .select({ customerCount: count() })
+    .from(customers)
+    .where(matchCustomers(criteria))
+    .get();
   return row?.customerCount ?? 0;
+}
+
+/** Lists every customer's phones and email, for a `DuplicateIndex`. */
+export function listCustomerContacts({ db }: Reader): Promise<CustomerContact[]> {
+  return db.select(contactFields).from(customers);
+}
+
+/** Returns a customer other than `excludedId` who has one of `phones`, or `email`. */
+export async function findDuplicateCustomer(
+  { db }: Reader,
+  { phones, email, excludedId = '' }: ContactPoints & { excludedId?: string },
+): Promise<CustomerContact | null> {
+  const suffixes = phones.flatMap((phone) => getPhoneSuffix(phone) ?? []);
+  const isCandidate = or(
+    ...suffixes.map((suffix) => matchSearchText(customers.searchKey, suffix)),
+    email ? matchSearchText(customers.searchKey, email) : undefined,
+  );
+  if (!isCandidate) return null;
+  const candidates = await db
+    .select(contactFields)
+    .from(customers)
+    .where(and(isCandidate, ne(customers.id, excludedId)));
+  return new DuplicateIndex(candidates).findDuplicate({ phones, email }) ?? null;
 }
 
 export function getCustomer(reader: Reader, customerId: string): Promise<Customer | null> {
@@ -83,6 +179,16 @@ export async function createCustomer(
   const customer = buildCustomer(transaction, details);
   await saveRecord(transaction, 'customer', customer);
   return customer.id;
+}
+
+/** Returns the new IDs, in the order of `detailsList`. */
+export async function createCustomers(
+  transaction: Transaction,
+  detailsList: readonly NewCustomer[],
+): Promise<string[]> {
+  const newCustomers = detailsList.map((details) => buildCustomer(transaction, details));
+  await saveRecords(transaction, 'customer', newCustomers);
+  return newCustomers.map(({ id }) => id);
 }
 
 export function updateCustomer(

@@ -1,3 +1,4 @@
+import BookUser from 'lucide-react-native/icons/book-user';
 import Plus from 'lucide-react-native/icons/plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useCallback, useState } from 'react';
@@ -5,11 +6,12 @@ import { useCallback, useState } from 'react';
 import { Button } from '../../components/Button';
 import { FloatingButton } from '../../components/FloatingButton';
 import { TabHeader } from '../../components/Headers';
+import { IconButton } from '../../components/IconButton';
 import { MessageView } from '../../components/MessageView';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
+import { EMPTY_CUSTOMER_FILTER, isFilterActive } from '../../domain/customerFilter';
 import { formatInteger } from '../../domain/text';
 import { useLocalQuery, usePagedQuery } from '../../hooks/useLocalQuery';
 import { useToday } from '../../hooks/useToday';
@@ -17,36 +19,47 @@ import type { TabScreenProps } from '../../navigation/routes';
 import { countCustomers, listCustomers } from '../../storage/customerRepository';
 import { getSectionLetter } from './customerList.model';
 import { CustomerRow } from './CustomerRow';
+import { CustomerSearchBar } from './filter/CustomerSearchBar';
 
 export function CustomerListScreen({ navigation }: TabScreenProps<'Customers'>) {
   const today = useToday();
   const [searchText, setSearchText] = useState('');
-  const customers = usePagedQuery(listCustomers, { searchText });
+  const [filter, setFilter] = useState(EMPTY_CUSTOMER_FILTER);
+  const customers = usePagedQuery(listCustomers, { searchText, filter });
   const { data: customerCount } = useLocalQuery(countCustomers);
-  const isBookEmpty = customerCount === 0 && searchText === '';
+  const isNarrowed = searchText !== '' || isFilterActive(filter);
+  const isBookEmpty = customerCount === 0 && !isNarrowed;
   const countText =
     customerCount === undefined ? undefined : `${formatInteger(customerCount)} in your book`;
 
   const addCustomer = () => navigation.navigate('CustomerForm');
+  const importCustomers = () => navigation.navigate('ContactImport');
   const openCustomer = useCallback(
     (customerId: string) => navigation.navigate('CustomerForm', { customerId }),
     [navigation],
   );
 
+  function clearFilters(): void {
+    setSearchText('');
+    setFilter(EMPTY_CUSTOMER_FILTER);
+  }
+
   return (
     <Screen
       header={
         <>
-          <TabHeader
-            title="Customers"
-            subtitle={isBookEmpty ? 'Your book starts here' : countText}
-          />
+          <TabHeader title="Customers" subtitle={isBookEmpty ? 'Your book starts here' : countText}>
+            {!isBookEmpty && (
+              <IconButton icon={BookUser} label="Import" isLabelVisible onPress={importCustomers} />
+            )}
+          </TabHeader>
           <OfflineBanner />
           {!isBookEmpty && (
-            <SearchField
-              placeholder="Search by name"
+            <CustomerSearchBar
               searchText={searchText}
               onSearch={setSearchText}
+              filter={filter}
+              onFilter={setFilter}
             />
           )}
         </>
@@ -59,15 +72,16 @@ export function CustomerListScreen({ navigation }: TabScreenProps<'Customers'>) 
         renderItem={(customer) => (
           <CustomerRow customer={customer} today={today} onPress={openCustomer} />
         )}
-        onClearFilters={searchText ? () => setSearchText('') : undefined}
+        onClearFilters={isNarrowed ? clearFilters : undefined}
         hasFloatingButton
         emptyView={
           <MessageView
             icon={UsersRound}
-            title="No customers yet"
-            message="A first name is all you need to start."
+            title="No customers yet — add or import"
+            message="Bring them in from your phone’s contacts or a spreadsheet."
           >
-            <Button label="Add" icon={Plus} onPress={addCustomer} />
+            <Button label="Add" icon={Plus} variant="tonal" onPress={addCustomer} />
+            <Button label="Import" icon={BookUser} onPress={importCustomers} />
           </MessageView>
         }
       />
