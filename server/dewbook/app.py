@@ -8,11 +8,14 @@ from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 
 from dewbook.auth.router import router as auth_router
+from dewbook.core.celery_app import create_celery_app
 from dewbook.core.errors import ERROR_RESPONSES, register_error_handlers
 from dewbook.core.resources import create_resources
 from dewbook.core.settings import Settings
 from dewbook.health.router import router as health_router
 from dewbook.inventory.router import router as inventory_router
+from dewbook.outbound.kannel import create_kannel_gateway
+from dewbook.outbound.sms import SmsGateway
 from dewbook.sync.router import router as sync_router
 
 ROUTERS = [
@@ -40,10 +43,12 @@ def create_routes() -> FastAPI:
     return app
 
 
-def create_app(settings: Settings | None = None) -> FastAPI:
+def create_app(settings: Settings | None = None, sms_gateway: SmsGateway | None = None) -> FastAPI:
     settings = settings or Settings()
     app = create_routes()
     app.state.resources = create_resources(settings)
+    app.state.celery_app = create_celery_app(settings)
+    app.state.sms_gateway = sms_gateway or create_kannel_gateway(settings)
     app.add_middleware(GZipMiddleware, compresslevel=1)
     if settings.cors_origin_regex:
         app.add_middleware(
@@ -58,4 +63,5 @@ def create_app(settings: Settings | None = None) -> FastAPI:
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     yield
+    app.state.celery_app.close()
     app.state.resources.close()

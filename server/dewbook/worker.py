@@ -8,11 +8,21 @@ from dewbook.auth.tasks import register_auth_tasks
 from dewbook.core.celery_app import create_celery_app
 from dewbook.core.resources import Resources, create_resources
 from dewbook.core.settings import Settings
+from dewbook.outbound.dispatcher import Dispatcher
+from dewbook.outbound.kannel import create_kannel_gateway
+from dewbook.outbound.kinds import MessageKind
+from dewbook.outbound.sms import SmsGateway
+from dewbook.outbound.tasks import register_outbound_tasks
+
+MESSAGE_KINDS: list[MessageKind] = []
 
 
-def create_worker(resources: Resources) -> Celery:
+def create_worker(resources: Resources, sms_gateway: SmsGateway | None = None) -> Celery:
     celery_app = create_celery_app(resources.settings)
     register_auth_tasks(celery_app, resources)
+    sms_gateway = sms_gateway or create_kannel_gateway(resources.settings)
+    dispatcher = Dispatcher(resources, sms_gateway, MESSAGE_KINDS)
+    register_outbound_tasks(celery_app, resources.settings, dispatcher)
     return celery_app
 
 

@@ -1,7 +1,8 @@
 from alembic import context
 from sqlmodel import SQLModel
 
-import dewbook.app  # noqa: F401  (registers every table in SQLModel.metadata)
+import dewbook.app
+import dewbook.worker  # noqa: F401  (both register tables in SQLModel.metadata)
 from dewbook.core.database import create_database_engine
 from dewbook.core.settings import DatabaseSettings
 

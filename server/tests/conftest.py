@@ -1,6 +1,8 @@
 import pytest
 from fastapi.testclient import TestClient
 
+from dewbook_dev.capture.store import CaptureStore
+from dewbook_dev.capture.worker import run_capturing_worker
 from dewbook_dev.databases import use_temporary_database
 from dewbook_dev.test_app import create_test_app
 from tests.device import Device, create_account
@@ -39,3 +41,15 @@ def account(client):
 @pytest.fixture
 def device(client, account):
     return Device(client, account)
+
+
+@pytest.fixture(scope="module")
+def worker(settings):
+    """A real Celery worker whose mail and texts go to `captured`."""
+    with run_capturing_worker(settings):
+        yield
+
+
+@pytest.fixture
+def captured(resources):
+    return CaptureStore(resources)

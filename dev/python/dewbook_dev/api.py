@@ -2,9 +2,9 @@
 
 from fastapi import FastAPI
 
-from dewbook.app import create_app
+from dewbook_dev.capture.api import create_capturing_app
 from dewbook_dev.databases import create_dev_settings
 
 
 def create_dev_app() -> FastAPI:
-    return create_app(create_dev_settings())
+    return create_capturing_app(create_dev_settings())

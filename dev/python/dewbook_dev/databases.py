@@ -27,6 +27,11 @@ def create_dev_settings(**overrides: Any) -> Settings:
         "redis_url": os.environ.get("REDIS_URL", DEFAULT_REDIS_URL),
         "redis_key_prefix": "dewbook_dev",
         "jwt_secret": "dewbook-development-secret-not-for-production",
+        "public_url": f"http://localhost:{int(os.environ.get('DEV_PORT', 8081)) + 1}",
+        # The dev worker starts its own SMTP receiver.
+        "smtp_host": "127.0.0.1",
+        "smtp_security": "none",
+        "mail_from_address": "mail@dewbook.example.com",
         # The browser preview has another origin than the API.
         "cors_origin_regex": ".*",
     }

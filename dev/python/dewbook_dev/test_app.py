@@ -2,11 +2,12 @@
 
 from fastapi import APIRouter, FastAPI
 
-from dewbook.app import create_app
 from dewbook.core.database import begin_transaction
 from dewbook.core.resources import ResourcesDependency
 from dewbook.core.settings import Settings
 from dewbook_dev.accounts import SeededAccount, create_seeded_account
+from dewbook_dev.capture.api import create_capturing_app
+from dewbook_dev.capture.store import CapturedMessage, CaptureStore
 
 router = APIRouter(prefix="/test")
 
@@ -18,7 +19,12 @@ def create_test_account(account: SeededAccount, resources: ResourcesDependency) 
     return account
 
 
+@router.get("/captured-messages")
+def list_captured_messages(recipient: str, resources: ResourcesDependency) -> list[CapturedMessage]:
+    return CaptureStore(resources).list_messages(recipient)
+
+
 def create_test_app(settings: Settings) -> FastAPI:
-    app = create_app(settings)
+    app = create_capturing_app(settings)
     app.include_router(router)
     return app

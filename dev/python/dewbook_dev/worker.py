@@ -1,15 +1,14 @@
-"""The real Celery worker and scheduler with dev settings."""
+"""The real Celery worker and scheduler with dev settings, an SMTP receiver and the SMS stand-in."""
 
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
-from dewbook.core.resources import create_resources
-from dewbook.worker import create_worker
+from dewbook_dev.capture.worker import create_capturing_worker
 from dewbook_dev.databases import create_dev_settings
 
 if __name__ == "__main__":
-    with TemporaryDirectory() as directory:
+    with TemporaryDirectory() as directory, create_capturing_worker(create_dev_settings()) as app:
         schedule_path = Path(directory) / "schedule"
-        create_worker(create_resources(create_dev_settings())).worker_main(
-            ["--quiet", "worker", "--beat", f"--schedule={schedule_path}", "--concurrency=2"]
+        app.worker_main(
+            ["--quiet", "worker", "--beat", f"--schedule={schedule_path}", "--pool=threads"]
         )

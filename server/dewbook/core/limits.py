@@ -16,6 +16,17 @@ MAX_AMOUNT_CENTS = 9_999_999
 MAX_QUANTITY = 9999
 MAX_LINE_COUNT = 500
 MAX_RATE_PPM = 1_000_000
+MAX_RECIPIENT_COUNT = 200
+MAX_EMAIL_BODY_LENGTH = 5000
+MAX_SMS_BODY_LENGTH = 500
+FIRST_NAME_PLACEHOLDER = "{firstName}"
+PLACEHOLDER_PATTERN = r"\{+[^{}\n]*\}+"
+# The alphabet of GSM 03.38. An extension character takes two septets.
+GSM_BASIC_CHARACTERS = (
+    "@£$¥èéùìòÇ\nØø\rÅåΔ_ΦΓΛΩΠΨΣΘΞÆæßÉ !\"#¤%&'()*+,-./0123456789:;<=>?"
+    "¡ABCDEFGHIJKLMNOPQRSTUVWXYZÄÖÑÜ§¿abcdefghijklmnopqrstuvwxyzäöñüà"
+)
+GSM_EXTENSION_CHARACTERS = "\f^{}\\[~]|€"
 MAX_PUSH_CHANGE_COUNT = 500
 MAX_PULL_PAGE_SIZE = 10_000
 

@@ -248,6 +248,43 @@ def upgrade() -> None:
         op.f("ix_note_consultant_id_version"), "note", ["consultant_id", "version"], unique=False
     )
     op.create_table(
+        "outbound_message",
+        sa.Column("consultant_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("kind", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("channel", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("reference_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column(
+            "content", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("attachment_filename", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("attachment_media_type", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("attachment_data", sa.LargeBinary(), nullable=True),
+        sa.Column("status", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("error_code", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["consultant_id"], ["consultant.id"], name=op.f("fk_outbound_message_consultant_id")
+        ),
+        sa.PrimaryKeyConstraint("consultant_id", "id", name=op.f("pk_outbound_message")),
+    )
+    op.create_index(
+        op.f("ix_outbound_message_consultant_id_created_at"),
+        "outbound_message",
+        ["consultant_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_outbound_message_due_at"),
+        "outbound_message",
+        ["due_at"],
+        unique=False,
+        postgresql_where=sa.text("due_at IS NOT NULL"),
+    )
+    op.create_table(
         "payment",
         sa.Column("consultant_id", sa.Uuid(as_uuid=False), nullable=False),
         sa.Column("version", sa.BigInteger(), nullable=False),
