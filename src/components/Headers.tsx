@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 
+import { useGoBack } from '../hooks/useGoBack';
 import { IconButton } from './IconButton';
 import { Stack } from './Stack';
 import { Text } from './Text';
@@ -32,12 +32,12 @@ export function TabHeader({ title, subtitle, children }: HeaderProps) {
 }
 
 export function BackButton({ isClose }: { isClose?: boolean }) {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   return (
     <IconButton
       icon={isClose ? X : ChevronLeft}
       label={isClose ? 'Close' : 'Back'}
-      onPress={navigation.goBack}
+      onPress={goBack}
     />
   );
 }

@@ -18,6 +18,11 @@ export function reviseAmounts(draft: Ticket, changes: AmountChanges): Ticket {
   return { ...revised, ...calculateTicketTotals(revised) };
 }
 
+/** A discontinued product stays sellable while she has stock of it. */
+export function isProductSellable(product: { isActive: boolean; onHand: number }): boolean {
+  return product.isActive || product.onHand > 0;
+}
+
 export function createLine(id: string, product: Product, wholesaleDiscountPpm: number): TicketLine {
   return {
     id,
@@ -39,6 +44,19 @@ export function addLine(draft: Ticket, line: TicketLine): Ticket {
     throw new RuleError(`A ticket holds up to ${MAX_LINE_COUNT} products. Start another one.`);
   }
   return reviseAmounts(draft, { lines: [...draft.lines, line] });
+}
+
+/** Makes the draft hold at least `line.quantity` of the line's SKU. */
+export function raiseLineQuantity(draft: Ticket, line: TicketLine): Ticket {
+  const quantity = line.quantity - (draft.lines.find(({ sku }) => sku === line.sku)?.quantity ?? 0);
+  return quantity > 0 ? addLine(draft, { ...line, quantity }) : draft;
+}
+
+/** Puts a removed line back at `index`, unless its SKU has been added again. */
+export function restoreLine(draft: Ticket, line: TicketLine, index: number): Ticket {
+  if (draft.lines.some(({ sku }) => sku === line.sku)) return raiseLineQuantity(draft, line);
+  const lines = [...draft.lines.slice(0, index), line, ...draft.lines.slice(index)];
+  return reviseAmounts(draft, { lines });
 }
 
 export function updateLine(

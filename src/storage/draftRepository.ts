@@ -1,32 +1,41 @@
 /** A draft is stored from its first line on, so that an abandoned ticket uses no number. */
 import { and, desc, eq, gte, lt, sql } from 'drizzle-orm';
 
+import { pickChangedValues } from '../domain/changedValues';
 import { formatFullName } from '../domain/personName';
 import type { Product, Ticket } from '../domain/records';
 import { RuleError } from '../domain/ruleError';
-import { addLine, createLine, formatTicketNumber } from '../domain/ticketDraft';
+import { isPrepaidWebOrder } from '../domain/ticketBalance';
+import { addLine, createLine, formatTicketNumber, isProductSellable } from '../domain/ticketDraft';
 import { getCustomer } from './customerRepository';
 import type { Reader, Transaction } from './database';
 import { defineLocalValue, getLocalValue, setLocalValue } from './localValues';
 import { deleteRecords, saveRecord } from './localWrites';
+import { getLastPayment, getPaidCents } from './paymentRepository';
+import { getStockedProducts } from './productRepository';
 import { getProfile } from './profileRepository';
 import { getRecord } from './recordStore';
+import { tombstones } from './schema/sync';
 import { tickets } from './schema/tickets';
 
 /** Identifies the ticket in the editor. `customerId` applies until the draft is stored. */
 export interface DraftTarget {
   ticketId: string;
   customerId: string;
+  /** Replaces the profile's default tax rate in a draft that is not yet stored. */
+  taxRatePpm?: number;
 }
 
 const LAST_TICKET_SEQUENCE = defineLocalValue('lastTicketSequence', 0);
 
-/** Returns the stored ticket, else a blank draft, or null when the customer is deleted too. */
+/** Returns the stored ticket, else a blank draft, or null when either it or its customer is deleted. */
 export async function getTicketOrBlankDraft(
   reader: Reader,
   target: DraftTarget,
 ): Promise<Ticket | null> {
-  return (await getRecord(reader, 'ticket', target.ticketId)) ?? buildBlankDraft(reader, target);
+  const ticket =
+    (await getRecord(reader, 'ticket', target.ticketId)) ?? (await buildBlankDraft(reader, target));
+  return ticket && preselectPaymentMethod(reader, ticket);
 }
 
 export async function editDraft(
@@ -35,11 +44,12 @@ export async function editDraft(
 ): Promise<void> {
   const storedDraft = await getRecord(transaction, 'ticket', target.ticketId);
   const draft = storedDraft ?? (await buildBlankDraft(transaction, target));
-  if (!draft) throw new RuleError('This customer was deleted. Choose another one.');
+  if (!draft) throw new RuleError('This ticket or its customer was deleted.');
   if (draft.status !== 'draft') throw new RuleError('This ticket is already completed.');
 
   const editedDraft = applyEdit(draft);
   if (storedDraft) {
+    await validatePrepaidEdit(transaction, storedDraft, editedDraft);
     await saveRecord(transaction, 'ticket', editedDraft);
   } else if (editedDraft.lines.length > 0) {
     await saveRecord(transaction, 'ticket', { ...editedDraft, createdAt: transaction.now });
@@ -56,6 +66,17 @@ export async function addProductToDraft(
   await editDraft(transaction, { target, applyEdit: (draft) => addLine(draft, line) });
 }
 
+export async function addSkuToDraft(
+  transaction: Transaction,
+  { target, sku }: { target: DraftTarget; sku: string },
+): Promise<void> {
+  const [product] = await getStockedProducts(transaction, [sku]);
+  if (!product || !isProductSellable(product)) {
+    throw new RuleError('That product is discontinued, and you have none on hand.');
+  }
+  await addProductToDraft(transaction, { target, product });
+}
+
 /** Assigns the draft to `target.customerId`. */
 export async function changeDraftCustomer(
   transaction: Transaction,
@@ -63,8 +84,20 @@ export async function changeDraftCustomer(
 ): Promise<void> {
   const customer = await getCustomer(transaction, target.customerId);
   if (!customer) throw new RuleError('This customer was deleted. Choose another one.');
-  const customerFields = { customerId: customer.id, customerName: formatFullName(customer) };
+  const customerFields = {
+    customerId: customer.id,
+    customerName: formatFullName(customer),
+    paymentMethod: null,
+    paymentNote: null,
+  };
   await editDraft(transaction, { target, applyEdit: (draft) => ({ ...draft, ...customerFields }) });
+}
+
+/** Refuses a ticket that another device has completed in the meantime. */
+export async function deleteDraft(transaction: Transaction, ticketId: string): Promise<void> {
+  const ticket = await getRecord(transaction, 'ticket', ticketId);
+  if (ticket && ticket.status !== 'draft') throw new RuleError('This ticket is already completed.');
+  await deleteRecords(transaction, 'ticket', [ticketId]);
 }
 
 /** Deletes the drafts that this installation numbered and that have no line left. */
@@ -83,7 +116,32 @@ export async function deleteEmptyDrafts(transaction: Transaction): Promise<void>
   );
 }
 
+/** Preselects the customer's last payment method in a draft that has none. */
+async function preselectPaymentMethod(reader: Reader, ticket: Ticket): Promise<Ticket> {
+  if (ticket.status !== 'draft' || ticket.paymentMethod !== null) return ticket;
+  const payment = await getLastPayment(reader, ticket.customerId);
+  return payment ? { ...ticket, paymentMethod: payment.method, paymentNote: payment.note } : ticket;
+}
+
+async function validatePrepaidEdit(reader: Reader, draft: Ticket, edited: Ticket): Promise<void> {
+  const { paymentMethod, paymentNote, ...fixedFields } = edited;
+  if (Object.keys(pickChangedValues(draft, fixedFields)).length === 0) return;
+  if (isPrepaidWebOrder(draft, await getPaidCents(reader, draft.id))) {
+    throw new RuleError('This order was paid online. Start a new ticket for anything else.');
+  }
+}
+
+async function isTicketDeleted({ db }: Reader, ticketId: string): Promise<boolean> {
+  const tombstone = await db
+    .select()
+    .from(tombstones)
+    .where(and(eq(tombstones.entity, 'ticket'), eq(tombstones.entityId, ticketId)))
+    .get();
+  return tombstone !== undefined;
+}
+
 async function buildBlankDraft(reader: Reader, target: DraftTarget): Promise<Ticket | null> {
+  if (await isTicketDeleted(reader, target.ticketId)) return null;
   const customer = await getCustomer(reader, target.customerId);
   if (!customer) return null;
   const profile = await getProfile(reader);
@@ -99,7 +157,7 @@ async function buildBlankDraft(reader: Reader, target: DraftTarget): Promise<Tic
     subtotalCents: 0,
     discountCents: 0,
     discountRatePpm: null,
-    taxRatePpm: profile.defaultTaxRatePpm ?? 0,
+    taxRatePpm: target.taxRatePpm ?? profile.defaultTaxRatePpm ?? 0,
     taxCents: 0,
     shippingCents: 0,
     totalCents: 0,

@@ -33,6 +33,7 @@ export async function completeTicket(
       completedAt: transaction.now,
       saleDate: transaction.today,
       paymentMethod: method,
+      paymentNote: method === 'other' ? draft.paymentNote : null,
       lines: draft.lines.map((line) => ({ ...line, backorderedQuantity: line.quantity })),
     },
     draft.lines.map(({ id }) => id),
@@ -53,6 +54,22 @@ export async function completeTicket(
       completionId,
     });
   }
+}
+
+/** Takes a line's backordered units from stock, as many as are on hand. A repeat has no effect. */
+export async function fulfillBackorder(
+  transaction: Transaction,
+  { ticketId, lineId }: { ticketId: string; lineId: string },
+): Promise<void> {
+  const sale = await requireTicket(transaction, ticketId);
+  const line = sale.lines.find(({ id }) => id === lineId);
+  if (!line?.backorderedQuantity) return;
+  const onHandBySku = await getOnHandQuantities(transaction, [line.sku]);
+  if (!onHandBySku.get(line.sku)) {
+    throw new RuleError('None on hand. Add the shipment or correct the count first.');
+  }
+  const occurredAt = await getMovementTime(transaction, [line.sku]);
+  await saveRecord(transaction, 'ticket', deductStock(sale, [lineId], onHandBySku, occurredAt));
 }
 
 /** Voids a completed ticket and restores its stock. A repeat has no effect. */

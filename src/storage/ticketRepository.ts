@@ -1,11 +1,12 @@
-import { and, between, count, desc, eq, sql } from 'drizzle-orm';
+import { and, between, count, desc, eq, gt, gte, lte, type SQL, sql } from 'drizzle-orm';
 
-import type { Ticket, TicketStatus } from '../domain/records';
+import type { Payment, PaymentMethod, Ticket, TicketStatus } from '../domain/records';
+import { isUnpaid } from './balanceRepository';
 import type { Reader } from './database';
-import { getPaidCents, paidCents } from './paymentRepository';
+import { listPayments, paidCents } from './paymentRepository';
 import { getStockedProducts, type StockedProduct } from './productRepository';
 import { getRecord } from './recordStore';
-import { tickets } from './schema/tickets';
+import { payments, ticketLines, tickets } from './schema/tickets';
 import { matchSearchText } from './sqlHelpers';
 
 export interface TicketSummary extends Pick<
@@ -16,10 +17,25 @@ export interface TicketSummary extends Pick<
   paidCents: number;
 }
 
-export interface TicketQuery {
+export interface TicketFilter {
   searchText?: string;
   status?: TicketStatus;
   customerId?: string;
+  /** The first and last `saleDate`, both inclusive. */
+  startDate?: string | null;
+  endDate?: string | null;
+  /** Completed, with a balance due. */
+  isUnpaid?: boolean;
+  hasDiscount?: boolean;
+  source?: Ticket['source'];
+  deliveryOrderStatus?: Ticket['deliveryOrderStatus'];
+  /** Has a payment by this method. */
+  paymentMethod?: PaymentMethod;
+  /** Has a line with this SKU. */
+  sku?: string;
+}
+
+export interface TicketQuery extends TicketFilter {
   limit: number;
 }
 
@@ -27,12 +43,34 @@ export interface TicketDetails {
   ticket: Ticket;
   /** A line's product is missing when its SKU is not in the catalog. */
   productsBySku: Record<string, StockedProduct>;
+  payments: Payment[];
   paidCents: number;
 }
 
 export interface SalesSummary {
   ticketCount: number;
   totalCents: number;
+}
+
+function matchFilter(filter: TicketFilter): SQL | undefined {
+  const { status, customerId, startDate, endDate, source, paymentMethod, sku } = filter;
+  const { deliveryOrderStatus } = filter;
+  return and(
+    matchSearchText(tickets.searchKey, filter.searchText ?? ''),
+    status && eq(tickets.status, status),
+    source && eq(tickets.source, source),
+    deliveryOrderStatus && eq(tickets.deliveryOrderStatus, deliveryOrderStatus),
+    customerId ? eq(tickets.customerId, customerId) : undefined,
+    startDate ? gte(tickets.saleDate, startDate) : undefined,
+    endDate ? lte(tickets.saleDate, endDate) : undefined,
+    filter.isUnpaid ? isUnpaid : undefined,
+    filter.hasDiscount ? gt(tickets.discountCents, 0) : undefined,
+    paymentMethod &&
+      sql`exists (select 1 from ${payments} where ${payments.ticketId} = ${tickets.id} and ${payments.method} = ${paymentMethod})`,
+    sku
+      ? sql`exists (select 1 from ${ticketLines} where ${ticketLines.ticketId} = ${tickets.id} and ${ticketLines.sku} = ${sku})`
+      : undefined,
+  );
 }
 
 export function listTickets({ db }: Reader, query: TicketQuery): Promise<TicketSummary[]> {
@@ -50,15 +88,18 @@ export function listTickets({ db }: Reader, query: TicketQuery): Promise<TicketS
       paidCents,
     })
     .from(tickets)
-    .where(
-      and(
-        matchSearchText(tickets.searchKey, query.searchText ?? ''),
-        query.status && eq(tickets.status, query.status),
-        query.customerId ? eq(tickets.customerId, query.customerId) : undefined,
-      ),
-    )
+    .where(matchFilter(query))
     .orderBy(desc(tickets.saleDate), desc(tickets.createdAt))
     .limit(query.limit);
+}
+
+export async function countTickets({ db }: Reader, filter: TicketFilter): Promise<number> {
+  const row = await db
+    .select({ ticketCount: count() })
+    .from(tickets)
+    .where(matchFilter(filter))
+    .get();
+  return row?.ticketCount ?? 0;
 }
 
 export async function countTicketsByStatus({ db }: Reader): Promise<Record<TicketStatus, number>> {
@@ -92,10 +133,12 @@ export async function loadTicketDetails(reader: Reader, ticket: Ticket): Promise
     reader,
     ticket.lines.map(({ sku }) => sku),
   );
+  const ticketPayments = await listPayments(reader, ticket.id);
   return {
     ticket,
     productsBySku: Object.fromEntries(products.map((product) => [product.sku, product])),
-    paidCents: await getPaidCents(reader, ticket.id),
+    payments: ticketPayments,
+    paidCents: ticketPayments.reduce((sum, { amountCents }) => sum + amountCents, 0),
   };
 }
 
