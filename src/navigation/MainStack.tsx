@@ -1,11 +1,14 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { CustomerFormScreen } from '../screens/customers/form/CustomerFormScreen';
+import { BalanceListScreen } from '../screens/tickets/balances/BalanceListScreen';
 import { TicketDetailScreen } from '../screens/tickets/detail/TicketDetailScreen';
 import { ProductPickerScreen } from '../screens/tickets/editor/ProductPickerScreen';
 import { SaleCompleteScreen } from '../screens/tickets/editor/SaleCompleteScreen';
 import { TicketCustomerScreen } from '../screens/tickets/editor/TicketCustomerScreen';
 import { TicketEditorScreen } from '../screens/tickets/editor/TicketEditorScreen';
+import { useEmptyDraftCleanup } from '../screens/tickets/editor/useEmptyDraftCleanup';
+import { FilteredTicketsScreen } from '../screens/tickets/list/FilteredTicketsScreen';
 import { MainTabs } from './MainTabs';
 import type { StackRoutes } from './routes';
 
@@ -16,6 +19,7 @@ const SLIDE_UP = { animation: 'slide_from_bottom' } as const;
 const FADE = { animation: 'fade' } as const;
 
 export function MainStack() {
+  useEmptyDraftCleanup();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={MainTabs} />
@@ -27,6 +31,8 @@ export function MainStack() {
       <Stack.Screen name="ProductPicker" component={ProductPickerScreen} options={FADE} />
       <Stack.Screen name="SaleComplete" component={SaleCompleteScreen} options={FADE} />
       <Stack.Screen name="TicketDetail" component={TicketDetailScreen} />
+      <Stack.Screen name="FilteredTickets" component={FilteredTicketsScreen} />
+      <Stack.Screen name="BalanceList" component={BalanceListScreen} />
     </Stack.Navigator>
   );
 }

@@ -3,7 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { CustomerListScreen } from '../screens/customers/CustomerListScreen';
 import { InventoryListScreen } from '../screens/inventory/InventoryListScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
-import { TicketListScreen } from '../screens/tickets/TicketListScreen';
+import { TicketListScreen } from '../screens/tickets/list/TicketListScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';

@@ -3,6 +3,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { DraftTarget } from '../storage/draftRepository';
+import type { TicketFilter } from '../storage/ticketRepository';
 
 export type TabRoutes = {
   Today: undefined;
@@ -26,11 +27,14 @@ export type StackRoutes = {
   ReminderForm: { reminderId?: string; customerId?: string } | undefined;
 
   /** With `ticketId`, changes that draft's customer. Otherwise starts a new ticket. */
-  TicketCustomer: { ticketId?: string } | undefined;
+  TicketCustomer: { ticketId?: string; sku?: string; taxRatePpm?: number } | undefined;
   TicketEditor: DraftTarget;
   ProductPicker: DraftTarget;
   SaleComplete: { ticketId: string };
+  /** Opens the editor instead when the ticket is a draft. */
   TicketDetail: { ticketId: string };
+  FilteredTickets: { title: string; query: TicketFilter };
+  BalanceList: undefined;
 
   InventoryItem: { sku: string };
   CountStock: undefined;

@@ -1,7 +1,12 @@
 /** Fills a draft from an earlier ticket. Discontinued products that are out of stock are omitted. */
 import type { TicketLine } from '../domain/records';
 import { RuleError } from '../domain/ruleError';
-import { createLine, isProductSellable, raiseLineQuantity, reviseAmounts } from '../domain/ticketDraft';
+import {
+  createLine,
+  isProductSellable,
+  raiseLineQuantity,
+  reviseAmounts,
+} from '../domain/ticketDraft';
 import type { Transaction } from './database';
 import { type DraftTarget, editDraft } from './draftRepository';
 import { getStockedProducts } from './productRepository';

@@ -41,7 +41,7 @@ export async function getTicketOrBlankDraft(
 export async function editDraft(
   transaction: Transaction,
   { target, applyEdit }: { target: DraftTarget; applyEdit: (draft: Ticket) => Ticket },
-): Promise<void> {
+): Promise<{ previousDraft: Ticket; editedDraft: Ticket }> {
   const storedDraft = await getRecord(transaction, 'ticket', target.ticketId);
   const draft = storedDraft ?? (await buildBlankDraft(transaction, target));
   if (!draft) throw new RuleError('This ticket or its customer was deleted.');
@@ -55,6 +55,7 @@ export async function editDraft(
     await saveRecord(transaction, 'ticket', { ...editedDraft, createdAt: transaction.now });
     await setLocalValue(transaction, LAST_TICKET_SEQUENCE, parseSequence(draft.number));
   }
+  return { previousDraft: draft, editedDraft };
 }
 
 export async function addProductToDraft(
@@ -117,10 +118,12 @@ export async function deleteEmptyDrafts(transaction: Transaction): Promise<void>
 }
 
 /** Preselects the customer's last payment method in a draft that has none. */
-async function preselectPaymentMethod(reader: Reader, ticket: Ticket): Promise<Ticket> {
+export async function preselectPaymentMethod(reader: Reader, ticket: Ticket): Promise<Ticket> {
   if (ticket.status !== 'draft' || ticket.paymentMethod !== null) return ticket;
   const payment = await getLastPayment(reader, ticket.customerId);
-  return payment ? { ...ticket, paymentMethod: payment.method, paymentNote: payment.note } : ticket;
+  if (!payment) return ticket;
+  const paymentNote = payment.method === 'other' ? payment.note : null;
+  return { ...ticket, paymentMethod: payment.method, paymentNote };
 }
 
 async function validatePrepaidEdit(reader: Reader, draft: Ticket, edited: Ticket): Promise<void> {

@@ -23,6 +23,12 @@ export interface PurchaseHistoryQuery {
   limit: number;
 }
 
+export interface Suggestions {
+  kind: 'purchaseHistory' | 'bestSellers';
+  products: StockedProduct[];
+}
+
+const SUGGESTION_COUNT = 12;
 /** Best sellers come from this many of the latest sales, which bounds the query's cost. */
 const BEST_SELLER_TICKET_COUNT = 200;
 
@@ -49,7 +55,7 @@ export function listPurchaseHistory(
 }
 
 /** Returns the best sellers that are in stock, followed by other products in stock. */
-export async function listBestSellers(reader: Reader, limit: number): Promise<StockedProduct[]> {
+async function listBestSellers(reader: Reader, limit: number): Promise<StockedProduct[]> {
   const { db } = reader;
   const recentTicketIds = db
     .select({ id: tickets.id })
@@ -75,6 +81,15 @@ export async function listBestSellers(reader: Reader, limit: number): Promise<St
   });
   const otherProducts = inStock.filter(({ sku }) => !bestSellers.some((item) => item.sku === sku));
   return [...bestSellers, ...otherProducts].slice(0, limit);
+}
+
+/** Returns what the customer bought before, or the best sellers when there is nothing to rebuy. */
+export async function getSuggestions(reader: Reader, customerId: string): Promise<Suggestions> {
+  const limit = SUGGESTION_COUNT;
+  const history = await listPurchaseHistory(reader, { customerId, isSellableOnly: true, limit });
+  return history.length > 0
+    ? { kind: 'purchaseHistory', products: history }
+    : { kind: 'bestSellers', products: await listBestSellers(reader, limit) };
 }
 
 /** Returns the lines of the customer's latest completed ticket. */

@@ -11,12 +11,14 @@ import { getMovementTime, getOnHandQuantities } from './stockRepository';
 export interface Checkout {
   ticketId: string;
   method: CheckoutMethod;
+  /** Names an `other` method, such as Venmo. */
+  note?: string | null;
 }
 
 /** Completes a draft, moves its stock and records its payment. A repeat has no effect. */
 export async function completeTicket(
   transaction: Transaction,
-  { ticketId, method }: Checkout,
+  { ticketId, method, note = null }: Checkout,
 ): Promise<void> {
   const draft = await requireTicket(transaction, ticketId);
   if (draft.status !== 'draft') return;
@@ -33,7 +35,7 @@ export async function completeTicket(
       completedAt: transaction.now,
       saleDate: transaction.today,
       paymentMethod: method,
-      paymentNote: method === 'other' ? draft.paymentNote : null,
+      paymentNote: method === 'other' ? note : null,
       lines: draft.lines.map((line) => ({ ...line, backorderedQuantity: line.quantity })),
     },
     draft.lines.map(({ id }) => id),

@@ -1,6 +1,6 @@
 import { and, between, count, desc, eq, gt, gte, lte, type SQL, sql } from 'drizzle-orm';
 
-import type { Payment, PaymentMethod, Ticket, TicketStatus } from '../domain/records';
+import type { Customer, Payment, PaymentMethod, Ticket, TicketStatus } from '../domain/records';
 import { isUnpaid } from './balanceRepository';
 import type { Reader } from './database';
 import { listPayments, paidCents } from './paymentRepository';
@@ -41,6 +41,8 @@ export interface TicketQuery extends TicketFilter {
 
 export interface TicketDetails {
   ticket: Ticket;
+  /** Null when the customer is deleted. */
+  customer: Customer | null;
   /** A line's product is missing when its SKU is not in the catalog. */
   productsBySku: Record<string, StockedProduct>;
   payments: Payment[];
@@ -136,6 +138,7 @@ export async function loadTicketDetails(reader: Reader, ticket: Ticket): Promise
   const ticketPayments = await listPayments(reader, ticket.id);
   return {
     ticket,
+    customer: await getRecord(reader, 'customer', ticket.customerId),
     productsBySku: Object.fromEntries(products.map((product) => [product.sku, product])),
     payments: ticketPayments,
     paidCents: ticketPayments.reduce((sum, { amountCents }) => sum + amountCents, 0),

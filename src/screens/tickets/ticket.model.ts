@@ -1,5 +1,10 @@
 import type { BadgeProps } from '../../components/Badge';
-import type { CheckoutMethod, Ticket } from '../../domain/records';
+import type { Option } from '../../components/SegmentedControl';
+import { formatMoney } from '../../domain/money';
+import { splitFullName } from '../../domain/personName';
+import type { CheckoutMethod, Payment, PaymentMethod, Ticket } from '../../domain/records';
+import { formatCount } from '../../domain/text';
+import { calculateBalanceDueCents } from '../../domain/ticketBalance';
 
 export const CHECKOUT_METHOD_LABELS: Record<CheckoutMethod, string> = {
   cash: 'Cash',
@@ -9,22 +14,41 @@ export const CHECKOUT_METHOD_LABELS: Record<CheckoutMethod, string> = {
   later: 'Later',
 };
 
+export const CHECKOUT_METHOD_OPTIONS = Object.entries(CHECKOUT_METHOD_LABELS).map(
+  ([value, label]) => ({ value: value as CheckoutMethod, label }),
+);
+
+export const PAYMENT_METHOD_OPTIONS = CHECKOUT_METHOD_OPTIONS.filter(
+  (option): option is Option<PaymentMethod> => option.value !== 'later',
+);
+
+export const DEFAULT_PAYMENT_METHOD: PaymentMethod = 'cash';
+
 export function getStatusBadge(
   ticket: Pick<Ticket, 'status' | 'totalCents'>,
   paidCents: number,
 ): BadgeProps {
   if (ticket.status === 'draft') return { label: 'Draft', tone: 'info' };
   if (ticket.status === 'voided') return { label: 'Voided', tone: 'neutral' };
-  return paidCents < ticket.totalCents
+  return calculateBalanceDueCents(ticket, paidCents) > 0
     ? { label: 'Unpaid', tone: 'warning' }
     : { label: 'Completed', tone: 'success' };
 }
 
+export function getCustomerFirstName({ customerName }: Pick<Ticket, 'customerName'>): string {
+  return splitFullName(customerName).firstName;
+}
+
+/** Returns "Paid by card", "Paid by Venmo", "$20.00 to pay later" or "Paid". */
 export function describePayment(
-  ticket: Pick<Ticket, 'paymentMethod' | 'totalCents'>,
-  paidCents: number,
+  balanceDueCents: number,
+  lastPayment: Pick<Payment, 'method' | 'note'> | undefined,
 ): string {
-  if (paidCents < ticket.totalCents) return 'To pay later';
-  const method = ticket.paymentMethod;
-  return method === null || method === 'other' || method === 'later' ? 'Paid' : `Paid by ${method}`;
+  if (balanceDueCents > 0) return `${formatMoney(balanceDueCents)} to pay later`;
+  const methodText = lastPayment?.method === 'other' ? lastPayment.note : lastPayment?.method;
+  return methodText ? `Paid by ${methodText}` : 'Paid';
+}
+
+export function describeOmittedLines(omittedLineCount: number): string {
+  return `Left off ${formatCount(omittedLineCount, 'discontinued product')} that you have run out of.`;
 }

@@ -224,4 +224,5 @@ CREATE TABLE `tickets` (
 CREATE INDEX `tickets_by_date` ON `tickets` (`sale_date`,`created_at`,`search_key`);--> statement-breakpoint
 CREATE INDEX `tickets_by_status` ON `tickets` (`status`,`sale_date`,`created_at`);--> statement-breakpoint
 CREATE INDEX `tickets_by_customer` ON `tickets` (`customer_id`,`status`,`sale_date`);--> statement-breakpoint
+CREATE INDEX `tickets_by_total` ON `tickets` (`status`,`id`,`total_cents`);--> statement-breakpoint
 CREATE INDEX `tickets_by_number` ON `tickets` (`number`);

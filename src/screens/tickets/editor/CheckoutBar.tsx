@@ -1,70 +1,98 @@
 import { useNavigation } from '@react-navigation/native';
-import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import { StyleSheet } from 'react-native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState } from 'react';
 
 import { Button } from '../../../components/Button';
+import { ValueSheet } from '../../../components/form/ValueSheet';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useSnackbar } from '../../../components/SnackbarProvider';
 import { Stack } from '../../../components/Stack';
 import { formatMoney } from '../../../domain/money';
-import type { CheckoutMethod, Ticket } from '../../../domain/records';
+import type { Ticket } from '../../../domain/records';
 import { getDiscountError } from '../../../domain/ticketDraft';
-import { useServices } from '../../../hooks/appContext';
-import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
-import { useLocalWrite } from '../../../hooks/useLocalWrite';
-import type { StackRoutes } from '../../../navigation/routes';
-import { completeTicket, requireTicket } from '../../../storage/saleRepository';
-import { CHECKOUT_METHOD_LABELS } from '../ticket.model';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
+import { paymentNoteField } from '../paymentFields';
+import { CHECKOUT_METHOD_OPTIONS, DEFAULT_PAYMENT_METHOD } from '../ticket.model';
 import type { EditDraft } from './useDraftEditor';
 
-const DEFAULT_METHOD = 'cash';
-const METHOD_OPTIONS = Object.entries(CHECKOUT_METHOD_LABELS).map(([value, label]) => ({
-  value: value as CheckoutMethod,
-  label,
-}));
+interface PaymentChoiceProps {
+  ticket: Ticket;
+  editDraft: EditDraft;
+}
 
-export function CheckoutBar({ ticket, editDraft }: { ticket: Ticket; editDraft: EditDraft }) {
-  const navigation = useNavigation<NativeStackNavigationProp<StackRoutes>>();
-  const { haptics } = useServices();
-  const writeLocally = useLocalWrite();
+interface CheckoutBarProps extends PaymentChoiceProps {
+  paidCents: number;
+  onComplete(): void;
+}
+
+export function CheckoutBar({ ticket, paidCents, editDraft, onComplete }: CheckoutBarProps) {
+  const navigation = useNavigation();
   const showSnackbar = useSnackbar();
-  const ticketId = ticket.id;
-
-  const [completeSale] = useExclusiveAction(async () => {
-    const { isSaved } = await writeLocally(async (transaction) => {
-      // The stored draft has the method that she tapped last, even if it is not rendered yet.
-      const { paymentMethod } = await requireTicket(transaction, ticketId);
-      await completeTicket(transaction, { ticketId, method: paymentMethod ?? DEFAULT_METHOD });
-    });
-    if (!isSaved) return;
-    haptics.playEffect('success');
-    navigation.replace('SaleComplete', { ticketId });
-  });
+  const isNarrow = useIsNarrow();
+  const isPaid = paidCents > 0 && paidCents >= ticket.totalCents;
 
   function closeDraft(): void {
+    if (!navigation.isFocused()) return;
     navigation.goBack();
     showSnackbar(`Draft ${ticket.number} saved`);
   }
 
   return (
     <>
-      <SegmentedControl
-        label="Payment method"
-        options={METHOD_OPTIONS}
-        value={ticket.paymentMethod ?? DEFAULT_METHOD}
-        onChange={(paymentMethod) => editDraft((draft) => ({ ...draft, paymentMethod }))}
-      />
+      {!isPaid && <PaymentChoice ticket={ticket} editDraft={editDraft} />}
       <Stack direction="row" gap="sm">
-        <Button label="Save draft" variant="tonal" onPress={closeDraft} />
         <Button
-          label={`Complete · ${formatMoney(ticket.totalCents)}`}
-          isDisabled={getDiscountError(ticket) !== null}
-          onPress={completeSale}
-          style={styles.completeButton}
+          label={isNarrow ? 'Save' : 'Save draft'}
+          accessibilityLabel="Save draft"
+          variant="tonal"
+          onPress={closeDraft}
         />
+        <Stack flex={1}>
+          <Button
+            label={`Complete · ${isPaid ? 'Paid' : formatMoney(ticket.totalCents - paidCents)}`}
+            isDisabled={getDiscountError(ticket) !== null}
+            onPress={onComplete}
+          />
+        </Stack>
       </Stack>
     </>
   );
 }
 
-const styles = StyleSheet.create({ completeButton: { flex: 1 } });
+function PaymentChoice({ ticket, editDraft }: PaymentChoiceProps) {
+  const [isNoteSheetOpen, setIsNoteSheetOpen] = useState(false);
+  const { paymentMethod, paymentNote } = ticket;
+  return (
+    <>
+      {paymentMethod === 'other' && (
+        <Button
+          label={paymentNote ? `Paid by ${paymentNote}` : 'Add a note, like Venmo'}
+          icon={Pencil}
+          variant="text"
+          isCompact
+          onPress={() => setIsNoteSheetOpen(true)}
+        />
+      )}
+      <SegmentedControl
+        label="Payment method"
+        options={CHECKOUT_METHOD_OPTIONS}
+        value={paymentMethod ?? DEFAULT_PAYMENT_METHOD}
+        onChange={(method) =>
+          editDraft((draft) => ({ ...draft, paymentMethod: method, paymentNote }))
+        }
+      />
+      {isNoteSheetOpen && (
+        <ValueSheet
+          title="Other payment"
+          initialText={paymentNote ?? ''}
+          schema={paymentNoteField}
+          field={{ label: 'Paid by', placeholder: 'Venmo, Zelle, gift certificate' }}
+          onSave={(note) =>
+            editDraft((draft) => ({ ...draft, paymentMethod: 'other', paymentNote: note }))
+          }
+          onClose={() => setIsNoteSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

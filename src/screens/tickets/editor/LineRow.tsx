@@ -10,41 +10,71 @@ import { formatMoney } from '../../../domain/money';
 import { formatProductName } from '../../../domain/productText';
 import type { TicketLine } from '../../../domain/records';
 import { joinDetails } from '../../../domain/text';
-import { changeLineQuantity } from '../../../domain/ticketDraft';
+import { changeLineQuantity, updateLine } from '../../../domain/ticketDraft';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import type { StockedProduct } from '../../../storage/productRepository';
+import { SwipeToRemove } from './SwipeToRemove';
 import type { EditDraft } from './useDraftEditor';
 
 interface LineRowProps {
   line: TicketLine;
   product: StockedProduct | undefined;
+  isReadOnly: boolean;
   editDraft: EditDraft;
   onOpen(line: TicketLine): void;
 }
 
-export const LineRow = memo(function LineRow({ line, product, editDraft, onOpen }: LineRowProps) {
-  const onHand = product?.onHand ?? 0;
+export const LineRow = memo(function LineRow({
+  line,
+  product,
+  isReadOnly,
+  editDraft,
+  onOpen,
+}: LineRowProps) {
+  const isNarrow = useIsNarrow();
+  const content = {
+    title: line.name,
+    subtitle: joinDetails(line.shade ?? product?.sizeLabel, formatMoney(line.unitPriceCents)),
+    children: <StockNote quantity={line.quantity} onHand={product?.onHand ?? 0} />,
+  };
+  const image = <ProductImage product={product} />;
+  if (isReadOnly) {
+    const quantity = <Text variant="amount">{`× ${line.quantity}`}</Text>;
+    return <Row {...content} leading={image} trailing={quantity} />;
+  }
   return (
-    <Row
-      leading={<ProductImage product={product} />}
-      title={line.name}
-      subtitle={joinDetails(line.shade ?? product?.sizeLabel, formatMoney(line.unitPriceCents))}
-      accessibilityHint="Changes the price or quantity"
-      onPress={() => onOpen(line)}
-      control={
-        <Stepper
-          itemName={formatProductName(line)}
-          value={line.quantity}
-          onStep={(delta) => editDraft((draft) => changeLineQuantity(draft, line.id, delta))}
-        />
-      }
+    <SwipeToRemove
+      onRemove={() => editDraft((draft) => updateLine(draft, line.id, { quantity: 0 }))}
     >
-      {line.quantity > onHand ? (
-        <Stack direction="row">
-          <Badge label={`Only ${onHand} on hand`} tone="warning" />
-        </Stack>
-      ) : (
-        <Text variant="caption" color="textMuted">{`${onHand} on hand`}</Text>
-      )}
-    </Row>
+      <Row
+        {...content}
+        leading={!isNarrow && image}
+        accessibilityHint="Changes the price or quantity"
+        onPress={() => onOpen(line)}
+        control={<LineStepper line={line} editDraft={editDraft} />}
+      />
+    </SwipeToRemove>
   );
 });
+
+export function LineStepper({ line, editDraft }: Pick<LineRowProps, 'line' | 'editDraft'>) {
+  return (
+    <Stepper
+      itemName={formatProductName(line)}
+      value={line.quantity}
+      onStep={(delta) => editDraft((draft) => changeLineQuantity(draft, line.id, delta))}
+    />
+  );
+}
+
+/** The on-hand count, as a warning when `quantity` exceeds it. */
+export function StockNote({ quantity, onHand }: { quantity: number; onHand: number }) {
+  if (quantity <= onHand) {
+    return <Text variant="caption" color="textMuted">{`${onHand} on hand`}</Text>;
+  }
+  return (
+    <Stack direction="row">
+      <Badge label={`Only ${onHand} on hand`} tone="warning" />
+    </Stack>
+  );
+}

@@ -1,66 +1,90 @@
 import Package from 'lucide-react-native/icons/package';
-import Plus from 'lucide-react-native/icons/plus';
-import { memo, useCallback, useState } from 'react';
+import PackageSearch from 'lucide-react-native/icons/package-search';
+import { useEffect, useState } from 'react';
 
-import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
 import { StackHeader } from '../../../components/Headers';
 import { MessageView } from '../../../components/MessageView';
-import { ProductImage } from '../../../components/ProductImage';
 import { QueryList } from '../../../components/QueryList';
-import { IconTile, Row } from '../../../components/Row';
+import { QueryScreen } from '../../../components/QueryScreen';
 import { Screen } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
-import { Stack } from '../../../components/Stack';
-import { Stepper } from '../../../components/Stepper';
-import { formatMoney } from '../../../domain/money';
-import { formatProductName, getVariantLabel } from '../../../domain/productText';
-import type { TicketLine } from '../../../domain/records';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import type { Ticket } from '../../../domain/records';
 import { formatCount, joinDetails } from '../../../domain/text';
-import { changeLineQuantity, countItems } from '../../../domain/ticketDraft';
-import { useServices } from '../../../hooks/appContext';
+import { countItems } from '../../../domain/ticketDraft';
+import { useGoBack } from '../../../hooks/useGoBack';
 import { useLocalQuery, usePagedQuery } from '../../../hooks/useLocalQuery';
-import { useLocalWrite } from '../../../hooks/useLocalWrite';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { addProductToDraft, getTicketOrBlankDraft } from '../../../storage/draftRepository';
-import { listSellableProducts, type StockedProduct } from '../../../storage/productRepository';
-import { type EditDraft, useDraftEditor } from './useDraftEditor';
+import type { Reader } from '../../../storage/database';
+import { type DraftTarget, getTicketOrBlankDraft } from '../../../storage/draftRepository';
+import { listSellableProducts } from '../../../storage/productRepository';
+import { ProductOption } from './ProductOption';
+import { useAddProduct } from './useAddProduct';
+import { useDraftEditor } from './useDraftEditor';
+
+const SCOPE_OPTIONS = [
+  { value: true, label: 'In stock' },
+  { value: false, label: 'All' },
+];
+
+interface PickerData {
+  draft: Ticket;
+  hasStock: boolean;
+}
+
+async function loadPickerData(reader: Reader, target: DraftTarget): Promise<PickerData | null> {
+  const draft = await getTicketOrBlankDraft(reader, target);
+  const firstInStock = { searchText: '', isInStockOnly: true, limit: 1 };
+  return (
+    draft && { draft, hasStock: (await listSellableProducts(reader, firstInStock)).length > 0 }
+  );
+}
 
 export function ProductPickerScreen({ navigation, route }: StackScreenProps<'ProductPicker'>) {
-  const target = route.params;
-  const { haptics } = useServices();
-  const writeLocally = useLocalWrite();
-  const editDraft = useDraftEditor(target);
-  const [searchText, setSearchText] = useState('');
-  const products = usePagedQuery(listSellableProducts, { searchText, isInStockOnly: false });
-  const { data: draft } = useLocalQuery(getTicketOrBlankDraft, target);
-  const itemCount = draft ? countItems(draft) : 0;
-
-  const addProduct = useCallback(
-    (product: StockedProduct) => {
-      haptics.playEffect('selection');
-      void writeLocally((transaction) => addProductToDraft(transaction, { target, product }));
-    },
-    [haptics, target, writeLocally],
+  const query = useLocalQuery(loadPickerData, route.params);
+  const status = query.data?.draft.status ?? 'draft';
+  useEffect(() => {
+    if (status !== 'draft' && navigation.isFocused()) navigation.goBack();
+  }, [navigation, status]);
+  return (
+    <QueryScreen title="Add products" query={query}>
+      {(data) => <ProductPicker {...data} target={route.params} />}
+    </QueryScreen>
   );
+}
+
+function ProductPicker({ target, draft, hasStock }: PickerData & { target: DraftTarget }) {
+  const goBack = useGoBack();
+  const editDraft = useDraftEditor(target);
+  const addProduct = useAddProduct(target);
+  const [searchText, setSearchText] = useState('');
+  const [isInStockOnly, setIsInStockOnly] = useState(hasStock);
+  const products = usePagedQuery(listSellableProducts, { searchText, isInStockOnly });
+  const itemCount = countItems(draft);
 
   return (
     <Screen
       header={
         <>
-          <StackHeader title="Add products" subtitle={draft?.customerName} />
+          <StackHeader title="Add products" subtitle={draft.customerName} />
           <SearchField
             placeholder="Product, shade or item number"
             searchText={searchText}
             onSearch={setSearchText}
+          />
+          <SegmentedControl
+            label="Products to show"
+            options={SCOPE_OPTIONS}
+            value={isInStockOnly}
+            onChange={setIsInStockOnly}
           />
         </>
       }
       footer={
         <Button
           label={joinDetails('Done', itemCount > 0 && formatCount(itemCount, 'item'))}
-          onPress={navigation.goBack}
+          onPress={goBack}
         />
       }
     >
@@ -71,61 +95,30 @@ export function ProductPickerScreen({ navigation, route }: StackScreenProps<'Pro
         renderItem={(product) => (
           <ProductOption
             product={product}
-            line={draft?.lines.find(({ sku }) => sku === product.sku)}
+            line={draft.lines.find(({ sku }) => sku === product.sku)}
             onAdd={addProduct}
             editDraft={editDraft}
           />
         )}
-        onClearFilters={searchText ? () => setSearchText('') : undefined}
+        onClearFilters={searchText && !isInStockOnly ? () => setSearchText('') : undefined}
         emptyView={
-          <MessageView
-            icon={Package}
-            title="No products yet"
-            message="Your company's catalog appears here as soon as they publish it."
-          />
+          isInStockOnly ? (
+            <MessageView
+              icon={PackageSearch}
+              title={searchText ? 'Not in your stock' : 'Nothing in stock'}
+              message="You can still sell it now and hand it over when it arrives."
+            >
+              <Button label="Look in all products" onPress={() => setIsInStockOnly(false)} />
+            </MessageView>
+          ) : (
+            <MessageView
+              icon={Package}
+              title="No products yet"
+              message="Your company's catalog appears here as soon as they publish it."
+            />
+          )
         }
       />
     </Screen>
   );
 }
-
-interface ProductOptionProps {
-  product: StockedProduct;
-  line: TicketLine | undefined;
-  onAdd(product: StockedProduct): void;
-  editDraft: EditDraft;
-}
-
-const ProductOption = memo(function ProductOption({
-  product,
-  line,
-  onAdd,
-  editDraft,
-}: ProductOptionProps) {
-  const stockText = product.onHand > 0 ? `${product.onHand} on hand` : 'None on hand';
-  return (
-    <Card>
-      <Row
-        leading={<ProductImage product={product} />}
-        title={product.name}
-        subtitle={joinDetails(getVariantLabel(product), formatMoney(product.retailPriceCents))}
-        aria-label={`Add ${formatProductName(product)}, ${formatMoney(product.retailPriceCents)}, ${stockText}`}
-        onPress={() => onAdd(product)}
-        trailing={!line && <IconTile icon={Plus} />}
-        control={
-          line && (
-            <Stepper
-              itemName={formatProductName(line)}
-              value={line.quantity}
-              onStep={(delta) => editDraft((draft) => changeLineQuantity(draft, line.id, delta))}
-            />
-          )
-        }
-      >
-        <Stack direction="row">
-          <Badge label={stockText} tone={product.onHand > 0 ? 'success' : 'neutral'} />
-        </Stack>
-      </Row>
-    </Card>
-  );
-});

@@ -14,42 +14,56 @@ import { Screen, ScrollContent } from '../../../components/Screen';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { formatMoney } from '../../../domain/money';
-import { splitFullName } from '../../../domain/personName';
 import { formatProductName } from '../../../domain/productText';
 import { formatCount, joinDetails } from '../../../domain/text';
+import { calculateBalanceDueCents } from '../../../domain/ticketBalance';
 import { countItems } from '../../../domain/ticketDraft';
+import { useGoBack } from '../../../hooks/useGoBack';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { getTicketDetails } from '../../../storage/ticketRepository';
 import { createStylesHook } from '../../../theme/themeContext';
-import { describePayment } from '../ticket.model';
+import { describePayment, getCustomerFirstName } from '../ticket.model';
+import { useStartTicket } from '../useStartTicket';
 
 export function SaleCompleteScreen({ navigation, route }: StackScreenProps<'SaleComplete'>) {
   const styles = useStyles();
   const { ticketId } = route.params;
+  const goBack = useGoBack();
+  const startTicket = useStartTicket('replace');
+  const isNarrow = useIsNarrow();
   return (
     <QueryScreen title="Ticket" query={useLocalQuery(getTicketDetails, ticketId)}>
-      {({ ticket, paidCents }) => (
+      {({ ticket, payments, paidCents }) => (
         <Screen
           footer={
             <Stack direction="row" gap="sm">
               <Button
                 label="Done"
                 variant="tonal"
-                onPress={navigation.goBack}
-                style={styles.button}
+                onPress={goBack}
+                style={isNarrow ? styles.narrowButton : styles.button}
               />
               <Button
                 label="Next guest"
                 icon={UserRoundPlus}
-                onPress={() => navigation.replace('TicketCustomer')}
+                onPress={() =>
+                  startTicket({
+                    taxRatePpm: ticket.source === 'app' ? ticket.taxRatePpm : undefined,
+                  })
+                }
                 style={styles.button}
               />
             </Stack>
           }
         >
           <ScrollContent>
-            <Stack gap="sm" align="center" style={styles.summary}>
+            <Stack
+              gap="sm"
+              align="center"
+              style={[styles.summary, isNarrow && styles.narrowSummary]}
+            >
               <View role="img" aria-label="Sale completed" style={styles.checkCircle}>
                 <Icon glyph={Check} color="success" size={48} />
               </View>
@@ -59,7 +73,7 @@ export function SaleCompleteScreen({ navigation, route }: StackScreenProps<'Sale
               <Text color="textMuted" align="center">
                 {joinDetails(
                   ticket.customerName,
-                  describePayment(ticket, paidCents),
+                  describePayment(calculateBalanceDueCents(ticket, paidCents), payments.at(-1)),
                   ticket.number,
                 )}
               </Text>
@@ -71,8 +85,8 @@ export function SaleCompleteScreen({ navigation, route }: StackScreenProps<'Sale
                   key={line.id}
                   icon={PackageOpen}
                   tone="warning"
-                  title={`You owe ${splitFullName(ticket.customerName).firstName} ${line.backorderedQuantity} ${formatProductName(line)}.`}
-                  message="It's noted on this ticket."
+                  title={`You owe ${getCustomerFirstName(ticket)} ${line.backorderedQuantity} ${formatProductName(line)}.`}
+                  message="It's on your To order list."
                 />
               ))}
             <RowGroup>
@@ -93,6 +107,7 @@ export function SaleCompleteScreen({ navigation, route }: StackScreenProps<'Sale
 
 const useStyles = createStylesHook(({ colors, radii, spacing }) => ({
   summary: { paddingTop: 2 * spacing.xxl, paddingBottom: spacing.xl },
+  narrowSummary: { paddingTop: spacing.xl, paddingBottom: spacing.md },
   checkCircle: {
     width: 88,
     height: 88,
@@ -103,4 +118,5 @@ const useStyles = createStylesHook(({ colors, radii, spacing }) => ({
     backgroundColor: colors.successTint,
   },
   button: { flex: 1 },
+  narrowButton: { paddingHorizontal: spacing.xl },
 }));

@@ -1,5 +1,5 @@
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import { Card } from '../../../components/Card';
 import { StackHeader } from '../../../components/Headers';
@@ -9,39 +9,37 @@ import { IconTile, Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
 import { splitFullName } from '../../../domain/personName';
-import { useServices } from '../../../hooks/appContext';
 import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
 import { usePagedQuery } from '../../../hooks/useLocalQuery';
 import { useLocalWrite } from '../../../hooks/useLocalWrite';
 import { useToday } from '../../../hooks/useToday';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { createCustomer, listCustomers } from '../../../storage/customerRepository';
+import { createCustomer } from '../../../storage/customerRepository';
 import { changeDraftCustomer } from '../../../storage/draftRepository';
+import { listRecentCustomers } from '../../../storage/recentCustomerRepository';
 import { CustomerRow } from '../../customers/CustomerRow';
+import { useStartTicket } from '../useStartTicket';
 
 export function TicketCustomerScreen({ navigation, route }: StackScreenProps<'TicketCustomer'>) {
-  const ticketId = route.params?.ticketId;
+  const { ticketId, sku, taxRatePpm } = route.params ?? {};
   const today = useToday();
-  const { createId } = useServices();
   const writeLocally = useLocalWrite();
+  const startTicket = useStartTicket('replace');
   const [searchText, setSearchText] = useState('');
-  const customers = usePagedQuery(listCustomers, { searchText });
+  const customers = usePagedQuery(listRecentCustomers, { searchText });
   const typedName = searchText.trim();
 
-  const selectCustomer = useCallback(
-    async (customerId: string) => {
-      if (!ticketId)
-        return navigation.replace('TicketEditor', { ticketId: createId(), customerId });
-      const target = { ticketId, customerId };
-      const { isSaved } = await writeLocally((transaction) =>
-        changeDraftCustomer(transaction, target),
-      );
-      if (isSaved) navigation.popTo('TicketEditor', target);
-    },
-    [createId, navigation, ticketId, writeLocally],
-  );
+  async function selectCustomer(customerId: string): Promise<void> {
+    if (!ticketId) return startTicket({ customerId, sku, taxRatePpm });
+    const target = { ticketId, customerId, taxRatePpm };
+    const { isSaved } = await writeLocally((transaction) =>
+      changeDraftCustomer(transaction, target),
+    );
+    if (isSaved && navigation.isFocused()) navigation.popTo('TicketEditor', target);
+  }
 
   const [addCustomer] = useExclusiveAction(async () => {
+    if (!navigation.isFocused()) return;
     const result = await writeLocally((transaction) =>
       createCustomer(transaction, splitFullName(typedName)),
     );
@@ -79,6 +77,7 @@ export function TicketCustomerScreen({ navigation, route }: StackScreenProps<'Ti
       <QueryList
         source={customers}
         getKey={({ id }) => id}
+        getSectionTitle={({ lastOrderDate }) => (lastOrderDate ? 'Recent' : 'No orders yet')}
         renderItem={(customer) => (
           <CustomerRow customer={customer} today={today} onPress={selectCustomer} />
         )}

@@ -1,0 +1,36 @@
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+
+import { Button } from '../../../components/Button';
+import { StackHeader } from '../../../components/Headers';
+import { MessageView } from '../../../components/MessageView';
+import { Screen } from '../../../components/Screen';
+import { formatCount } from '../../../domain/text';
+import { useGoBack } from '../../../hooks/useGoBack';
+import { useLocalQuery } from '../../../hooks/useLocalQuery';
+import type { StackScreenProps } from '../../../navigation/routes';
+import { countTickets } from '../../../storage/ticketRepository';
+import { TicketList } from './TicketList';
+
+/** The tickets behind a count or a figure on another screen. */
+export function FilteredTicketsScreen({ route }: StackScreenProps<'FilteredTickets'>) {
+  const { title, query: filter } = route.params;
+  const goBack = useGoBack();
+  const { data: ticketCount } = useLocalQuery(countTickets, filter);
+  const subtitle = ticketCount ? formatCount(ticketCount, 'ticket') : undefined;
+  return (
+    <Screen header={<StackHeader title={title} subtitle={subtitle} />}>
+      <TicketList
+        filter={filter}
+        emptyView={
+          <MessageView
+            icon={ReceiptText}
+            title="No tickets here"
+            message="The Tickets tab has all of your tickets."
+          >
+            <Button label="Go back" variant="tonal" onPress={goBack} />
+          </MessageView>
+        }
+      />
+    </Screen>
+  );
+}

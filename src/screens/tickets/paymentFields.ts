@@ -1,0 +1,20 @@
+import * as z from 'zod/mini';
+
+import { createOptionalTextField, moneyField } from '../../domain/formFields';
+import { MAX_SHORT_TEXT_LENGTH } from '../../domain/limits.generated';
+import { formatMoney } from '../../domain/money';
+
+export const paymentNoteField = createOptionalTextField(MAX_SHORT_TEXT_LENGTH);
+
+export function createPaymentSchema(balanceDueCents: number) {
+  return z.object({
+    amountCents: moneyField.check(
+      z.refine((cents) => cents > 0, 'Enter the amount that she paid'),
+      z.refine(
+        (cents) => cents <= balanceDueCents,
+        `The balance is ${formatMoney(balanceDueCents)}`,
+      ),
+    ),
+    note: paymentNoteField,
+  });
+}
