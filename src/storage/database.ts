@@ -12,6 +12,13 @@ import { runTransaction } from './runTransaction';
 const READ_TABLE_PATTERN = /\b(?:from|join) "(\w+)"/gi;
 const WRITTEN_TABLE_PATTERN = /^\s*(?:insert (?:or \w+ )?into|update|delete from) "(\w+)"/gi;
 
+export const CONNECTION_PRAGMAS = [
+  'PRAGMA journal_mode = WAL',
+  // FULL makes a confirmed sale survive a power loss.
+  'PRAGMA synchronous = FULL',
+  'PRAGMA cache_size = -32000',
+];
+
 export interface Reader {
   db: SqliteRemoteDatabase;
   /** The phone's local date. */
@@ -64,10 +71,7 @@ export class Database {
 
   static async open(connection: SqliteConnection, context: DatabaseContext): Promise<Database> {
     try {
-      await connection.executeQuery('PRAGMA journal_mode = WAL', []);
-      // FULL makes a confirmed sale survive a power loss.
-      await connection.executeQuery('PRAGMA synchronous = FULL', []);
-      await connection.executeQuery('PRAGMA cache_size = -32000', []);
+      for (const pragma of CONNECTION_PRAGMAS) await connection.executeQuery(pragma, []);
       await migrateDatabase(connection);
     } catch (error) {
       await connection.close();

@@ -19,13 +19,13 @@ import { getCursor, LAST_SYNC_AT, setClockOffset, setCursor } from './syncState'
 
 type PullResponse = components['schemas']['PullResponse'];
 
-const INITIAL_BATCH_SIZE = 200;
-const INITIAL_PAGE_SIZE = MAX_PULL_PAGE_SIZE / 2;
+const PUSH_BATCH_SIZE = 200;
+export const PULL_PAGE_SIZE = MAX_PULL_PAGE_SIZE / 2;
 
 /** Performs one sync: pushes the queue, then pulls. `SyncScheduler` decides when. */
 export class SyncEngine {
-  private batchSize = INITIAL_BATCH_SIZE;
-  private pageSize = INITIAL_PAGE_SIZE;
+  private batchSize = PUSH_BATCH_SIZE;
+  private pageSize = PULL_PAGE_SIZE;
 
   constructor(
     private readonly database: Database,
@@ -84,7 +84,7 @@ export class SyncEngine {
       await this.database.write((transaction) => recordFailedAttempt(transaction, changeIds));
       throw error;
     }
-    this.batchSize = Math.min(INITIAL_BATCH_SIZE, this.batchSize * 2);
+    this.batchSize = Math.min(PUSH_BATCH_SIZE, this.batchSize * 2);
   }
 
   private async pullPage(): Promise<PullResponse> {
