@@ -7,6 +7,7 @@ for (const { platform, megabytes, sourcePaths } of exportBundles()) {
     throw new Error(`The ${platform} source map does not list src/App.tsx`);
   }
   const devPaths = ownPaths.filter((path) => /(^|\/)dev\//.test(path));
-  if (devPaths.length > 0) throw new Error(`The ${platform} bundle contains ${devPaths.join(', ')}`);
+  if (devPaths.length > 0)
+    throw new Error(`The ${platform} bundle contains ${devPaths.join(', ')}`);
   console.log(`${platform}: ${megabytes.toFixed(2)} MB, nothing from dev/`);
 }

@@ -13,10 +13,14 @@ export interface Bundle {
 /** Exports the production Hermes bytecode of each platform, with source maps. */
 export function exportBundles(): Bundle[] {
   const platformOptions = PLATFORMS.map((platform) => `--platform=${platform}`);
-  execFileSync('expo', ['export', '--source-maps', `--output-dir=${OUTPUT_DIRECTORY}`, ...platformOptions], {
-    stdio: ['ignore', 'ignore', 'inherit'],
-    env: { EXPO_PUBLIC_API_URL: 'https://api.example.com', ...process.env },
-  });
+  execFileSync(
+    'expo',
+    ['export', '--source-maps', `--output-dir=${OUTPUT_DIRECTORY}`, ...platformOptions],
+    {
+      stdio: ['ignore', 'ignore', 'inherit'],
+      env: { EXPO_PUBLIC_API_URL: 'https://api.example.com', ...process.env },
+    },
+  );
   return PLATFORMS.map((platform) => {
     const [bundlePath] = globSync(`${OUTPUT_DIRECTORY}/_expo/static/js/${platform}/*.hbc`);
     if (!bundlePath) throw new Error(`The export has no Hermes bundle for ${platform}`);

@@ -16,10 +16,14 @@ export async function findFreePort(): Promise<number> {
   return port;
 }
 
-export async function waitUntil(description: string, isSatisfied: () => Promise<boolean> | boolean): Promise<void> {
+export async function waitUntil(
+  description: string,
+  isSatisfied: () => Promise<boolean> | boolean,
+): Promise<void> {
   const deadline = Date.now() + TIMEOUT_MS;
   while (!(await isSatisfied())) {
-    if (Date.now() > deadline) throw new Error(`Timed out after ${TIMEOUT_MS} ms waiting for ${description}`);
+    if (Date.now() > deadline)
+      throw new Error(`Timed out after ${TIMEOUT_MS} ms waiting for ${description}`);
     await setTimeout(POLL_INTERVAL_MS);
   }
 }
@@ -27,7 +31,9 @@ export async function waitUntil(description: string, isSatisfied: () => Promise<
 function isListening(port: number): Promise<boolean> {
   return new Promise((resolve) => {
     const socket = connect(port, '127.0.0.1');
-    socket.once('error', () => resolve(false)).once('connect', () => socket.end(() => resolve(true)));
+    socket
+      .once('error', () => resolve(false))
+      .once('connect', () => socket.end(() => resolve(true)));
   });
 }
 
@@ -63,11 +69,26 @@ interface ApiProcessOptions {
   workerCount?: number;
 }
 
-export async function startApiProcess({ factory, environment, workerCount = 1 }: ApiProcessOptions): Promise<ServerProcess> {
+export async function startApiProcess({
+  factory,
+  environment,
+  workerCount = 1,
+}: ApiProcessOptions): Promise<ServerProcess> {
   const port = await findFreePort();
   const api = new ServerProcess(
     port,
-    [PYTHON_PATH, '-m', 'uvicorn', '--factory', factory, `--port=${port}`, `--workers=${workerCount}`, '--no-access-log', '--timeout-keep-alive=75', '--timeout-graceful-shutdown=1'],
+    [
+      PYTHON_PATH,
+      '-m',
+      'uvicorn',
+      '--factory',
+      factory,
+      `--port=${port}`,
+      `--workers=${workerCount}`,
+      '--no-access-log',
+      '--timeout-keep-alive=75',
+      '--timeout-graceful-shutdown=1',
+    ],
     { env: { ...PYTHON_ENVIRONMENT, ...environment } },
   );
   await api.start();

@@ -17,6 +17,9 @@ export const CONNECTION_PRAGMAS = [
   // FULL makes a confirmed sale survive a power loss.
   'PRAGMA synchronous = FULL',
   'PRAGMA cache_size = -32000',
+  // Each page of a first sync rewrites most index pages; fewer checkpoints copy them less often.
+  'PRAGMA wal_autocheckpoint = 8000',
+  'PRAGMA journal_size_limit = 4000000',
 ];
 
 export interface Reader {

@@ -66,12 +66,7 @@ export async function storeRecords(
 ): Promise<void> {
   if (records.length === 0) return;
   const { table, derivedColumns = {}, children = [] } = getEntity(name);
-  await upsertRows(transaction, table, records, (record, fieldName) => {
-    const deriveValue = derivedColumns[fieldName];
-    return deriveValue
-      ? deriveValue(record as RecordOf<EntityName>)
-      : getFieldValue(record, fieldName);
-  });
+  await upsertRows(transaction, table, records as RecordOf<EntityName>[], derivedColumns);
   for (const collection of children) await replaceChildren(transaction, name, collection, records);
 }
 
@@ -129,15 +124,15 @@ async function replaceChildren(
 ): Promise<void> {
   const keys = records.map((record) => getRecordKey(name, record));
   await deleteRows(transaction, table, parentField, keys);
-  const entries = records.flatMap((record, recordIndex) =>
-    (getFieldValue(record, field) as object[]).map((child, index) => ({
-      parentKey: keys[recordIndex],
-      index,
-      child,
-    })),
-  );
-  await upsertRows(transaction, table, entries, ({ parentKey, index, child }, fieldName) => {
-    if (fieldName === parentField) return parentKey;
-    return fieldName === indexField ? index : getFieldValue(child, fieldName);
+  const children = records.flatMap((record, recordIndex) => {
+    const collection = getFieldValue(record, field) as object[];
+    // Without `indexField`, a child has its parent's key among its own fields.
+    if (!indexField) return collection;
+    return collection.map((child, index) => ({
+      [parentField]: keys[recordIndex],
+      [indexField]: index,
+      ...child,
+    }));
   });
+  await upsertRows(transaction, table, children);
 }

@@ -120,9 +120,10 @@ async function storeVersions(
   if (versions.length === 0) return;
   const keys = versions.map(({ entityId }) => entityId);
   for (const table of [retainedRecords, tombstones]) {
-    await transaction.db
-      .delete(table)
-      .where(and(eq(table.entity, name), matchAnyValue(table.entityId, keys)));
+    const isOfEntity = eq(table.entity, name);
+    // Both tables are usually empty, and checking that is cheaper than passing every key.
+    if (!(await transaction.db.select().from(table).where(isOfEntity).limit(1).get())) continue;
+    await transaction.db.delete(table).where(and(isOfEntity, matchAnyValue(table.entityId, keys)));
   }
   const deletedKeys = versions.filter(({ record }) => !record).map(({ entityId }) => entityId);
   await removeRecords(transaction, name, deletedKeys);

@@ -23,13 +23,17 @@ export async function upsertRows<Source>(
   { db }: Transaction,
   table: SQLiteTable,
   sources: readonly Source[],
-  getValue: (source: Source, fieldName: string) => unknown = getFieldValue,
+  /** Columns that are not read from the source's field of the same name. */
+  columnGetters: Record<string, ((source: Source) => unknown) | undefined> = {},
 ): Promise<void> {
   if (sources.length === 0) return;
   const fieldNames = Object.keys(getTableColumns(table));
-  const rows = sources.map((source) => fieldNames.map((name) => getValue(source, name)));
+  const getters = fieldNames.map(
+    (name) => columnGetters[name] ?? ((source: Source) => getFieldValue(source, name)),
+  );
+  const rows = sources.map((source) => getters.map((getValue) => getValue(source)));
   const columnNames = sql.raw(fieldNames.map((name) => `"${toSnakeCase(name)}"`).join(', '));
-  const values = sql.raw(fieldNames.map((_, index) => `value ->> ${index}`).join(', '));
+  const values = sql.raw(fieldNames.map((_, index) => `value ->> '$[${index}]'`).join(', '));
   await db.run(
     sql`insert or replace into ${table} (${columnNames}) select ${values} from jsonb_each(${JSON.stringify(rows)})`,
   );
