@@ -8,10 +8,14 @@ from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 
 from dewbook.auth.router import router as auth_router
+from dewbook.company.router import router as company_router
+from dewbook.core.body_limit import BodyLimitMiddleware
 from dewbook.core.celery_app import create_celery_app
 from dewbook.core.errors import ERROR_RESPONSES, register_error_handlers
 from dewbook.core.resources import create_resources
 from dewbook.core.settings import Settings
+from dewbook.events.broker import run_event_broker
+from dewbook.events.router import router as events_router
 from dewbook.health.router import router as health_router
 from dewbook.inventory.router import router as inventory_router
 from dewbook.outbound.kannel import create_kannel_gateway
@@ -22,6 +26,8 @@ ROUTERS = [
     health_router,
     auth_router,
     sync_router,
+    events_router,
+    company_router,
     inventory_router,
 ]
 
@@ -49,6 +55,7 @@ def create_app(settings: Settings | None = None, sms_gateway: SmsGateway | None 
     app.state.resources = create_resources(settings)
     app.state.celery_app = create_celery_app(settings)
     app.state.sms_gateway = sms_gateway or create_kannel_gateway(settings)
+    app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=1)
     if settings.cors_origin_regex:
         app.add_middleware(
@@ -62,6 +69,8 @@ def create_app(settings: Settings | None = None, sms_gateway: SmsGateway | None 
 
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
-    yield
+    async with run_event_broker(app.state.resources.settings) as event_broker:
+        app.state.event_broker = event_broker
+        yield
     app.state.celery_app.close()
     app.state.resources.close()

@@ -22,3 +22,6 @@ export const GSM_BASIC_CHARACTERS = "@£$¥èéùìòÇ\nØø\rÅåΔ_ΦΓΛΩΠ
 export const GSM_EXTENSION_CHARACTERS = "\f^{}\\[~]|€";
 export const MAX_PUSH_CHANGE_COUNT = 500;
 export const MAX_PULL_PAGE_SIZE = 10000;
+export const MAX_COMPANY_BATCH_SIZE = 1000;
+export const MAX_REQUEST_BYTES = 16777216;
+export const EVENT_HEARTBEAT_SECONDS = 15;

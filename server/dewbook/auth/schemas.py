@@ -7,7 +7,10 @@ from dewbook.core.schemas import ApiModel, Identifier, Timestamp, Uuid, constrai
 
 
 def normalize_account_id(company_account_id: str) -> str:
-    return company_account_id.strip().upper()
+    normalized_id = company_account_id.strip().upper()
+    if not normalized_id:
+        raise ValueError("companyAccountId is blank")
+    return normalized_id
 
 
 CompanyAccountId = Annotated[Identifier, AfterValidator(normalize_account_id)]

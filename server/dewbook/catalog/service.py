@@ -4,6 +4,7 @@ from sqlmodel import Session, select
 
 from dewbook.catalog.models import ProductRow
 from dewbook.catalog.schemas import Product
+from dewbook.core.change_events import BROADCAST_TOPIC, mark_changed
 from dewbook.core.database import get_table
 from dewbook.sync.models import ServerState
 from dewbook.sync.postgres_store import upsert_rows
@@ -17,6 +18,13 @@ def load_products(session: Session, *, skus: Collection[str]) -> dict[str, Produ
     query = select_fields(PRODUCTS, Product).where(PRODUCTS.c.sku.in_(skus))
     rows = session.connection().execute(query).mappings()
     return {row["sku"]: Product.model_validate(row) for row in rows}
+
+
+def list_products(session: Session, *, after: str, limit: int) -> list[Product]:
+    """Return at most `limit` products whose SKU sorts after `after`."""
+    query = select_fields(PRODUCTS, Product).where(PRODUCTS.c.sku > after)
+    rows = session.connection().execute(query.order_by(PRODUCTS.c.sku).limit(limit)).mappings()
+    return [Product.model_validate(row) for row in rows]
 
 
 def upsert_products(session: Session, *, products: Iterable[Product]) -> int:
@@ -33,4 +41,6 @@ def upsert_products(session: Session, *, products: Iterable[Product]) -> int:
     ]
     upsert_rows(session, PRODUCTS, rows)
     state.catalog_version += len(rows)
+    if rows:
+        mark_changed(session, BROADCAST_TOPIC)
     return len(rows)

@@ -6,6 +6,7 @@ from sqlalchemy import DateTime, Engine, Table, Uuid, create_engine, make_url
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Session, SQLModel
 
+from dewbook.core.change_events import PUBLISHER_OPTION, get_changed_topics
 from dewbook.core.settings import DatabaseSettings
 
 SQLModel.metadata.naming_convention = {
@@ -34,13 +35,15 @@ def create_database_engine(settings: DatabaseSettings) -> Engine:
 
 @contextmanager
 def begin_transaction(engine: Engine) -> Iterator[Session]:
-    """Commit on exit, or roll back on an exception.
+    """Commit on exit and publish the change events, or roll back on an exception.
 
     Call this inside the route. A session held by a FastAPI dependency keeps its connection while
     the route waits for a worker thread, which deadlocks the pool under load.
     """
     with Session(engine, expire_on_commit=False) as session, session.begin():
         yield session
+    if publisher := engine.get_execution_options().get(PUBLISHER_OPTION):
+        publisher.publish_topics(get_changed_topics(session))
 
 
 @contextmanager

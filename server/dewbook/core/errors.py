@@ -97,6 +97,12 @@ def register_error_handlers(app: FastAPI) -> None:
         body = ErrorResponse(code=HTTPStatus(error.status_code).name.lower(), message=error.detail)
         return JSONResponse(body.model_dump(), error.status_code, error.headers)
 
+    @app.exception_handler(HTTPStatus.REQUEST_ENTITY_TOO_LARGE)
+    async def handle_oversized_body(_: Request, error: HTTPException) -> JSONResponse:
+        # The name of this status differs between Python versions, so it cannot be the code.
+        body = ErrorResponse(code="body_too_large", message=error.detail)
+        return JSONResponse(body.model_dump(), error.status_code)
+
     @app.exception_handler(OperationalError)
     @app.exception_handler(PoolTimeoutError)
     @app.exception_handler(RedisError)

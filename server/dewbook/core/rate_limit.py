@@ -1,9 +1,11 @@
 import math
 import time
+from contextlib import suppress
 
 from limits import RateLimitItem
 from limits.storage import RedisStorage
 from limits.strategies import FixedWindowRateLimiter
+from redis import RedisError
 
 from dewbook.core.errors import RateLimitError
 from dewbook.core.resources import Resources
@@ -31,6 +33,11 @@ class RateLimit:
         """Raise `RateLimitError` when the limit is reached, without counting a request."""
         if not self._limiter.test(self._limit, *self._key_parts):
             raise self._create_error()
+
+    def count_if_available(self) -> None:
+        """Like `count_request`, but allow the request while Redis is down."""
+        with suppress(RedisError):
+            self.count_request()
 
     def reset_count(self) -> None:
         self._limiter.clear(self._limit, *self._key_parts)

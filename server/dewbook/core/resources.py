@@ -5,6 +5,7 @@ from fastapi import Depends, Request
 from redis import Redis
 from sqlalchemy import Engine
 
+from dewbook.core.change_events import PUBLISHER_OPTION, ChangePublisher
 from dewbook.core.database import create_database_engine
 from dewbook.core.settings import Settings
 
@@ -25,14 +26,17 @@ class Resources:
 
 
 def create_resources(settings: Settings) -> Resources:
+    redis = Redis.from_url(
+        str(settings.redis_url),
+        socket_timeout=REDIS_TIMEOUT_SECONDS,
+        socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
+    )
+    engine = create_database_engine(settings)
+    engine.update_execution_options(**{PUBLISHER_OPTION: ChangePublisher(redis, settings)})
     return Resources(
         settings=settings,
-        engine=create_database_engine(settings),
-        redis=Redis.from_url(
-            str(settings.redis_url),
-            socket_timeout=REDIS_TIMEOUT_SECONDS,
-            socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
-        ),
+        engine=engine,
+        redis=redis,
     )
 
 

@@ -38,9 +38,11 @@ Uuid = Annotated[
         to_lower=True, pattern=r"^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$"
     ),
 ]
+ZonedTimestamp = Annotated[
+    AwareDatetime, Field(ge=datetime(1900, 1, 1, tzinfo=UTC), lt=datetime(9000, 1, 1, tzinfo=UTC))
+]
 Timestamp = Annotated[
-    AwareDatetime,
-    Field(ge=datetime(1900, 1, 1, tzinfo=UTC), lt=datetime(9000, 1, 1, tzinfo=UTC)),
+    ZonedTimestamp,
     AfterValidator(normalize_timestamp),
     PlainSerializer(format_timestamp, when_used="json"),
 ]

@@ -1,5 +1,7 @@
+from collections.abc import Mapping
+
 from dewbook.core.clock import format_timestamp
-from dewbook.sync.entity import ACCEPTED, SUPERSEDED, MergeResult, RecordT, Upsert
+from dewbook.sync.entity import ACCEPTED, SUPERSEDED, MergeResult, RecordT, SyncEntity, Upsert
 from dewbook.sync.unit_of_work import UnitOfWork
 
 
@@ -24,3 +26,13 @@ def merge_fields(unit: UnitOfWork, upsert: Upsert[RecordT]) -> MergeResult:
         field_times=stored.field_times | dict.fromkeys(winning_fields, write_time),
     )
     return ACCEPTED if winning_fields or not upsert.changed_fields else SUPERSEDED
+
+
+def update_fields(
+    unit: UnitOfWork, entity: SyncEntity[RecordT], record: RecordT, values: Mapping[str, object]
+) -> None:
+    """Write the `values` that differ from `record`, as an edit made now on the server."""
+    changes = {name: value for name, value in values.items() if getattr(record, name) != value}
+    if changes:
+        edited_record = record.model_copy(update=changes | {"updated_at": unit.now})
+        merge_fields(unit, Upsert(entity, edited_record, list(changes)))

@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from dataclasses import replace
 from functools import cache
 
 from sqlalchemy import ColumnElement, Select, Table, Text, and_, bindparam, func, select
@@ -30,9 +31,12 @@ def read_page_json(
     since: str | None,
     page_size: int,
     entities: Sequence[AnyEntity] = ENTITIES,
+    includes_catalog: bool = True,
 ) -> str:
     """Return a serialized `PullResponse`. `session` must come from `begin_snapshot`."""
     latest = get_latest_cursor(session, consultant_id=consultant_id)
+    if not includes_catalog:
+        latest = replace(latest, catalog_version=0)
     page = calculate_page_range(since, latest, page_size)
     parameters = {
         "consultant_id": consultant_id,
@@ -41,7 +45,7 @@ def read_page_json(
         "start_catalog_version": page.start.catalog_version,
         "end_catalog_version": page.end.catalog_version,
     }
-    query = _build_page_query(tuple(entities))
+    query = _build_page_query(tuple(entities), includes_catalog)
     records_json, tombstones_json = session.connection().execute(query, parameters).one()
     progress_members = page.describe_progress().model_dump_json()[1:-1]
     return f'{{{progress_members},"records":{records_json},"tombstones":{tombstones_json}}}'
@@ -56,7 +60,7 @@ def _match_page(table: Table) -> ColumnElement[bool]:
 
 
 @cache
-def _build_page_query(entities: tuple[AnyEntity, ...]) -> Select[str, str]:
+def _build_page_query(entities: tuple[AnyEntity, ...], includes_catalog: bool) -> Select[str, str]:
     products = get_table(ProductRow)
     queries = {
         "product": select_fields(products, Product).where(
@@ -68,6 +72,8 @@ def _build_page_query(entities: tuple[AnyEntity, ...]) -> Select[str, str]:
             for entity in entities
         },
     }
+    if not includes_catalog:
+        del queries["product"]
     records = select(
         *(aggregate_json_array(query).label(name) for name, query in queries.items())
     ).subquery()

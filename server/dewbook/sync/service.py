@@ -6,6 +6,7 @@ from typing import Any
 
 from sqlmodel import Session, col, select
 
+from dewbook.core.change_events import mark_changed
 from dewbook.core.clock import get_current_time
 from dewbook.core.database import get_table
 from dewbook.sync.changes import ValidChange, apply_changes, validate_changes
@@ -31,6 +32,8 @@ def write_records(session: Session, *, consultant_id: str) -> Iterator[UnitOfWor
     unit = UnitOfWork(store, consultant_id=consultant_id, now=get_current_time())
     yield unit
     counter.version = store.save_writes(unit.writes.values(), last_version=counter.version)
+    if unit.writes:
+        mark_changed(session, consultant_id)
 
 
 def read_records(session: Session, *, consultant_id: str) -> UnitOfWork:
