@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import type { DeviceServices } from '../src/device/deviceServices';
 import { expoNetwork } from '../src/device/expo/network';
 import { expoSqlite } from '../src/device/expo/sqlite';
+import { SsePushGateway } from '../src/device/ssePushGateway';
 import { BrowserDatePicker } from './fakes/BrowserDatePicker';
 import { BrowserFiles } from './fakes/browserFiles';
 import { createDeviceFakes, type DeviceFakes } from './fakes/deviceFakes';
@@ -12,7 +13,7 @@ declare global {
   var deviceFakes: DeviceFakes;
 }
 
-/** Services for the browser preview. SQLite and the network are real. */
+/** Services for the browser preview. SQLite, the network and live updates are real. */
 export function createPreviewServices(apiUrl: string): DeviceServices {
   globalThis.deviceFakes = { ...createDeviceFakes(), files: new BrowserFiles() };
   return {
@@ -21,6 +22,7 @@ export function createPreviewServices(apiUrl: string): DeviceServices {
     createId: randomUUID,
     getCurrentTime: () => new Date(),
     network: expoNetwork,
+    pushGateway: new SsePushGateway(),
     sqlite: expoSqlite,
     DatePicker: BrowserDatePicker,
     secureStore: {

@@ -1,17 +1,23 @@
+import { FakeBackgroundTask } from './fakeBackgroundTask';
 import { FakeFiles } from './fakeFiles';
 import { FakeCamera } from './fakeCamera';
 import { FakeHaptics } from './fakeHaptics';
 import { FakeLinks } from './fakeLinks';
 import { FakeNotifications } from './fakeNotifications';
+import { FakePushGateway } from './fakePushGateway';
+import { FakeSystemAppearance } from './fakeSystemAppearance';
 
 /** The stand-ins that the browser preview and Jest share. */
 export function createDeviceFakes() {
   return {
+    backgroundTask: new FakeBackgroundTask(),
     files: new FakeFiles(),
     camera: new FakeCamera(),
     haptics: new FakeHaptics(),
     links: new FakeLinks(),
     notifications: new FakeNotifications(),
+    pushGateway: new FakePushGateway(),
+    systemAppearance: new FakeSystemAppearance(),
   };
 }
 

@@ -1,3 +1,4 @@
+import type { BackgroundTask } from './backgroundTask';
 import type { Camera } from './camera';
 import type { DatePicker } from './datePicker';
 import type { Files } from './files';
@@ -5,8 +6,10 @@ import type { Haptics } from './haptics';
 import type { Links } from './links';
 import type { Network } from './network';
 import type { Notifications } from './notifications';
+import type { PushGateway } from './pushGateway';
 import type { SecureStore } from './secureStore';
 import type { SqliteDriver } from './sqlite';
+import type { SystemAppearance } from './systemAppearance';
 
 /** What accounts, storage and sync need. None of it depends on a screen. */
 export interface CoreServices {
@@ -20,10 +23,13 @@ export interface CoreServices {
 
 /** Everything outside the app's own code. An entry point builds it and passes it in. */
 export interface DeviceServices extends CoreServices {
+  backgroundTask: BackgroundTask;
   camera: Camera;
   DatePicker: DatePicker;
   files: Files;
   haptics: Haptics;
   links: Links;
   notifications: Notifications;
+  pushGateway: PushGateway;
+  systemAppearance: SystemAppearance;
 }

@@ -2,6 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { CustomerFormScreen } from '../screens/customers/form/CustomerFormScreen';
 import { BalanceListScreen } from '../screens/tickets/balances/BalanceListScreen';
+import { ProfileFormScreen } from '../screens/more/profile/ProfileFormScreen';
+import { SyncStatusScreen } from '../screens/more/syncStatus/SyncStatusScreen';
 import { TicketDetailScreen } from '../screens/tickets/detail/TicketDetailScreen';
 import { ProductPickerScreen } from '../screens/tickets/editor/ProductPickerScreen';
 import { SaleCompleteScreen } from '../screens/tickets/editor/SaleCompleteScreen';
@@ -23,6 +25,9 @@ export function MainStack() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={MainTabs} />
+
+      <Stack.Screen name="ProfileForm" component={ProfileFormScreen} options={SLIDE_UP} />
+      <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
 
       <Stack.Screen name="CustomerForm" component={CustomerFormScreen} options={SLIDE_UP} />
 

@@ -5,6 +5,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useAccount, useSyncStatus } from '../hooks/appContext';
 import { createLocalQueryClient, invalidateOnCommit } from '../hooks/localQueryCache';
 import { useForeground } from '../hooks/useForeground';
+import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useLocalWrite } from '../hooks/useLocalWrite';
 import { FirstSyncScreen } from '../screens/signIn/FirstSyncScreen';
 import { deleteEmptyDrafts } from '../storage/draftRepository';
@@ -20,6 +21,7 @@ export function SignedInRoot() {
     return () => void sync.stopAutomaticSync();
   }, [sync]);
   useForeground(() => void sync.syncNow());
+  useLiveUpdates();
   return hasSynced ? <MainNavigation /> : <FirstSyncScreen />;
 }
 

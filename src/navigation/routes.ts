@@ -16,6 +16,9 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
+  ProfileForm: undefined;
+  SyncStatus: undefined;
+
   /** Without `customerId`, creates a customer. */
   CustomerForm: { customerId?: string } | undefined;
   CustomerDetail: { customerId: string };

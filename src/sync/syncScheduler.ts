@@ -7,7 +7,7 @@ import { type ChangeCounts, countChanges } from '../storage/changeQueue';
 import type { Database } from '../storage/database';
 import { getLocalValue } from '../storage/localValues';
 import { pendingChanges } from '../storage/schema/sync';
-import { calculateRetryDelayMs } from './retryDelay';
+import { calculateRetryDelayMs } from '../domain/retryDelay';
 import type { SyncEngine } from './syncEngine';
 import { LAST_SYNC_AT } from './syncState';
 

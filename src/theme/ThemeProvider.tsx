@@ -3,17 +3,24 @@ import { type ReactNode, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
+import { AppearanceContext, useStoredAppearance } from './appearance';
 import { createPaperTheme } from './libraryThemes';
 import { DARK_THEME, LIGHT_THEME } from './theme';
 import { ThemeContext } from './themeContext';
 
 export function ThemeProvider({ children }: { children: ReactNode }) {
-  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  const appearanceSetting = useStoredAppearance();
+  const { appearance } = appearanceSetting;
+  const systemScheme = useColorScheme();
+  const theme =
+    (appearance === 'system' ? systemScheme : appearance) === 'dark' ? DARK_THEME : LIGHT_THEME;
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
   return (
     <ThemeContext value={theme}>
       <StatusBar style={theme.isDark ? 'light' : 'dark'} />
-      <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+      <PaperProvider theme={paperTheme}>
+        <AppearanceContext value={appearanceSetting}>{children}</AppearanceContext>
+      </PaperProvider>
     </ThemeContext>
   );
 }

@@ -1,6 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { DeviceServices } from '../deviceServices';
+import { SsePushGateway } from '../ssePushGateway';
+import { expoBackgroundTask } from './backgroundTask';
 import { expoCamera } from './camera';
 import { NativeDatePicker } from './DatePicker';
 import { expoFiles } from './files';
@@ -10,12 +12,14 @@ import { expoNetwork } from './network';
 import { expoNotifications } from './notifications';
 import { expoSecureStore } from './secureStore';
 import { expoSqlite } from './sqlite';
+import { nativeSystemAppearance } from './systemAppearance';
 
 export function createExpoServices(apiUrl: string): DeviceServices {
   return {
     apiUrl,
     createId: randomUUID,
     getCurrentTime: () => new Date(),
+    backgroundTask: expoBackgroundTask,
     camera: expoCamera,
     DatePicker: NativeDatePicker,
     files: expoFiles,
@@ -23,7 +27,9 @@ export function createExpoServices(apiUrl: string): DeviceServices {
     links: expoLinks,
     network: expoNetwork,
     notifications: expoNotifications,
+    pushGateway: new SsePushGateway(),
     secureStore: expoSecureStore,
     sqlite: expoSqlite,
+    systemAppearance: nativeSystemAppearance,
   };
 }

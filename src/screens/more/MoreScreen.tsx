@@ -1,69 +1,112 @@
+import BadgePercent from 'lucide-react-native/icons/badge-percent';
+import Landmark from 'lucide-react-native/icons/landmark';
 import LogOut from 'lucide-react-native/icons/log-out';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import SunMoon from 'lucide-react-native/icons/sun-moon';
+import { useState } from 'react';
 
-import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
-import { useConfirmation } from '../../components/ConfirmationProvider';
 import { TabHeader } from '../../components/Headers';
-import { IconTile, Row } from '../../components/Row';
+import { ReadErrorView } from '../../components/MessageView';
 import { Screen, ScrollContent } from '../../components/Screen';
+import { SectionTitle } from '../../components/SectionTitle';
+import { SkeletonRows } from '../../components/SkeletonRows';
 import { SyncBadge } from '../../components/SyncBadge';
-import { formatCount } from '../../domain/text';
-import { useAccount, useAccountManager } from '../../hooks/appContext';
-import { useExclusiveAction } from '../../hooks/useExclusiveAction';
+import { Text } from '../../components/Text';
+import { APP_VERSION } from '../../config/appVersion';
+import { formatPercent } from '../../domain/rate';
+import type { Profile } from '../../domain/records';
+import { useAccount } from '../../hooks/appContext';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { countChanges } from '../../storage/changeQueue';
+import type { TabScreenProps } from '../../navigation/routes';
 import { getProfile } from '../../storage/profileRepository';
+import { useAppearance } from '../../theme/appearance';
+import { APPEARANCE_LABELS, AppearanceSheet } from './AppearanceSheet';
+import { MenuRow } from './MenuRow';
+import { ProfileCard } from './ProfileCard';
+import { TaxRateSheet, WholesaleDiscountSheet } from './RateSheets';
+import { useSignOut } from './useSignOut';
 
-export function MoreScreen() {
-  const { companyAccountId, database, sync } = useAccount();
-  const accountManager = useAccountManager();
-  const confirmAction = useConfirmation();
-  const { data: profile } = useLocalQuery(getProfile);
+type SheetName = 'taxRate' | 'wholesaleDiscount' | 'appearance';
 
-  const [signOut, isSigningOut] = useExclusiveAction(async () => {
-    await sync.syncNow();
-    const { unsentCount, problemCount } = await database.read(countChanges);
-    const changeCount = unsentCount + problemCount;
-    const isConfirmed = await confirmAction({
-      title: 'Sign out?',
-      message:
-        changeCount === 0
-          ? 'Everything is synced. Your book will be removed from this phone until you sign in again.'
-          : `${formatCount(changeCount, 'change has', 'changes have')} not reached your company. Your book stays on this phone and syncs when you sign in again.`,
-      confirmLabel: 'Sign out',
-      isDestructive: changeCount > 0,
-    });
-    if (isConfirmed) await accountManager.signOut();
-  });
-
+export function MoreScreen({ navigation }: TabScreenProps<'More'>) {
+  const { companyAccountId } = useAccount();
+  const query = useLocalQuery(getProfile);
   return (
     <Screen header={<TabHeader title="More" subtitle={`Account ${companyAccountId}`} />}>
-      <ScrollContent>
-        <RowGroup>
-          {profile && (
-            <Row
-              leading={<Avatar name={profile.displayName} />}
-              title={profile.displayName}
-              subtitle={profile.email}
-            />
-          )}
-          <Row
-            leading={<IconTile icon={RefreshCw} />}
-            title="Sync now"
-            trailing={<SyncBadge />}
-            onPress={() => sync.syncNow()}
-          />
-        </RowGroup>
-        <Button
-          label="Sign out"
-          icon={LogOut}
-          variant="tonal"
-          isLoading={isSigningOut}
-          onPress={signOut}
-        />
-      </ScrollContent>
+      {query.isPending && <SkeletonRows />}
+      {query.isLoadingError && <ReadErrorView onRetry={query.refetch} />}
+      {query.data && <Menu profile={query.data} navigation={navigation} />}
     </Screen>
+  );
+}
+
+interface MenuProps extends Pick<TabScreenProps<'More'>, 'navigation'> {
+  profile: Profile;
+}
+
+function Menu({ profile, navigation }: MenuProps) {
+  const { defaultTaxRatePpm, wholesaleDiscountPpm } = profile;
+  const { appearance } = useAppearance();
+  const [signOut, isSigningOut] = useSignOut();
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+
+  return (
+    <ScrollContent>
+      <ProfileCard profile={profile} onPress={() => navigation.navigate('ProfileForm')} />
+      <RowGroup>
+        <MenuRow
+          icon={RefreshCw}
+          title="Sync status"
+          value={<SyncBadge />}
+          onPress={() => navigation.navigate('SyncStatus')}
+        />
+      </RowGroup>
+
+      <SectionTitle title="Your business" />
+      <RowGroup>
+        <MenuRow
+          icon={Landmark}
+          title="Sales tax"
+          value={defaultTaxRatePpm === null ? 'Not set' : formatPercent(defaultTaxRatePpm)}
+          onPress={() => setOpenSheet('taxRate')}
+        />
+        <MenuRow
+          icon={BadgePercent}
+          title="Wholesale discount"
+          value={formatPercent(wholesaleDiscountPpm)}
+          onPress={() => setOpenSheet('wholesaleDiscount')}
+        />
+      </RowGroup>
+
+      <SectionTitle title="Settings" />
+      <RowGroup>
+        <MenuRow
+          icon={SunMoon}
+          title="Appearance"
+          value={APPEARANCE_LABELS[appearance]}
+          onPress={() => setOpenSheet('appearance')}
+        />
+      </RowGroup>
+
+      <Button
+        label="Sign out"
+        icon={LogOut}
+        variant="tonal"
+        isLoading={isSigningOut}
+        onPress={signOut}
+      />
+      <Text variant="caption" color="textMuted" align="center">
+        {`Dewbook ${APP_VERSION}`}
+      </Text>
+
+      {openSheet === 'taxRate' && <TaxRateSheet ratePpm={defaultTaxRatePpm} onClose={closeSheet} />}
+      {openSheet === 'wholesaleDiscount' && (
+        <WholesaleDiscountSheet ratePpm={wholesaleDiscountPpm} onClose={closeSheet} />
+      )}
+      {openSheet === 'appearance' && <AppearanceSheet onClose={closeSheet} />}
+    </ScrollContent>
   );
 }

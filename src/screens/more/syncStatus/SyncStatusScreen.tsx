@@ -1,0 +1,53 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+
+import { Button } from '../../../components/Button';
+import { StackHeader } from '../../../components/Headers';
+import { QueryList } from '../../../components/QueryList';
+import { Screen, ScrollContent } from '../../../components/Screen';
+import { useSnackbar } from '../../../components/SnackbarProvider';
+import { Text } from '../../../components/Text';
+import { useAccount } from '../../../hooks/appContext';
+import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
+import { usePagedQuery } from '../../../hooks/useLocalQuery';
+import { listSyncProblems } from '../../../storage/syncProblemRepository';
+import type { SyncOutcome } from '../../../sync/syncScheduler';
+import { ProblemCard } from './ProblemCard';
+import { SyncSummaryCard } from './SyncSummaryCard';
+
+const OUTCOME_MESSAGES: Record<SyncOutcome, string> = {
+  synced: 'Sync finished',
+  offline: 'No connection. Your work is saved on this phone.',
+  failed: 'The sync did not finish. Your work is saved on this phone.',
+};
+
+export function SyncStatusScreen() {
+  const { sync } = useAccount();
+  const showSnackbar = useSnackbar();
+  const problems = usePagedQuery(listSyncProblems, {});
+  const [syncNow, isSyncing] = useExclusiveAction(async () =>
+    showSnackbar(OUTCOME_MESSAGES[await sync.syncNow()]),
+  );
+  return (
+    <Screen
+      header={<StackHeader title="Sync status" />}
+      footer={<Button label="Sync now" icon={RefreshCw} isLoading={isSyncing} onPress={syncNow} />}
+    >
+      <QueryList
+        source={problems}
+        getKey={({ id }) => id}
+        getSectionTitle={() => 'Needs a look'}
+        renderItem={(problem) => <ProblemCard problem={problem} />}
+        listHeader={<SyncSummaryCard />}
+        emptyView={
+          <ScrollContent>
+            <SyncSummaryCard />
+            <Text variant="caption" color="textMuted" align="center">
+              Dewbook saves everything on this phone first, and syncs by itself whenever it has a
+              connection.
+            </Text>
+          </ScrollContent>
+        }
+      />
+    </Screen>
+  );
+}
