@@ -5,6 +5,7 @@ import { expoNetwork } from '../src/device/expo/network';
 import { expoSqlite } from '../src/device/expo/sqlite';
 import { SsePushGateway } from '../src/device/ssePushGateway';
 import { BrowserDatePicker } from './fakes/BrowserDatePicker';
+import { BrowserDocumentView } from './fakes/BrowserDocumentView';
 import { BrowserFiles } from './fakes/browserFiles';
 import { createDeviceFakes, type DeviceFakes } from './fakes/deviceFakes';
 
@@ -25,6 +26,7 @@ export function createPreviewServices(apiUrl: string): DeviceServices {
     pushGateway: new SsePushGateway(),
     sqlite: expoSqlite,
     DatePicker: BrowserDatePicker,
+    DocumentView: BrowserDocumentView,
     secureStore: {
       getItem: async (key) => localStorage.getItem(key),
       setItem: async (key, value) => localStorage.setItem(key, value),

@@ -6,6 +6,7 @@ import { FakeLinks } from './fakeLinks';
 import { FakeNotifications } from './fakeNotifications';
 import { FakePushGateway } from './fakePushGateway';
 import { FakeSystemAppearance } from './fakeSystemAppearance';
+import { FakePrinting } from './fakePrinting';
 
 /** The stand-ins that the browser preview and Jest share. */
 export function createDeviceFakes() {
@@ -18,6 +19,7 @@ export function createDeviceFakes() {
     notifications: new FakeNotifications(),
     pushGateway: new FakePushGateway(),
     systemAppearance: new FakeSystemAppearance(),
+    printing: new FakePrinting(),
   };
 }
 

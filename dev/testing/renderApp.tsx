@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { App } from '../../src/App';
 import type { DatePickerProps } from '../../src/device/datePicker';
+import type { DocumentViewProps } from '../../src/device/printing';
 import { createDeviceFakes, type DeviceFakes } from '../fakes/deviceFakes';
 import type { TestDevice } from './testDevice';
 
@@ -13,12 +14,22 @@ function TestDatePicker({ label, onChange }: DatePickerProps) {
   return <View accessible aria-label={`${label} picker`} {...{ onChange }} />;
 }
 
+/** Read the document with `screen.getByLabelText(label).props.html`. */
+function TestDocumentView({ label, html }: DocumentViewProps) {
+  return <View accessible aria-label={label} {...{ html }} />;
+}
+
 /** Renders the whole app on `device`. From then on it syncs by itself, as on a phone. */
 export async function renderApp(
   device: TestDevice,
   fakes = createDeviceFakes(),
 ): Promise<DeviceFakes> {
-  const services = { ...device.services, ...fakes, DatePicker: TestDatePicker };
+  const services = {
+    ...device.services,
+    ...fakes,
+    DatePicker: TestDatePicker,
+    DocumentView: TestDocumentView,
+  };
   await render(<App services={services} accountManager={device.accountManager} />);
   return fakes;
 }

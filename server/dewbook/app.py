@@ -14,10 +14,12 @@ from dewbook.core.celery_app import create_celery_app
 from dewbook.core.errors import ERROR_RESPONSES, register_error_handlers
 from dewbook.core.resources import create_resources
 from dewbook.core.settings import Settings
+from dewbook.delivery_orders.router import router as delivery_orders_router
 from dewbook.events.broker import run_event_broker
 from dewbook.events.router import router as events_router
 from dewbook.health.router import router as health_router
 from dewbook.inventory.router import router as inventory_router
+from dewbook.invoices.router import router as invoices_router
 from dewbook.outbound.kannel import create_kannel_gateway
 from dewbook.outbound.sms import SmsGateway
 from dewbook.sync.router import router as sync_router
@@ -29,6 +31,8 @@ ROUTERS = [
     events_router,
     company_router,
     inventory_router,
+    invoices_router,
+    delivery_orders_router,
 ]
 
 

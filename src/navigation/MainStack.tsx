@@ -4,6 +4,7 @@ import { CustomerFormScreen } from '../screens/customers/form/CustomerFormScreen
 import { BalanceListScreen } from '../screens/tickets/balances/BalanceListScreen';
 import { ProfileFormScreen } from '../screens/more/profile/ProfileFormScreen';
 import { SyncStatusScreen } from '../screens/more/syncStatus/SyncStatusScreen';
+import { InvoiceScreen } from '../screens/invoices/InvoiceScreen';
 import { TicketDetailScreen } from '../screens/tickets/detail/TicketDetailScreen';
 import { ProductPickerScreen } from '../screens/tickets/editor/ProductPickerScreen';
 import { SaleCompleteScreen } from '../screens/tickets/editor/SaleCompleteScreen';
@@ -36,6 +37,8 @@ export function MainStack() {
       <Stack.Screen name="ProductPicker" component={ProductPickerScreen} options={FADE} />
       <Stack.Screen name="SaleComplete" component={SaleCompleteScreen} options={FADE} />
       <Stack.Screen name="TicketDetail" component={TicketDetailScreen} />
+
+      <Stack.Screen name="Invoice" component={InvoiceScreen} />
       <Stack.Screen name="FilteredTickets" component={FilteredTicketsScreen} />
       <Stack.Screen name="BalanceList" component={BalanceListScreen} />
     </Stack.Navigator>

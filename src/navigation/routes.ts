@@ -36,6 +36,8 @@ export type StackRoutes = {
   SaleComplete: { ticketId: string };
   /** Opens the editor instead when the ticket is a draft. */
   TicketDetail: { ticketId: string };
+
+  Invoice: { ticketId: string };
   FilteredTickets: { title: string; query: TicketFilter };
   BalanceList: undefined;
 

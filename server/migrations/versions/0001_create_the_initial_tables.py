@@ -149,6 +149,35 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "delivery_order",
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("consultant_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("ticket_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("ticket_number", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("attempt", sa.Integer(), nullable=False),
+        sa.Column("status", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("rejection_reason", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column(
+            "recipient", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column(
+            "lines", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("total_cents", sa.BigInteger(), nullable=False),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["consultant_id"], ["consultant.id"], name=op.f("fk_delivery_order_consultant_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_delivery_order")),
+    )
+    op.create_index(
+        op.f("ix_delivery_order_status_submitted_at_id"),
+        "delivery_order",
+        ["status", "submitted_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "installation",
         sa.Column("consultant_id", sa.Uuid(as_uuid=False), nullable=False),
         sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),

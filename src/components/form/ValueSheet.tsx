@@ -14,6 +14,7 @@ interface ValueSheetProps<Value> {
   initialText: string;
   schema: z.ZodMiniType<Value, string>;
   field: TextFieldProps;
+  saveLabel?: string;
   /** Resolves to whether the value was saved. The sheet stays open otherwise. */
   onSave(value: Value): Promise<boolean>;
   onClose(): void;
@@ -27,6 +28,7 @@ export function ValueSheet<Value>({
   initialText,
   schema,
   field,
+  saveLabel = 'Save',
   onSave,
   onClose,
   children,
@@ -41,7 +43,11 @@ export function ValueSheet<Value>({
     }),
   );
   return (
-    <Sheet title={title} onClose={onClose} footer={<Button label="Save" onPress={saveValue} />}>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={<Button label={saveLabel} onPress={saveValue} />}
+    >
       {children}
       <FormTextField formControl={control} name="value" autoFocus onSubmit={saveValue} {...field} />
     </Sheet>

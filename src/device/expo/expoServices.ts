@@ -5,11 +5,13 @@ import { SsePushGateway } from '../ssePushGateway';
 import { expoBackgroundTask } from './backgroundTask';
 import { expoCamera } from './camera';
 import { NativeDatePicker } from './DatePicker';
+import { NativeDocumentView } from './DocumentView';
 import { expoFiles } from './files';
 import { expoHaptics } from './haptics';
 import { expoLinks } from './links';
 import { expoNetwork } from './network';
 import { expoNotifications } from './notifications';
+import { expoPrinting } from './printing';
 import { expoSecureStore } from './secureStore';
 import { expoSqlite } from './sqlite';
 import { nativeSystemAppearance } from './systemAppearance';
@@ -22,12 +24,14 @@ export function createExpoServices(apiUrl: string): DeviceServices {
     backgroundTask: expoBackgroundTask,
     camera: expoCamera,
     DatePicker: NativeDatePicker,
+    DocumentView: NativeDocumentView,
     files: expoFiles,
     haptics: expoHaptics,
     links: expoLinks,
     network: expoNetwork,
     notifications: expoNotifications,
     pushGateway: new SsePushGateway(),
+    printing: expoPrinting,
     secureStore: expoSecureStore,
     sqlite: expoSqlite,
     systemAppearance: nativeSystemAppearance,

@@ -3,11 +3,19 @@
 from fastapi import FastAPI
 
 from dewbook.core.errors import register_error_handlers
-from dewbook_dev.fake_api import auth_routes, shipment_routes, sync_routes
+from dewbook_dev.fake_api import (
+    auth_routes,
+    delivery_routes,
+    invoice_routes,
+    shipment_routes,
+    sync_routes,
+)
 from dewbook_dev.fake_api.state import FakeState
 
 ROUTERS = [
     auth_routes.router,
+    delivery_routes.router,
+    invoice_routes.router,
     shipment_routes.router,
     sync_routes.router,
 ]

@@ -4,6 +4,7 @@ from dataclasses import dataclass, field
 from typing import Any
 
 from dewbook.core.clock import get_current_time
+from dewbook.delivery_orders.schemas import DeliveryOrder
 from dewbook.sync.entity import MergeResult, RecordT, StoredRecord, SyncEntity
 from dewbook.sync.unit_of_work import AnyEntity, UnitOfWork, Write
 
@@ -15,6 +16,7 @@ class MemoryStore:
     consultant_id: str
     version: int = 0
     applied_results: dict[str, MergeResult] = field(default_factory=dict)
+    delivery_orders: dict[str, DeliveryOrder] = field(default_factory=dict)
     latest_writes: dict[tuple[AnyEntity, str], tuple[Write, int]] = field(default_factory=dict)
 
     def load_records(

@@ -1,0 +1,40 @@
+from http import HTTPStatus
+
+from fastapi import APIRouter
+
+from dewbook.core.errors import NotFoundError
+from dewbook.core.schemas import Uuid
+from dewbook.delivery_orders import rules
+from dewbook.delivery_orders.schemas import DeliveryDecision, DeliveryOrder, DeliveryOrderRequest
+from dewbook.tickets.attempts import TicketAttempt
+from dewbook_dev.fake_api.state import State, Store
+
+router = APIRouter()
+
+
+@router.post("/delivery-orders")
+async def submit_delivery_order(body: DeliveryOrderRequest, store: Store) -> DeliveryOrder:
+    order_id = rules.derive_order_id(store.consultant_id, body)
+    if order_id not in store.delivery_orders:
+        with store.write_records() as unit:
+            store.delivery_orders[order_id] = rules.create_order(unit, body)
+    return store.delivery_orders[order_id]
+
+
+@router.post("/delivery-orders/fill-from-stock", status_code=HTTPStatus.NO_CONTENT)
+async def fill_order_from_stock(body: TicketAttempt, store: Store) -> None:
+    with store.write_records() as unit:
+        rules.fill_from_stock(unit, body)
+
+
+@router.post("/company/delivery-orders/{order_id}/decision")
+async def decide_delivery_order(
+    order_id: Uuid, body: DeliveryDecision, state: State
+) -> DeliveryOrder:
+    """The fake has no API keys."""
+    for store in (account.store for account in state.accounts.values()):
+        if order := store.delivery_orders.get(order_id):
+            with store.write_records() as unit:
+                store.delivery_orders[order_id] = rules.apply_decision(unit, order, body)
+            return store.delivery_orders[order_id]
+    raise NotFoundError(f"No delivery order has the ID {order_id}")

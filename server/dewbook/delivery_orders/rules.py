@@ -1,0 +1,144 @@
+"""What a delivery order does to its ticket. The fake API applies the same functions."""
+
+from dewbook.core.errors import ConflictError, InvalidInputError
+from dewbook.core.identifiers import derive_id
+from dewbook.customers.schemas import Customer
+from dewbook.delivery_orders.schemas import (
+    DeliveryDecision,
+    DeliveryOrder,
+    DeliveryOrderLine,
+    DeliveryOrderRequest,
+    DeliveryRecipient,
+)
+from dewbook.payments.schemas import Payment
+from dewbook.payments.sync import PAYMENT
+from dewbook.sync.unit_of_work import UnitOfWork
+from dewbook.tickets.attempts import TicketAttempt, check_attempt, require_customer, require_ticket
+from dewbook.tickets.schemas import Ticket
+from dewbook.tickets.stock import deduct_stock, restore_stock
+from dewbook.tickets.sync import TICKET
+from dewbook.tickets.validation import validate_ticket
+
+
+def derive_order_id(consultant_id: str, request: TicketAttempt) -> str:
+    return derive_id("deliveryOrder", consultant_id, request.ticket_id, request.attempt)
+
+
+def create_order(unit: UnitOfWork, request: DeliveryOrderRequest) -> DeliveryOrder:
+    """Complete the ticket, return its stock and clear its backorders."""
+    ticket = require_ticket(unit, request.ticket_id)
+    _check_ticket_can_be_sent(ticket, request)
+    recipient = _build_recipient(require_customer(unit, ticket))
+    order_id = derive_order_id(unit.consultant_id, request)
+
+    if ticket.status == "draft":
+        _complete_draft(unit, ticket, request, completion_id=order_id)
+    restore_stock(unit, ticket, reason="deliveryOrder", occurred_at=unit.now)
+    ticket.delivery_order_status = "submitted"
+    ticket.delivery_attempt_count = request.attempt
+    ticket.delivery_rejection_reason = None
+    _save_ticket(unit, ticket)
+    return DeliveryOrder(
+        id=order_id,
+        ticket_id=ticket.id,
+        ticket_number=ticket.number,
+        attempt=request.attempt,
+        status="submitted",
+        recipient=recipient,
+        lines=[DeliveryOrderLine.model_validate(line.model_dump()) for line in ticket.lines],
+        total_cents=ticket.total_cents,
+        submitted_at=unit.now,
+    )
+
+
+def apply_decision(
+    unit: UnitOfWork, order: DeliveryOrder, decision: DeliveryDecision
+) -> DeliveryOrder:
+    """Return the decided order. A decision is final, and its repeat has no effect."""
+    if order.status == decision.status:
+        return order
+    if order.status != "submitted":
+        raise ConflictError(f"The order is already {order.status}", code="order_already_decided")
+    reason = decision.reason if decision.status == "rejected" else None
+    ticket = require_ticket(unit, order.ticket_id)
+    ticket.delivery_order_status = decision.status
+    ticket.delivery_rejection_reason = reason
+    _save_ticket(unit, ticket)
+    return order.model_copy(
+        update={"status": decision.status, "rejection_reason": reason, "decided_at": unit.now}
+    )
+
+
+def fill_from_stock(unit: UnitOfWork, request: TicketAttempt) -> None:
+    """Turn a rejected order into a sale from stock. What is not on hand is backordered."""
+    ticket = require_ticket(unit, request.ticket_id)
+    check_attempt(request.attempt, expected_attempt=ticket.delivery_attempt_count)
+    if ticket.delivery_order_status == "none":
+        return
+    _check_ticket_is_available(ticket)
+    for line in ticket.lines:
+        line.backordered_quantity = line.quantity
+        deduct_stock(unit, ticket, line, quantity=line.quantity, occurred_at=unit.now)
+    ticket.delivery_order_status = "none"
+    ticket.delivery_rejection_reason = None
+    _save_ticket(unit, ticket)
+
+
+def _check_ticket_is_available(ticket: Ticket) -> None:
+    if ticket.status == "voided":
+        raise ConflictError("The ticket is voided", code="ticket_voided")
+    if ticket.delivery_order_status in ("submitted", "accepted"):
+        message = f"The ticket's order is {ticket.delivery_order_status}"
+        raise ConflictError(message, code="order_exists")
+
+
+def _check_ticket_can_be_sent(ticket: Ticket, request: DeliveryOrderRequest) -> None:
+    _check_ticket_is_available(ticket)
+    check_attempt(request.attempt, expected_attempt=ticket.delivery_attempt_count + 1)
+    if request.total_cents != ticket.total_cents:
+        message = f"totalCents is {request.total_cents}, expected {ticket.total_cents}"
+        raise ConflictError(message, code="ticket_changed", field="totalCents")
+
+
+def _build_recipient(customer: Customer) -> DeliveryRecipient:
+    address = customer.address
+    if address is None or not all(address.model_dump().values()):
+        message = "The customer's address needs street, city, region and postalCode"
+        raise InvalidInputError(message, code="address_incomplete")
+    return DeliveryRecipient(
+        name=customer.full_name,
+        address=address,
+        phone=next(iter(customer.phones), None),
+        email=customer.email,
+    )
+
+
+def _complete_draft(
+    unit: UnitOfWork, ticket: Ticket, request: DeliveryOrderRequest, *, completion_id: str
+) -> None:
+    ticket.status = "completed"
+    ticket.completion_id = completion_id
+    ticket.completed_at = unit.now
+    ticket.sale_date = request.sale_date
+    ticket.payment_method = request.payment_method
+    validate_ticket(ticket)
+
+    payments = unit.find_records(PAYMENT, "ticket_id", ticket.id)
+    unpaid_cents = ticket.total_cents - sum(payment.amount_cents for payment in payments)
+    if request.payment_method != "later" and unpaid_cents > 0:
+        payment = Payment(
+            id=derive_id("payment", completion_id),
+            ticket_id=ticket.id,
+            amount_cents=unpaid_cents,
+            method=request.payment_method,
+            note=ticket.payment_note if request.payment_method == "other" else None,
+            paid_at=unit.now,
+            completion_id=completion_id,
+            updated_at=unit.now,
+        )
+        unit.put_record(PAYMENT, payment)
+
+
+def _save_ticket(unit: UnitOfWork, ticket: Ticket) -> None:
+    ticket.updated_at = unit.now
+    unit.put_record(TICKET, ticket)

@@ -1,0 +1,78 @@
+from datetime import date
+from typing import Literal, Self
+
+from pydantic import Field, model_validator
+
+from dewbook.core.schemas import (
+    Address,
+    ApiModel,
+    ShortText,
+    Timestamp,
+    TotalCents,
+    Uuid,
+)
+from dewbook.tickets.attempts import TicketAttempt
+from dewbook.tickets.schemas import PaymentMethod
+
+DeliveryOrderStatus = Literal["submitted", "accepted", "rejected"]
+
+
+class DeliveryOrderRequest(TicketAttempt):
+    total_cents: TotalCents = Field(description="The total that the consultant confirmed.")
+    sale_date: date = Field(description="Her local date. Applies when the ticket is a draft.")
+    payment_method: Literal[PaymentMethod, "later"] = Field(
+        default="later", description="Pays the unpaid amount when the ticket is a draft."
+    )
+
+
+class DeliveryRecipient(ApiModel):
+    name: str
+    address: Address
+    phone: str | None
+    email: str | None
+
+
+class DeliveryOrderLine(ApiModel):
+    sku: str
+    name: str
+    shade: str | None
+    quantity: int
+    unit_price_cents: int
+
+
+class DeliveryOrder(ApiModel):
+    """`recipient` and `lines` are copies from the time of submission."""
+
+    id: Uuid
+    ticket_id: Uuid
+    ticket_number: str
+    attempt: int
+    status: DeliveryOrderStatus
+    rejection_reason: str | None = None
+    recipient: DeliveryRecipient
+    lines: list[DeliveryOrderLine]
+    total_cents: int
+    submitted_at: Timestamp
+    decided_at: Timestamp | None = None
+
+
+class CompanyDeliveryOrder(DeliveryOrder):
+    company_account_id: str
+
+
+class DeliveryOrderPage(ApiModel):
+    orders: list[CompanyDeliveryOrder] = Field(description="Oldest first.")
+    has_more: bool = Field(description="Pass the last order's `id` as `after` for the next page.")
+
+
+class DeliveryDecision(ApiModel):
+    status: Literal["accepted", "rejected"]
+    reason: ShortText | None = Field(
+        default=None, description="Required for a rejection. The consultant sees it."
+    )
+
+    @model_validator(mode="after")
+    def check_reason_exists(self) -> Self:
+        if self.status == "rejected" and not (self.reason or "").strip():
+            raise ValueError("reason is required when status is 'rejected'")
+        return self

@@ -1,0 +1,69 @@
+from sqlalchemy import tuple_
+from sqlmodel import Session, col, select
+
+from dewbook.auth.models import Consultant
+from dewbook.core.errors import NotFoundError
+from dewbook.delivery_orders import rules
+from dewbook.delivery_orders.models import DeliveryOrderRow
+from dewbook.delivery_orders.schemas import (
+    CompanyDeliveryOrder,
+    DeliveryDecision,
+    DeliveryOrder,
+    DeliveryOrderPage,
+    DeliveryOrderRequest,
+    DeliveryOrderStatus,
+)
+from dewbook.sync.service import write_records
+
+
+def submit_order(
+    session: Session, *, consultant_id: str, request: DeliveryOrderRequest
+) -> DeliveryOrder:
+    """A repeated attempt returns its order. The consultant's lock serializes concurrent ones."""
+    with write_records(session, consultant_id=consultant_id) as unit:
+        row = session.get(DeliveryOrderRow, rules.derive_order_id(consultant_id, request))
+        if row:
+            return DeliveryOrder.model_validate(row.model_dump())
+        order = rules.create_order(unit, request)
+    session.add(DeliveryOrderRow(consultant_id=consultant_id, **order.model_dump(by_alias=False)))
+    return order
+
+
+def decide_order(session: Session, *, order_id: str, decision: DeliveryDecision) -> DeliveryOrder:
+    row = _require_row(session, order_id)
+    with write_records(session, consultant_id=row.consultant_id) as unit:
+        # Another decision may have committed while this one waited for the lock.
+        session.refresh(row)
+        order = rules.apply_decision(unit, DeliveryOrder.model_validate(row.model_dump()), decision)
+    row.status = order.status
+    row.rejection_reason = order.rejection_reason
+    row.decided_at = order.decided_at
+    return order
+
+
+def list_orders(
+    session: Session, *, status: DeliveryOrderStatus, after_id: str | None, page_size: int
+) -> DeliveryOrderPage:
+    sort_columns = (col(DeliveryOrderRow.submitted_at), col(DeliveryOrderRow.id))
+    query = (
+        select(DeliveryOrderRow, Consultant.company_account_id)
+        .join(Consultant)
+        .where(DeliveryOrderRow.status == status)
+        .order_by(*sort_columns)
+        .limit(page_size + 1)
+    )
+    if after_id:
+        last_row = _require_row(session, after_id)
+        query = query.where(tuple_(*sort_columns) > (last_row.submitted_at, last_row.id))
+    orders = [
+        CompanyDeliveryOrder.model_validate(row.model_dump() | {"company_account_id": account_id})
+        for row, account_id in session.exec(query)
+    ]
+    return DeliveryOrderPage(orders=orders[:page_size], has_more=len(orders) > page_size)
+
+
+def _require_row(session: Session, order_id: str) -> DeliveryOrderRow:
+    row = session.get(DeliveryOrderRow, order_id)
+    if row is None:
+        raise NotFoundError(f"No delivery order has the ID {order_id}")
+    return row

@@ -1,0 +1,24 @@
+import { useSnackbar } from '../components/SnackbarProvider';
+import type { Ticket } from '../domain/records';
+import { RuleError } from '../domain/ruleError';
+import { runTicketRequest } from '../sync/ticketRequest';
+import { useAccount } from './appContext';
+
+/** Returns a function that runs a ticket request, shows its failure and resolves to its success. */
+export function useTicketRequest(
+  ticket: Ticket,
+): (sendRequest: () => Promise<void>) => Promise<boolean> {
+  const account = useAccount();
+  const showSnackbar = useSnackbar();
+  return async (sendRequest) => {
+    try {
+      await runTicketRequest(account, ticket, sendRequest);
+      return true;
+    } catch (error) {
+      showSnackbar(
+        error instanceof RuleError ? error.message : 'This could not be sent. Please try again.',
+      );
+      return false;
+    }
+  };
+}
