@@ -1,6 +1,7 @@
 import { FakeBackgroundTask } from './fakeBackgroundTask';
 import { FakeFiles } from './fakeFiles';
 import { FakeCamera } from './fakeCamera';
+import { FakeContacts } from './fakeContacts';
 import { FakeHaptics } from './fakeHaptics';
 import { FakeLinks } from './fakeLinks';
 import { FakeNotifications } from './fakeNotifications';
@@ -14,6 +15,7 @@ export function createDeviceFakes() {
     backgroundTask: new FakeBackgroundTask(),
     files: new FakeFiles(),
     camera: new FakeCamera(),
+    contacts: new FakeContacts(),
     haptics: new FakeHaptics(),
     links: new FakeLinks(),
     notifications: new FakeNotifications(),

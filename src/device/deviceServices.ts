@@ -1,5 +1,6 @@
 import type { BackgroundTask } from './backgroundTask';
 import type { Camera } from './camera';
+import type { Contacts } from './contacts';
 import type { DatePicker } from './datePicker';
 import type { Files } from './files';
 import type { Haptics } from './haptics';
@@ -26,6 +27,7 @@ export interface CoreServices {
 export interface DeviceServices extends CoreServices {
   backgroundTask: BackgroundTask;
   camera: Camera;
+  contacts: Contacts;
   DatePicker: DatePicker;
   DocumentView: DocumentView;
   files: Files;

@@ -1,5 +1,5 @@
 import { MARKET } from '../config/market';
-import { normalizePhoneNumber } from './phoneNumber';
+import { normalizePhoneNumber, splitPhoneNumber } from './phoneNumber';
 import type { Customer } from './records';
 
 export interface ContactPoints extends Pick<Customer, 'phones' | 'email'> {
@@ -9,10 +9,8 @@ export interface ContactPoints extends Pick<Customer, 'phones' | 'email'> {
 
 const SUFFIX_LENGTH = 7;
 
-/** Returns the digits of `phone` without its extension. */
 function getPhoneDigits(phone: string): string {
-  const [mainNumber = ''] = /\d[^a-z#,;]*/i.exec(phone.normalize('NFKC')) ?? [];
-  return mainNumber.replace(/\D/g, '');
+  return splitPhoneNumber(phone).mainNumber.replace('+', '');
 }
 
 /** Returns the last digits, which every spelling of a number shares, or null when it is shorter. */

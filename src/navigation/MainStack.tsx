@@ -1,6 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { ContactImportScreen } from '../screens/customers/contacts/ContactImportScreen';
+import { CustomerDetailScreen } from '../screens/customers/detail/CustomerDetailScreen';
+import { CustomerProductsScreen } from '../screens/customers/detail/CustomerProductsScreen';
 import { CustomerFormScreen } from '../screens/customers/form/CustomerFormScreen';
+import { NoteFormScreen } from '../screens/customers/notes/NoteFormScreen';
 import { BalanceListScreen } from '../screens/tickets/balances/BalanceListScreen';
 import { ProfileFormScreen } from '../screens/more/profile/ProfileFormScreen';
 import { SyncStatusScreen } from '../screens/more/syncStatus/SyncStatusScreen';
@@ -12,6 +16,7 @@ import { TicketCustomerScreen } from '../screens/tickets/editor/TicketCustomerSc
 import { TicketEditorScreen } from '../screens/tickets/editor/TicketEditorScreen';
 import { useEmptyDraftCleanup } from '../screens/tickets/editor/useEmptyDraftCleanup';
 import { FilteredTicketsScreen } from '../screens/tickets/list/FilteredTicketsScreen';
+import { ReminderFormScreen } from '../screens/reminders/form/ReminderFormScreen';
 import { MainTabs } from './MainTabs';
 import type { StackRoutes } from './routes';
 
@@ -31,6 +36,11 @@ export function MainStack() {
       <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
 
       <Stack.Screen name="CustomerForm" component={CustomerFormScreen} options={SLIDE_UP} />
+      <Stack.Screen name="CustomerDetail" component={CustomerDetailScreen} />
+      <Stack.Screen name="CustomerProducts" component={CustomerProductsScreen} />
+      <Stack.Screen name="ContactImport" component={ContactImportScreen} options={SLIDE_UP} />
+      <Stack.Screen name="NoteForm" component={NoteFormScreen} options={SLIDE_UP} />
+      <Stack.Screen name="ReminderForm" component={ReminderFormScreen} options={SLIDE_UP} />
 
       <Stack.Screen name="TicketCustomer" component={TicketCustomerScreen} options={SLIDE_UP} />
       <Stack.Screen name="TicketEditor" component={TicketEditorScreen} />

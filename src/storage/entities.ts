@@ -1,8 +1,9 @@
 /** Every synced entity. Adding one takes a table and a declaration here. */
 import { isNull } from 'drizzle-orm';
 
+import { buildCustomerSearchKey, buildCustomerSortKey } from '../domain/customerKeys';
 import type { EntityName } from '../domain/records';
-import { buildSearchKey, normalizeSearchText } from '../domain/searchText';
+import { buildSearchKey } from '../domain/searchText';
 import { countItems } from '../domain/ticketDraft';
 import { type ChildCollection, defineEntity, type Entity } from './entityDefinition';
 import { customers, customerTags, notes, tags } from './schema/customers';
@@ -34,16 +35,7 @@ export const ENTITIES: { [Name in EntityName]: Entity<Name> } = {
     name: 'customer',
     table: customers,
     keyField: 'id',
-    derivedColumns: {
-      searchKey: ({ firstName, lastName, email, phones }) =>
-        buildSearchKey(
-          firstName,
-          lastName,
-          email,
-          ...phones.map((phone) => phone.replace(/\D/g, '')),
-        ),
-      sortKey: ({ firstName, lastName }) => normalizeSearchText(`${lastName ?? ''} ${firstName}`),
-    },
+    derivedColumns: { searchKey: buildCustomerSearchKey, sortKey: buildCustomerSortKey },
   }),
   tag: defineEntity({ name: 'tag', table: tags, keyField: 'id' }),
   customerTag: defineEntity({

@@ -4,6 +4,7 @@ import type { DeviceServices } from '../deviceServices';
 import { SsePushGateway } from '../ssePushGateway';
 import { expoBackgroundTask } from './backgroundTask';
 import { expoCamera } from './camera';
+import { expoContacts } from './contacts';
 import { NativeDatePicker } from './DatePicker';
 import { NativeDocumentView } from './DocumentView';
 import { expoFiles } from './files';
@@ -23,6 +24,7 @@ export function createExpoServices(apiUrl: string): DeviceServices {
     getCurrentTime: () => new Date(),
     backgroundTask: expoBackgroundTask,
     camera: expoCamera,
+    contacts: expoContacts,
     DatePicker: NativeDatePicker,
     DocumentView: NativeDocumentView,
     files: expoFiles,

@@ -3,6 +3,7 @@ import * as MailComposer from 'expo-mail-composer';
 import * as Sms from 'expo-sms';
 import { Platform } from 'react-native';
 
+import { splitPhoneNumber } from '../../domain/phoneNumber';
 import type { Links } from '../links';
 
 /** `canOpenURL` needs manifest entries, so this opens the URL and handles the rejection. */
@@ -14,7 +15,11 @@ function openUrl(url: string): Promise<boolean> {
 }
 
 export const expoLinks: Links = {
-  dialNumber: (phone) => openUrl(`tel:${phone.replace(/[^\d+]/g, '')}`),
+  dialNumber(phone) {
+    const { mainNumber, extension } = splitPhoneNumber(phone);
+    // A comma makes the dialer pause before the extension.
+    return openUrl(extension ? `tel:${mainNumber},${extension}` : `tel:${mainNumber}`);
+  },
 
   openDirections(address) {
     const query = encodeURIComponent(address);
@@ -26,7 +31,7 @@ export const expoLinks: Links = {
   async composeText({ phone, body }) {
     if (!(await Sms.isAvailableAsync())) return 'unavailable';
     try {
-      return (await Sms.sendSMSAsync(phone, body)).result;
+      return (await Sms.sendSMSAsync(splitPhoneNumber(phone).mainNumber, body)).result;
     } catch {
       return 'unavailable';
     }

@@ -35,7 +35,7 @@ export function CustomerListScreen({ navigation }: TabScreenProps<'Customers'>) 
   const addCustomer = () => navigation.navigate('CustomerForm');
   const importCustomers = () => navigation.navigate('ContactImport');
   const openCustomer = useCallback(
-    (customerId: string) => navigation.navigate('CustomerForm', { customerId }),
+    (customerId: string) => navigation.navigate('CustomerDetail', { customerId }),
     [navigation],
   );
 

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
 import { Avatar } from '../../components/Avatar';
@@ -10,17 +9,11 @@ import { formatCount, joinDetails } from '../../domain/text';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { TicketSummary } from '../../storage/ticketRepository';
 import { TicketBadges } from './TicketBadges';
+import { useOpenTicket } from './useOpenTicket';
 
-/** Opens a draft in the editor, and any other ticket read-only. */
 export const TicketRow = memo(function TicketRow({ ticket }: { ticket: TicketSummary }) {
-  const navigation = useNavigation();
+  const openTicket = useOpenTicket();
   const isNarrow = useIsNarrow();
-
-  function openTicket(): void {
-    const { id: ticketId, customerId, status } = ticket;
-    if (status === 'draft') navigation.navigate('TicketEditor', { ticketId, customerId });
-    else navigation.navigate('TicketDetail', { ticketId });
-  }
 
   return (
     <Card>
@@ -28,7 +21,7 @@ export const TicketRow = memo(function TicketRow({ ticket }: { ticket: TicketSum
         leading={!isNarrow && <Avatar name={ticket.customerName} />}
         title={ticket.customerName}
         subtitle={joinDetails(ticket.number, formatCount(ticket.itemCount, 'item'))}
-        onPress={openTicket}
+        onPress={() => openTicket(ticket)}
         trailing={
           <>
             <Text variant="amount">{formatMoney(ticket.totalCents)}</Text>

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { addCustomer } from '../../../../dev/testing/factories';
 import { listRecords } from '../../../../dev/testing/inspection';
 import {
   fillField,
@@ -49,4 +50,23 @@ it('asks before discarding what she typed', async () => {
   await pressButton('Close');
   await pressButton('Keep editing');
   expect(screen.getByLabelText('First name')).toHaveDisplayValue('Maria');
+});
+
+it('stores the notes field as a note', async () => {
+  await fillField('First name', 'Maria');
+  await fillField('Notes', 'Prefers fragrance-free');
+  await pressButton('Save');
+  await screen.findByText('Maria saved');
+  expect(await listRecords(phone, 'note')).toMatchObject([{ body: 'Prefers fragrance-free' }]);
+});
+
+it.each([
+  ['Phone', '+1 202 555 0143', 'Maria Alvarez already has this phone.'],
+  ['Email', 'Maria.A@Example.com', 'Maria Alvarez already has this email.'],
+])('warns about a matching %s and opens that customer', async (label, text, expectedWarning) => {
+  await addCustomer(phone, { phones: ['(202) 555-0143'], email: 'maria.a@example.com' });
+  await fillField(label, text);
+  await screen.findByText(expectedWarning);
+  await pressButton('Open Maria Alvarez');
+  expect(await screen.findByRole('heading', { name: 'Maria Alvarez' })).toBeOnTheScreen();
 });

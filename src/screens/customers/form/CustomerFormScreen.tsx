@@ -18,6 +18,7 @@ import type { StackScreenProps } from '../../../navigation/routes';
 import { getCustomer } from '../../../storage/customerRepository';
 import { AnnualDateField } from './AnnualDateField';
 import { SKIN_TYPES } from './customerForm.model';
+import { DuplicateWarning } from './DuplicateWarning';
 import { PhoneFields } from './PhoneFields';
 import { useCustomerForm } from './useCustomerForm';
 
@@ -43,7 +44,12 @@ function CustomerForm({ customer }: { customer?: Customer }) {
   return (
     <FormScreen
       header={<StackHeader isClose title={customer ? 'Edit customer' : 'New customer'} />}
-      footer={<Button label="Save" isLoading={isSaving} onPress={saveCustomer} />}
+      footer={
+        <>
+          <DuplicateWarning control={control} excludedId={customer?.id} />
+          <Button label="Save" isLoading={isSaving} onPress={saveCustomer} />
+        </>
+      }
     >
       <FormTextField
         formControl={control}
@@ -84,6 +90,13 @@ function CustomerForm({ customer }: { customer?: Customer }) {
             </ChipGroup>
           </Field>
         )}
+      />
+      <FormTextField
+        formControl={control}
+        name="note"
+        label={customer ? 'Add a note' : 'Notes'}
+        placeholder="Her likes, allergies or news"
+        multiline
       />
       <Controller
         control={control}

@@ -9,7 +9,7 @@ import {
   phoneField,
   toAddressInput,
 } from '../../../domain/formFields';
-import { MAX_NAME_LENGTH } from '../../../domain/limits.generated';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../../domain/limits.generated';
 import type { AnnualDate, Customer } from '../../../domain/records';
 
 export const SKIN_TYPES = ['Dry', 'Normal', 'Combination', 'Oily', 'Sensitive'];
@@ -58,6 +58,7 @@ export const customerFormSchema = z.object({
   anniversary: annualDateField,
   skinType: z.nullable(z.string()),
   isSmsOptedOut: z.boolean(),
+  note: createOptionalTextField(MAX_NOTE_LENGTH),
 });
 
 export type CustomerFormInput = z.input<typeof customerFormSchema>;
@@ -83,5 +84,6 @@ export function toCustomerFormInput(customer: Customer | undefined): CustomerFor
     anniversary: toAnnualDateInput(customer?.anniversary),
     skinType: customer?.skinType ?? null,
     isSmsOptedOut: customer?.isSmsOptedOut ?? false,
+    note: '',
   };
 }

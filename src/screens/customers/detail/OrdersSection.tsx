@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { RowGroup } from '../../../components/Card';
+import { Row } from '../../../components/Row';
+import { SectionTitle } from '../../../components/SectionTitle';
+import { Text } from '../../../components/Text';
+import { formatRelativeDate } from '../../../domain/dates';
+import { formatMoney } from '../../../domain/money';
+import type { Customer } from '../../../domain/records';
+import { capitalizeText, formatCount, joinDetails } from '../../../domain/text';
+import { useToday } from '../../../hooks/useToday';
+import type { TicketSummary } from '../../../storage/ticketRepository';
+import { TicketBadges } from '../../tickets/TicketBadges';
+import { useOpenTicket } from '../../tickets/useOpenTicket';
+import { EmptySectionCard } from './EmptySectionCard';
+
+interface OrdersSectionProps {
+  customer: Customer;
+  tickets: TicketSummary[];
+}
+
+export function OrdersSection({ customer, tickets }: OrdersSectionProps) {
+  const navigation = useNavigation();
+  const openTicket = useOpenTicket();
+  const today = useToday();
+  if (tickets.length === 0) {
+    return (
+      <>
+        <SectionTitle title="Orders" />
+        <EmptySectionCard message="No orders yet. Start her first one with New ticket." />
+      </>
+    );
+  }
+
+  const openAllTickets = () =>
+    navigation.navigate('FilteredTickets', {
+      title: `${customer.firstName}’s tickets`,
+      query: { customerId: customer.id },
+    });
+  return (
+    <>
+      <SectionTitle title="Orders" action={{ label: 'All tickets', onPress: openAllTickets }} />
+      <RowGroup>
+        {tickets.map((ticket) => (
+          <Row
+            key={ticket.id}
+            title={capitalizeText(formatRelativeDate(ticket.saleDate, today))}
+            subtitle={joinDetails(ticket.number, formatCount(ticket.itemCount, 'item'))}
+            onPress={() => openTicket(ticket)}
+            trailing={
+              <>
+                <Text variant="amount">{formatMoney(ticket.totalCents)}</Text>
+                <TicketBadges ticket={ticket} paidCents={ticket.paidCents} />
+              </>
+            }
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
