@@ -9,6 +9,7 @@ import { useStore } from 'zustand';
 import type { AccountManager } from './account/accountManager';
 import { ConfirmationProvider } from './components/ConfirmationProvider';
 import { ReadErrorView } from './components/MessageView';
+import { RecoveryBoundary } from './components/RecoveryBoundary';
 import { Screen } from './components/Screen';
 import { SnackbarProvider } from './components/SnackbarProvider';
 import type { DeviceServices } from './device/deviceServices';
@@ -38,7 +39,9 @@ export function App({ services, accountManager }: AppProps) {
               <ThemeProvider>
                 <SnackbarProvider>
                   <ConfirmationProvider>
-                    <AccountSwitch />
+                    <RecoveryBoundary>
+                      <AccountSwitch />
+                    </RecoveryBoundary>
                   </ConfirmationProvider>
                 </SnackbarProvider>
               </ThemeProvider>

@@ -13,6 +13,8 @@ export interface TestAccount {
 
 export interface TestAccountOptions {
   apiKind?: ApiKind;
+  /** An API that the test started itself. */
+  serverUrl?: string;
   dataset?: 'empty' | 'demo' | 'typical' | 'large';
   seed?: number;
 }
@@ -27,9 +29,10 @@ export function getTestApiUrl(apiKind: ApiKind): string {
 /** Creates an account of its own for one test. */
 export async function createTestAccount({
   apiKind = 'real',
+  serverUrl,
   ...options
 }: TestAccountOptions = {}): Promise<TestAccount> {
-  const apiUrl = getTestApiUrl(apiKind);
+  const apiUrl = serverUrl ?? getTestApiUrl(apiKind);
   const response = await nodeFetch(`${apiUrl}/test/accounts`, {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },

@@ -21,7 +21,7 @@ const MOVEMENT_CHILDREN: ChildCollection = {
   orderBy: [movements.occurredAt, movements.id],
 };
 
-/** A record comes after the records that the server needs in order to accept it. */
+/** In the order of an upload after a restore: a sale follows the stock that it took. */
 export const ENTITIES: { [Name in EntityName]: Entity<Name> } = {
   product: defineEntity({
     name: 'product',
@@ -46,17 +46,18 @@ export const ENTITIES: { [Name in EntityName]: Entity<Name> } = {
   }),
   note: defineEntity({ name: 'note', table: notes, keyField: 'id', parent: CUSTOMER_PARENT }),
   inventoryItem: defineEntity({ name: 'inventoryItem', table: inventoryItems, keyField: 'sku' }),
-  movement: defineEntity({
-    name: 'movement',
-    table: movements,
-    keyField: 'id',
-    rowFilter: isNull(movements.referenceId),
-  }),
   shipment: defineEntity({
     name: 'shipment',
     table: shipments,
     keyField: 'number',
     children: [MOVEMENT_CHILDREN],
+  }),
+  movement: defineEntity({
+    name: 'movement',
+    table: movements,
+    keyField: 'id',
+    orderBy: [movements.occurredAt],
+    rowFilter: isNull(movements.referenceId),
   }),
   ticket: defineEntity({
     name: 'ticket',

@@ -28,6 +28,8 @@ export interface Entity<Name extends EntityName = EntityName> {
   children?: ChildCollection[];
   /** Selects this entity's rows when `table` also stores another entity's children. */
   rowFilter?: SQL;
+  /** Set when the server's result depends on the order in which the records arrive. */
+  orderBy?: SQLiteColumn[];
   /** Deleting the parent record deletes the records whose `field` refers to it. */
   parent?: { name: EntityName; field: string };
   /** True when the record's next change replaces it whole, so that it need not be pushed. */

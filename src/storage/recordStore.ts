@@ -26,11 +26,12 @@ export async function findRecords<Name extends EntityName>(
   name: Name,
   condition?: SQL,
 ): Promise<RecordOf<Name>[]> {
-  const { table, derivedColumns = {}, children = [], rowFilter } = getEntity(name);
+  const { table, derivedColumns = {}, children = [], rowFilter, orderBy = [] } = getEntity(name);
   const records: Record<string, unknown>[] = await reader.db
     .select(omitColumns(table, Object.keys(derivedColumns)))
     .from(table)
-    .where(and(rowFilter, condition));
+    .where(and(rowFilter, condition))
+    .orderBy(...orderBy);
   for (const collection of records.length > 0 ? children : []) {
     const keys = records.map((record) => getRecordKey(name, record));
     const childrenByKey = await loadChildren(reader, collection, keys);

@@ -1,0 +1,118 @@
+import { execFileSync, spawn } from 'node:child_process';
+import { once } from 'node:events';
+
+import { addCustomer, addSale, addStock, BALM_SKU, getOnHand } from '../../dev/testing/factories';
+import { dumpRecords, listRecords } from '../../dev/testing/inspection';
+import { type PrivateStack, startPrivateStack } from '../../dev/testing/privateStack';
+import { waitUntil } from '../../dev/testing/processes';
+import { createSyncedDevice, syncDevices, type TestDevice } from '../../dev/testing/testDevice';
+import { deleteCustomer, updateCustomer } from '../storage/customerRepository';
+import { adjustStock } from '../storage/stockRepository';
+
+let stack: PrivateStack;
+let phone: TestDevice;
+
+beforeAll(async () => {
+  stack = await startPrivateStack();
+});
+
+afterAll(() => stack.dispose());
+
+beforeEach(async () => {
+  await stack.startAll();
+  phone = await createSyncedDevice({ serverUrl: stack.apiUrl });
+  await addStock(phone, 5);
+  await phone.sync();
+  await addSale(phone, { quantities: { [BALM_SKU]: 2 } });
+});
+
+async function expectOneSaleOnServer(): Promise<void> {
+  const newPhone = await createSyncedDevice(phone.testAccount);
+  expect([(await listRecords(newPhone, 'ticket')).length, await getOnHand(newPhone)]).toEqual([
+    1, 3,
+  ]);
+}
+
+/** Starts a sync and holds its push between writing the records and committing. */
+async function pausePush() {
+  const lockHolder = spawn(...stack.getClientCommand('psql', '--quiet', '--tuples-only'));
+  lockHolder.stdin.write("BEGIN; LOCK applied_change IN SHARE MODE; SELECT 'locked';\n");
+  await once(lockHolder.stdout, 'data');
+  const outcome = phone.account.sync.syncNow();
+  const findWaiters = stack.getClientCommand(
+    'psql',
+    '-Atc',
+    'SELECT pid FROM pg_locks WHERE NOT granted',
+  );
+  await waitUntil('the push to wait for the lock', () => execFileSync(...findWaiters).length > 0);
+  return { outcome, releaseLock: () => lockHolder.stdin.end() };
+}
+
+it('applies a sale once when the API is killed during its push', async () => {
+  const { outcome, releaseLock } = await pausePush();
+  await stack.api.stop('SIGKILL');
+  releaseLock();
+  expect(await outcome).toBe('offline');
+
+  await stack.startAll();
+  await phone.sync();
+  await expectOneSaleOnServer();
+});
+
+it('applies a sale once when PostgreSQL crashes during its push', async () => {
+  const { outcome, releaseLock } = await pausePush();
+  await stack.postgres.stop('SIGQUIT');
+  releaseLock();
+  expect(await outcome).toBe('failed');
+
+  await stack.startAll();
+  await phone.sync();
+  await expectOneSaleOnServer();
+});
+
+it('refreshes its token and syncs while Redis is down', async () => {
+  await stack.redis.stop('SIGKILL');
+  phone.network.failNextRequest('/sync/push', 401, 'invalid_token');
+  await phone.sync();
+
+  await stack.startAll();
+  await expectOneSaleOnServer();
+});
+
+it('keeps its changes when a captive portal answers 200 with HTML', async () => {
+  phone.network.interceptOnce('/sync/push', async () => new Response('<html>Hotel Wi-Fi</html>'));
+  expect(await phone.account.sync.syncNow()).toBe('offline');
+
+  await phone.sync();
+  await expectOneSaleOnServer();
+});
+
+it('uploads what the server lost when it was restored from an older backup', async () => {
+  const tablet = await createSyncedDevice(phone.testAccount);
+  const renamedId = await addCustomer(phone, { firstName: 'Renamed later' });
+  const deletedId = await addCustomer(phone, { firstName: 'Deleted later' });
+  await phone.sync();
+  const backup = execFileSync(...stack.getClientCommand('pg_dump', '--format=custom'));
+
+  await phone.write(updateCustomer, { customerId: renamedId, changes: { firstName: 'Mia' } });
+  await phone.write(deleteCustomer, deletedId);
+  await addStock(phone, 10);
+  await phone.write(adjustStock, [{ sku: BALM_SKU, delta: -8 }]);
+  await syncDevices(phone, tablet);
+  await addSale(tablet);
+  await syncDevices(tablet, phone);
+  const recordKeys = Object.keys(await dumpRecords(phone));
+
+  execFileSync(...stack.getClientCommand('pg_restore', '--clean'), { input: backup });
+  stack.runPythonModule('dewbook.cli', 'sync-epoch', 'replace');
+  await syncDevices(phone, tablet);
+
+  const newPhone = await createSyncedDevice(phone.testAccount);
+  const records = await dumpRecords(newPhone);
+  expect(records).toEqual(await dumpRecords(phone));
+  expect(Object.keys(records).sort()).toEqual(recordKeys.sort());
+  expect([records[`customer:${renamedId}`], await getOnHand(newPhone)]).toMatchObject([
+    { firstName: 'Mia' },
+    4,
+  ]);
+});
