@@ -44,6 +44,7 @@ async function main(): Promise<void> {
   });
   if (preparation.status !== 0) process.exit(1);
   console.log(`App preview: http://localhost:${bundlerPort}`);
+  console.log(`Company tool: http://localhost:${apiPort}/tool/`);
 
   const python = 'server/.venv/bin/python';
   const { result } = concurrently(

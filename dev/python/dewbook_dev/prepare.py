@@ -11,6 +11,7 @@ from dewbook.auth.service import find_consultant
 from dewbook.core.database import begin_transaction
 from dewbook.core.resources import create_resources
 from dewbook_dev.accounts import SeededAccount, create_seeded_account
+from dewbook_dev.api_key import DEV_API_KEY, store_dev_api_key
 from dewbook_dev.databases import create_database, create_dev_settings, migrate_database
 
 LOGINS_PATH = Path(__file__).parents[2] / "logins.json"
@@ -32,6 +33,8 @@ def main() -> None:
         sys.exit(f"PostgreSQL is not usable. Start it or set DATABASE_URL. ({cause})")
     migrate_database(settings)
 
+    store_dev_api_key(resources)
+    print(f"Company API key: {DEV_API_KEY}")
     print("Test logins:")
     for account in TypeAdapter(list[SeededAccount]).validate_json(LOGINS_PATH.read_bytes()):
         with begin_transaction(resources.engine) as session:

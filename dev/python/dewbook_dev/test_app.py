@@ -6,8 +6,10 @@ from dewbook.core.database import begin_transaction
 from dewbook.core.resources import ResourcesDependency
 from dewbook.core.settings import Settings
 from dewbook_dev.accounts import SeededAccount, create_seeded_account
+from dewbook_dev.api_key import store_dev_api_key
 from dewbook_dev.capture.api import create_capturing_app
 from dewbook_dev.capture.store import CapturedMessage, CaptureStore
+from dewbook_dev.company_tool.app import mount_company_tool
 
 router = APIRouter(prefix="/test")
 
@@ -27,4 +29,6 @@ def list_captured_messages(recipient: str, resources: ResourcesDependency) -> li
 def create_test_app(settings: Settings) -> FastAPI:
     app = create_capturing_app(settings)
     app.include_router(router)
+    store_dev_api_key(app.state.resources)
+    mount_company_tool(app)
     return app
