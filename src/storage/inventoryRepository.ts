@@ -1,48 +1,80 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, not } from 'drizzle-orm';
 
-import { isLowStock } from '../domain/stock';
+import { calculateOrderQuantity, isLowStock } from '../domain/stock';
 import type { Reader } from './database';
-import { type StockedProduct, stockedProductFields } from './productRepository';
+import { isSellable } from './productRepository';
 import { inventoryItems, products } from './schema/inventory';
 import { matchSearchText } from './sqlHelpers';
+import {
+  type Backorder,
+  findInventoryEntries,
+  getInventoryEntries,
+  type InventoryEntry,
+  listBackorders,
+  stockLevelFields,
+} from './stockLevelRepository';
 
-export interface InventoryEntry extends StockedProduct {
-  lowThreshold: number;
+const SCOPE_CONDITIONS = {
+  tracked: stockLevelFields.isTracked,
+  untracked: and(not(stockLevelFields.isTracked), isSellable),
+  sellable: isSellable,
+};
+
+export type InventoryScope = keyof typeof SCOPE_CONDITIONS;
+
+export interface InventoryDetails extends InventoryEntry {
+  backorders: Backorder[];
 }
 
 export interface InventorySummary {
   unitCount: number;
   retailValueCents: number;
+  trackedCount: number;
   lowStockCount: number;
+  /** The SKUs on the order list. */
+  orderSkus: string[];
 }
 
-const isTrackedItem = and(eq(inventoryItems.sku, products.sku), eq(inventoryItems.isTracked, true));
-
 export function listInventory(
-  { db }: Reader,
-  { searchText, limit }: { searchText: string; limit: number },
+  reader: Reader,
+  { scope, searchText, limit }: { scope: InventoryScope; searchText: string; limit: number },
 ): Promise<InventoryEntry[]> {
-  return db
-    .select({ ...stockedProductFields, lowThreshold: inventoryItems.lowThreshold })
-    .from(products)
-    .innerJoin(inventoryItems, isTrackedItem)
-    .where(matchSearchText(products.searchKey, searchText))
-    .orderBy(products.category, products.name, products.sku)
-    .limit(limit);
+  const condition = and(matchSearchText(products.searchKey, searchText), SCOPE_CONDITIONS[scope]);
+  return findInventoryEntries(reader, condition, limit);
+}
+
+/** Omits a SKU that is not in the catalog. */
+export async function listInventoryDetails(
+  reader: Reader,
+  skus: readonly string[],
+): Promise<InventoryDetails[]> {
+  const entries = await getInventoryEntries(reader, skus);
+  const backorders = await listBackorders(reader, skus);
+  return entries.map((entry) => ({
+    ...entry,
+    backorders: backorders.filter(({ sku }) => sku === entry.sku),
+  }));
+}
+
+export async function getInventoryDetails(
+  reader: Reader,
+  sku: string,
+): Promise<InventoryDetails | null> {
+  const [details] = await listInventoryDetails(reader, [sku]);
+  return details ?? null;
 }
 
 export async function summarizeInventory({ db }: Reader): Promise<InventorySummary> {
-  const items = await db
-    .select({
-      onHand: stockedProductFields.onHand,
-      lowThreshold: inventoryItems.lowThreshold,
-      retailPriceCents: products.retailPriceCents,
-    })
+  const levels = await db
+    .select({ sku: products.sku, retailPriceCents: products.retailPriceCents, ...stockLevelFields })
     .from(products)
-    .innerJoin(inventoryItems, isTrackedItem);
+    .leftJoin(inventoryItems, eq(inventoryItems.sku, products.sku));
+  const items = levels.filter(({ isTracked }) => isTracked);
   return {
     unitCount: items.reduce((sum, item) => sum + item.onHand, 0),
     retailValueCents: items.reduce((sum, item) => sum + item.onHand * item.retailPriceCents, 0),
+    trackedCount: items.length,
     lowStockCount: items.filter(isLowStock).length,
+    orderSkus: levels.filter((level) => calculateOrderQuantity(level) > 0).map(({ sku }) => sku),
   };
 }

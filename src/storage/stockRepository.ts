@@ -10,7 +10,11 @@ import { matchAnyValue, selectScalar } from './sqlHelpers';
 
 export type ItemSettings = Omit<InventoryItem, 'sku' | 'updatedAt'>;
 
-const DEFAULT_ITEM_SETTINGS = { lowThreshold: 0, manualOrderQuantity: 0 };
+const DEFAULT_ITEM_SETTINGS: ItemSettings = {
+  lowThreshold: 0,
+  manualOrderQuantity: 0,
+  isTracked: false,
+};
 
 /**
  * The on-hand quantity of `sku` in the enclosing query. The sum is negative only between pulling
@@ -51,17 +55,26 @@ export async function getMovementTime(
   return advanceTimestamp(transaction.now, row?.latestTime);
 }
 
-/** Applies `changes` to the items of `skus`, and creates the items that do not exist. */
-export async function updateInventoryItems(
+/** Applies `changes` to the items of `skus`, and tracks them unless `changes` says otherwise. */
+export function updateInventoryItems(
   transaction: Transaction,
   skus: readonly string[],
   changes: Partial<ItemSettings>,
 ): Promise<void> {
+  return editInventoryItems(transaction, skus, () => ({ isTracked: true, ...changes }));
+}
+
+/** Applies each SKU's own changes. An item that does not exist starts untracked. */
+export async function editInventoryItems(
+  transaction: Transaction,
+  skus: readonly string[],
+  getChanges: (sku: string) => Partial<ItemSettings>,
+): Promise<void> {
   const items = await getRecords(transaction, 'inventoryItem', skus);
   const itemsBySku = new Map(items.map((item) => [item.sku, item]));
   const updatedItems = [...new Set(skus)].map((sku) => ({
-    ...(itemsBySku.get(sku) ?? { sku, isTracked: true, ...DEFAULT_ITEM_SETTINGS }),
-    ...changes,
+    ...(itemsBySku.get(sku) ?? { sku, ...DEFAULT_ITEM_SETTINGS }),
+    ...getChanges(sku),
   }));
   await saveRecords(transaction, 'inventoryItem', updatedItems, {
     defaults: DEFAULT_ITEM_SETTINGS,

@@ -1,0 +1,55 @@
+import { MAX_QUANTITY } from '../domain/limits.generated';
+import { RuleError } from '../domain/ruleError';
+import { calculateOrderQuantity, calculateShortage, reduceManualOrder } from '../domain/stock';
+import type { Transaction } from './database';
+import { getInventoryEntries, type InventoryEntry } from './stockLevelRepository';
+import { editInventoryItems } from './stockRepository';
+
+/** Sets the total to order. The part above the shortage is stored as the manual quantity. */
+export async function setOrderQuantity(
+  transaction: Transaction,
+  { sku, quantity }: { sku: string; quantity: number },
+): Promise<void> {
+  await saveOrderQuantity(transaction, await requireEntry(transaction, sku), quantity);
+}
+
+/** Returns the new total to order. */
+export async function stepOrderQuantity(
+  transaction: Transaction,
+  { sku, delta }: { sku: string; delta: number },
+): Promise<number> {
+  const entry = await requireEntry(transaction, sku);
+  const quantity = calculateOrderQuantity(entry) + delta;
+  await saveOrderQuantity(transaction, entry, quantity);
+  return quantity;
+}
+
+/** Tracks the received SKUs and reduces their manual quantities. Call it before adding the stock. */
+export async function recordReceipt(
+  transaction: Transaction,
+  quantitiesBySku: ReadonlyMap<string, number>,
+): Promise<void> {
+  const skus = [...quantitiesBySku.keys()];
+  const entries = await getInventoryEntries(transaction, skus);
+  const entriesBySku = new Map(entries.map((entry) => [entry.sku, entry]));
+  await editInventoryItems(transaction, skus, (sku) => {
+    const entry = entriesBySku.get(sku);
+    const manualOrderQuantity = entry ? reduceManualOrder(entry, quantitiesBySku.get(sku) ?? 0) : 0;
+    return { isTracked: true, manualOrderQuantity };
+  });
+}
+
+async function requireEntry(transaction: Transaction, sku: string): Promise<InventoryEntry> {
+  const [entry] = await getInventoryEntries(transaction, [sku]);
+  if (!entry) throw new RuleError('This product is not in the catalog.');
+  return entry;
+}
+
+function saveOrderQuantity(
+  transaction: Transaction,
+  entry: InventoryEntry,
+  quantity: number,
+): Promise<void> {
+  const manualOrderQuantity = Math.min(MAX_QUANTITY, Math.max(0, quantity - calculateShortage(entry)));
+  return editInventoryItems(transaction, [entry.sku], () => ({ manualOrderQuantity }));
+}
