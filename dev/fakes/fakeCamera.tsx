@@ -48,9 +48,9 @@ function FakeBarcodeView({
 const styles = StyleSheet.create({
   input: {
     position: 'absolute',
-    left: 32,
-    right: 32,
-    bottom: 120,
+    top: 167,
+    left: 56,
+    right: 56,
     height: 44,
     color: DARK_COLORS.text,
     borderColor: DARK_COLORS.outline,

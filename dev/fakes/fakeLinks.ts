@@ -21,6 +21,10 @@ export class FakeLinks implements Links {
     this.requests.push({ type: 'settings' });
   }
 
+  async shareText(text: string): Promise<void> {
+    this.requests.push({ type: 'share', text });
+  }
+
   async composeText(message: Parameters<Links['composeText']>[0]): Promise<ComposeResult> {
     this.requests.push({ type: 'text', ...message });
     return this.hasApps ? this.composeResult : 'unavailable';

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { RefreshControl, View } from 'react-native';
 
 import { useAccount } from '../hooks/appContext';
@@ -24,6 +24,8 @@ interface QueryListProps<Item> {
   onClearFilters?(): void;
   listHeader?: ReactElement;
   hasFloatingButton?: boolean;
+  /** The list scrolls to this item whenever the key changes. */
+  visibleKey?: string;
 }
 
 /** A sectioned list with its loading, error, empty and no-match states, and pull to sync. */
@@ -36,6 +38,7 @@ export function QueryList<Item>({
   onClearFilters,
   listHeader,
   hasFloatingButton,
+  visibleKey,
 }: QueryListProps<Item>) {
   const styles = useStyles();
   const { colors } = useCurrentTheme();
@@ -45,6 +48,15 @@ export function QueryList<Item>({
   const listRef = useRef<FlashListRef<ListEntry<Item>>>(null);
   const { query, parametersKey, loadNextPage } = source;
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [parametersKey]);
+  const entries = buildListEntries(query.data ?? [], getKey, getSectionTitle);
+  const scrollToKey = useEffectEvent((itemKey: string) => {
+    const index = entries.findIndex(({ key }) => key === itemKey);
+    if (index >= 0)
+      void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
+  });
+  useEffect(() => {
+    if (visibleKey !== undefined) scrollToKey(visibleKey);
+  }, [visibleKey]);
 
   const state = getListState({
     itemCount: query.data?.length,
@@ -58,7 +70,7 @@ export function QueryList<Item>({
   return (
     <FlashList
       ref={listRef}
-      data={buildListEntries(query.data ?? [], getKey, getSectionTitle)}
+      data={entries}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       renderItem={({ item: entry }) =>

@@ -6,6 +6,8 @@ export interface Links {
   dialNumber(phone: string): Promise<boolean>;
   openDirections(address: string): Promise<boolean>;
   openSettings(): Promise<void>;
+  /** Opens the share sheet. */
+  shareText(text: string): Promise<void>;
   /** Takes one recipient, because several would make a group thread that shows every number. */
   composeText(message: { phone: string; body: string }): Promise<ComposeResult>;
   composeEmail(message: { address: string; subject: string; body: string }): Promise<ComposeResult>;

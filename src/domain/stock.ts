@@ -7,7 +7,9 @@ export interface StockLevel {
   backorderedQuantity: number;
 }
 
-export function isLowStock(item: Pick<StockLevel, 'onHand' | 'lowThreshold' | 'isTracked'>): boolean {
+export function isLowStock(
+  item: Pick<StockLevel, 'onHand' | 'lowThreshold' | 'isTracked'>,
+): boolean {
   return item.isTracked && item.onHand <= item.lowThreshold;
 }
 

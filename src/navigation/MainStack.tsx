@@ -1,14 +1,22 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { CatalogScreen } from '../screens/catalog/CatalogScreen';
+import { ProductDetailScreen } from '../screens/catalog/ProductDetailScreen';
 import { ContactImportScreen } from '../screens/customers/contacts/ContactImportScreen';
 import { CustomerDetailScreen } from '../screens/customers/detail/CustomerDetailScreen';
 import { CustomerProductsScreen } from '../screens/customers/detail/CustomerProductsScreen';
 import { CustomerFormScreen } from '../screens/customers/form/CustomerFormScreen';
 import { NoteFormScreen } from '../screens/customers/notes/NoteFormScreen';
-import { BalanceListScreen } from '../screens/tickets/balances/BalanceListScreen';
+import { AddInventoryItemScreen } from '../screens/inventory/AddInventoryItemScreen';
+import { CountStockScreen } from '../screens/inventory/count/CountStockScreen';
+import { InventoryItemScreen } from '../screens/inventory/item/InventoryItemScreen';
+import { InvoiceScreen } from '../screens/invoices/InvoiceScreen';
 import { ProfileFormScreen } from '../screens/more/profile/ProfileFormScreen';
 import { SyncStatusScreen } from '../screens/more/syncStatus/SyncStatusScreen';
-import { InvoiceScreen } from '../screens/invoices/InvoiceScreen';
+import { ReminderFormScreen } from '../screens/reminders/form/ReminderFormScreen';
+import { ScannerScreen } from '../screens/scanner/ScannerScreen';
+import { ShipmentDetailScreen } from '../screens/scanner/ShipmentDetailScreen';
+import { BalanceListScreen } from '../screens/tickets/balances/BalanceListScreen';
 import { TicketDetailScreen } from '../screens/tickets/detail/TicketDetailScreen';
 import { ProductPickerScreen } from '../screens/tickets/editor/ProductPickerScreen';
 import { SaleCompleteScreen } from '../screens/tickets/editor/SaleCompleteScreen';
@@ -16,7 +24,6 @@ import { TicketCustomerScreen } from '../screens/tickets/editor/TicketCustomerSc
 import { TicketEditorScreen } from '../screens/tickets/editor/TicketEditorScreen';
 import { useEmptyDraftCleanup } from '../screens/tickets/editor/useEmptyDraftCleanup';
 import { FilteredTicketsScreen } from '../screens/tickets/list/FilteredTicketsScreen';
-import { ReminderFormScreen } from '../screens/reminders/form/ReminderFormScreen';
 import { MainTabs } from './MainTabs';
 import type { StackRoutes } from './routes';
 
@@ -51,6 +58,14 @@ export function MainStack() {
       <Stack.Screen name="Invoice" component={InvoiceScreen} />
       <Stack.Screen name="FilteredTickets" component={FilteredTicketsScreen} />
       <Stack.Screen name="BalanceList" component={BalanceListScreen} />
+
+      <Stack.Screen name="InventoryItem" component={InventoryItemScreen} />
+      <Stack.Screen name="AddInventoryItem" component={AddInventoryItemScreen} options={SLIDE_UP} />
+      <Stack.Screen name="CountStock" component={CountStockScreen} />
+      <Stack.Screen name="Scanner" component={ScannerScreen} options={SLIDE_UP} />
+      <Stack.Screen name="ShipmentDetail" component={ShipmentDetailScreen} />
+      <Stack.Screen name="Catalog" component={CatalogScreen} />
+      <Stack.Screen name="ProductDetail" component={ProductDetailScreen} />
     </Stack.Navigator>
   );
 }

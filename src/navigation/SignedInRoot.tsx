@@ -7,6 +7,7 @@ import { createLocalQueryClient, invalidateOnCommit } from '../hooks/localQueryC
 import { useForeground } from '../hooks/useForeground';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useLocalWrite } from '../hooks/useLocalWrite';
+import { useLowStockAlert } from '../hooks/useLowStockAlert';
 import { FirstSyncScreen } from '../screens/signIn/FirstSyncScreen';
 import { deleteEmptyDrafts } from '../storage/draftRepository';
 import { createNavigationTheme } from '../theme/libraryThemes';
@@ -31,6 +32,7 @@ function MainNavigation() {
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const [queryClient] = useState(createLocalQueryClient);
   useEffect(() => invalidateOnCommit(queryClient, database), [queryClient, database]);
+  useLowStockAlert();
 
   // The app can be killed while the editor shows a draft whose last line was removed.
   const writeLocally = useLocalWrite();

@@ -42,6 +42,7 @@ export type StackRoutes = {
   BalanceList: undefined;
 
   InventoryItem: { sku: string };
+  AddInventoryItem: undefined;
   CountStock: undefined;
   Scanner: undefined;
   ShipmentDetail: { number: string };

@@ -45,7 +45,9 @@ export function watchLowStock(
 ): () => void {
   function checkStock(): void {
     // A failed alert must not interrupt a sale, and the Inventory tab still shows the item as low.
-    sendLowStockAlert(account, notifications, { canPrompt: isInForeground() }).catch(() => undefined);
+    sendLowStockAlert(account, notifications, { canPrompt: isInForeground() }).catch(
+      () => undefined,
+    );
   }
   const checkAfterDelay = debounce(checkStock, CHECK_DELAY_MS);
   const unsubscribe = account.database.subscribe((tableNames) => {

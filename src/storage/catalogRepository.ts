@@ -55,7 +55,8 @@ export async function listProductFamilies(
   const families: ProductFamily[] = [];
   for (const entry of entries) {
     const family = families.at(-1);
-    if (family?.[0].name === entry.name && family[0].category === entry.category) family.push(entry);
+    if (family?.[0].name === entry.name && family[0].category === entry.category)
+      family.push(entry);
     else families.push([entry]);
   }
   return families;

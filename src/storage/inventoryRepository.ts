@@ -43,6 +43,10 @@ export function listInventory(
   return findInventoryEntries(reader, condition, limit);
 }
 
+export async function hasTrackedItems(reader: Reader): Promise<boolean> {
+  return (await findInventoryEntries(reader, SCOPE_CONDITIONS.tracked, 1)).length > 0;
+}
+
 /** Omits a SKU that is not in the catalog. */
 export async function listInventoryDetails(
   reader: Reader,

@@ -8,7 +8,10 @@ import { getInventoryEntries, type InventoryEntry } from './stockLevelRepository
 import { selectOnHand } from './stockRepository';
 
 /** The on-hand quantity of each tracked SKU at the previous check. */
-const CHECKED_QUANTITIES = defineLocalValue<[sku: string, onHand: number][]>('checkedQuantities', []);
+const CHECKED_QUANTITIES = defineLocalValue<[sku: string, onHand: number][]>(
+  'checkedQuantities',
+  [],
+);
 
 /**
  * Returns the items whose on-hand quantity fell from above the threshold to at or below it since
@@ -39,5 +42,8 @@ export async function claimThresholdCrossings(transaction: Transaction): Promise
     (item) =>
       isLowStock(item) && !isLowStock({ ...item, onHand: previousQuantities.get(item.sku) ?? 0 }),
   );
-  return getInventoryEntries(transaction, crossedItems.map(({ sku }) => sku));
+  return getInventoryEntries(
+    transaction,
+    crossedItems.map(({ sku }) => sku),
+  );
 }

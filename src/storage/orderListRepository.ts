@@ -50,6 +50,9 @@ function saveOrderQuantity(
   entry: InventoryEntry,
   quantity: number,
 ): Promise<void> {
-  const manualOrderQuantity = Math.min(MAX_QUANTITY, Math.max(0, quantity - calculateShortage(entry)));
+  const manualOrderQuantity = Math.min(
+    MAX_QUANTITY,
+    Math.max(0, quantity - calculateShortage(entry)),
+  );
   return editInventoryItems(transaction, [entry.sku], () => ({ manualOrderQuantity }));
 }

@@ -24,7 +24,10 @@ export function getSavedShipmentNumber(reader: Reader): Promise<string | null> {
 }
 
 export async function attachProducts(reader: Reader, shipment: Shipment): Promise<ShipmentDetails> {
-  const products = await listInventoryDetails(reader, shipment.lines.map(({ sku }) => sku));
+  const products = await listInventoryDetails(
+    reader,
+    shipment.lines.map(({ sku }) => sku),
+  );
   const productsBySku = Object.fromEntries(products.map((product) => [product.sku, product]));
   return { shipment, productsBySku };
 }
@@ -48,20 +51,18 @@ export async function applyShipment(
   const quantitiesBySku = sumReceivedBySku(lines);
   const appliedAt = await getMovementTime(transaction, [...quantitiesBySku.keys()]);
   const movements = lines
-    .map(
-      (line, lineIndex): Movement => ({
-        id: deriveId('shipmentMovement', number, lineIndex),
-        sku: line.sku,
-        delta: getReceivedQuantity(line),
-        reason: 'shipment',
-        adjustmentReason: null,
-        countedQuantity: null,
-        referenceId: number,
-        lineId: null,
-        occurredAt: appliedAt,
-        updatedAt: appliedAt,
-      }),
-    )
+    .map((line, lineIndex): Movement => ({
+      id: deriveId('shipmentMovement', number, lineIndex),
+      sku: line.sku,
+      delta: getReceivedQuantity(line),
+      reason: 'shipment',
+      adjustmentReason: null,
+      countedQuantity: null,
+      referenceId: number,
+      lineId: null,
+      occurredAt: appliedAt,
+      updatedAt: appliedAt,
+    }))
     .filter(({ delta }) => delta > 0);
   await recordReceipt(transaction, quantitiesBySku);
   await saveRecord(transaction, 'shipment', { number, lines, appliedAt, movements });

@@ -70,7 +70,11 @@ export function listBackorders({ db }: Reader, skus: readonly string[]): Promise
     .from(ticketLines)
     .crossJoin(tickets)
     .where(
-      and(eq(tickets.id, ticketLines.ticketId), matchAnyValue(ticketLines.sku, skus), isBackorderedLine),
+      and(
+        eq(tickets.id, ticketLines.ticketId),
+        matchAnyValue(ticketLines.sku, skus),
+        isBackorderedLine,
+      ),
     )
     .groupBy(ticketLines.sku, tickets.id)
     .orderBy(tickets.completedAt);

@@ -15,7 +15,8 @@ const REFRESH_TIMEOUT_MS = 3_000;
 
 export type LookupFailure = 'alreadyApplied' | 'notFound' | 'offline' | 'serverError';
 
-export type LookupResult = { status: 'found'; details: ShipmentDetails } | { status: LookupFailure };
+export type LookupResult =
+  { status: 'found'; details: ShipmentDetails } | { status: LookupFailure };
 
 /** Finds an unapplied shipment by its normalized `number`, and saves the number if no answer comes. */
 export async function lookUpShipment(account: Account, number: string): Promise<LookupResult> {

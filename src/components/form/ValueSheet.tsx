@@ -20,6 +20,8 @@ interface ValueSheetProps<Value> {
   onClose(): void;
   /** Content above the field. */
   children?: ReactNode;
+  /** Content below the field. */
+  extraFields?: ReactNode;
 }
 
 /** A sheet that edits one value. */
@@ -32,6 +34,7 @@ export function ValueSheet<Value>({
   onSave,
   onClose,
   children,
+  extraFields,
 }: ValueSheetProps<Value>) {
   const { control, handleSubmit } = useForm<{ value: string }, unknown, { value: unknown }>({
     defaultValues: { value: initialText },
@@ -50,6 +53,7 @@ export function ValueSheet<Value>({
     >
       {children}
       <FormTextField formControl={control} name="value" autoFocus onSubmit={saveValue} {...field} />
+      {extraFields}
     </Sheet>
   );
 }

@@ -1,7 +1,7 @@
 import * as Linking from 'expo-linking';
 import * as MailComposer from 'expo-mail-composer';
 import * as Sms from 'expo-sms';
-import { Platform } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 import { splitPhoneNumber } from '../../domain/phoneNumber';
 import type { Links } from '../links';
@@ -27,6 +27,10 @@ export const expoLinks: Links = {
   },
 
   openSettings: () => Linking.openSettings(),
+
+  async shareText(text) {
+    await Share.share({ message: text });
+  },
 
   async composeText({ phone, body }) {
     if (!(await Sms.isAvailableAsync())) return 'unavailable';

@@ -1,53 +1,102 @@
-import Package from 'lucide-react-native/icons/package';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Plus from 'lucide-react-native/icons/plus';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 
+import { FloatingButton } from '../../components/FloatingButton';
 import { TabHeader } from '../../components/Headers';
-import { MessageView } from '../../components/MessageView';
+import { IconButton } from '../../components/IconButton';
+import { ReadErrorView } from '../../components/MessageView';
 import { OfflineBanner } from '../../components/OfflineBanner';
-import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { SkeletonRows } from '../../components/SkeletonRows';
 import { formatCompactMoney } from '../../domain/money';
-import { formatCount } from '../../domain/text';
-import { useLocalQuery, usePagedQuery } from '../../hooks/useLocalQuery';
-import { listInventory, summarizeInventory } from '../../storage/inventoryRepository';
-import { InventoryRow } from './InventoryRow';
+import { formatCount, formatInteger, joinDetails } from '../../domain/text';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import type { TabScreenProps } from '../../navigation/routes';
+import { summarizeInventory } from '../../storage/inventoryRepository';
+import { PRODUCT_SEARCH_PLACEHOLDER } from './inventory.model';
+import { OnHandList } from './OnHandList';
+import { OrderList } from './OrderList';
+import { useOrderListSharing } from './useOrderListSharing';
 
-export function InventoryListScreen() {
+export function InventoryListScreen({ navigation, route }: TabScreenProps<'Inventory'>) {
+  const view = route.params?.view ?? 'onHand';
   const [searchText, setSearchText] = useState('');
-  const items = usePagedQuery(listInventory, { searchText });
-  const { data: summary } = useLocalQuery(summarizeInventory);
+  const { data: summary, isError, refetch } = useLocalQuery(summarizeInventory);
+  const orderSkus = summary?.orderSkus ?? [];
+  const shareOrderList = useOrderListSharing(orderSkus);
   const subtitle =
     summary &&
     `${formatCount(summary.unitCount, 'item')} · ${formatCompactMoney(summary.retailValueCents)} at retail`;
+  const orderLabel = joinDetails(
+    'To order',
+    orderSkus.length > 0 && formatInteger(orderSkus.length),
+  );
+
+  function renderList() {
+    if (view === 'onHand') {
+      return <OnHandList searchText={searchText} onClearSearch={() => setSearchText('')} />;
+    }
+    if (isError) return <ReadErrorView onRetry={refetch} />;
+    return summary ? <OrderList skus={orderSkus} /> : <SkeletonRows />;
+  }
 
   return (
     <Screen
       header={
         <>
-          <TabHeader title="Inventory" subtitle={subtitle} />
+          <TabHeader title="Inventory" subtitle={subtitle}>
+            {view === 'onHand' ? (
+              <IconButton
+                icon={ClipboardList}
+                label="Count stock"
+                onPress={() => navigation.navigate('CountStock')}
+              />
+            ) : (
+              <IconButton
+                icon={Share}
+                label="Share order list"
+                isDisabled={orderSkus.length === 0}
+                onPress={shareOrderList}
+              />
+            )}
+            <IconButton
+              icon={Plus}
+              label="Add product"
+              onPress={() =>
+                navigation.navigate(view === 'onHand' ? 'AddInventoryItem' : 'Catalog')
+              }
+            />
+          </TabHeader>
           <OfflineBanner />
-          <SearchField
-            placeholder="Product, shade or item number"
-            searchText={searchText}
-            onSearch={setSearchText}
+          <SegmentedControl<typeof view>
+            label="List"
+            options={[
+              { value: 'onHand', label: 'On hand' },
+              { value: 'toOrder', label: orderLabel },
+            ]}
+            value={view}
+            onChange={(nextView) => navigation.setParams({ view: nextView })}
           />
+          {view === 'onHand' && summary?.trackedCount !== 0 && (
+            <SearchField
+              placeholder={PRODUCT_SEARCH_PLACEHOLDER}
+              searchText={searchText}
+              onSearch={setSearchText}
+            />
+          )}
         </>
       }
     >
-      <QueryList
-        source={items}
-        getKey={({ sku }) => sku}
-        getSectionTitle={({ category }) => category}
-        renderItem={(item) => <InventoryRow item={item} />}
-        onClearFilters={searchText ? () => setSearchText('') : undefined}
-        emptyView={
-          <MessageView
-            icon={Package}
-            title="Nothing on your shelf yet"
-            message="The products you stock appear here with their counts."
-          />
-        }
+      {renderList()}
+      <FloatingButton
+        label="Scan label"
+        icon={ScanBarcode}
+        onPress={() => navigation.navigate('Scanner')}
       />
     </Screen>
   );

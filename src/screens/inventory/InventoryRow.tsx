@@ -1,33 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
-import { Meter } from '../../components/Meter';
 import { ProductImage } from '../../components/ProductImage';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { getVariantLabel } from '../../domain/productText';
 import { isLowStock } from '../../domain/stock';
 import { formatInteger, joinDetails } from '../../domain/text';
-import type { InventoryEntry } from '../../storage/inventoryRepository';
-import { SPACING } from '../../theme/theme';
-
-/** The meter is full at this many units above the alert level. */
-const FULL_METER_MARGIN = 9;
+import type { InventoryEntry } from '../../storage/stockLevelRepository';
+import { StockMeter } from './StockMeter';
 
 export const InventoryRow = memo(function InventoryRow({ item }: { item: InventoryEntry }) {
-  const isLow = isLowStock(item);
+  const navigation = useNavigation();
   return (
     <Card>
       <Row
         leading={<ProductImage product={item} height={56} />}
         title={item.name}
         subtitle={joinDetails(getVariantLabel(item), `Alert at ${item.lowThreshold}`)}
+        onPress={() => navigation.navigate('InventoryItem', { sku: item.sku })}
         trailing={
           <View style={styles.count}>
             <Text variant="figure">{formatInteger(item.onHand)}</Text>
-            {isLow ? (
+            {isLowStock(item) ? (
               <Badge label="Low" tone="warning" />
             ) : (
               <Text variant="caption" color="textMuted">
@@ -37,12 +35,7 @@ export const InventoryRow = memo(function InventoryRow({ item }: { item: Invento
           </View>
         }
       >
-        <View style={styles.meter}>
-          <Meter
-            fraction={item.onHand / (item.lowThreshold + FULL_METER_MARGIN)}
-            color={isLow ? 'meterLow' : 'meterNormal'}
-          />
-        </View>
+        <StockMeter item={item} />
       </Row>
     </Card>
   );
@@ -50,5 +43,4 @@ export const InventoryRow = memo(function InventoryRow({ item }: { item: Invento
 
 const styles = StyleSheet.create({
   count: { minWidth: 52, alignItems: 'flex-end' },
-  meter: { marginTop: SPACING.xs },
 });

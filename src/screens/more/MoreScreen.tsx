@@ -1,4 +1,5 @@
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Landmark from 'lucide-react-native/icons/landmark';
 import LogOut from 'lucide-react-native/icons/log-out';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -67,6 +68,7 @@ function Menu({ profile, navigation }: MenuProps) {
 
       <SectionTitle title="Your business" />
       <RowGroup>
+        <MenuRow icon={BookOpen} title="Catalog" onPress={() => navigation.navigate('Catalog')} />
         <MenuRow
           icon={Landmark}
           title="Sales tax"

@@ -1,0 +1,87 @@
+import { createTestAccount } from '../../dev/testing/testAccount';
+import { scanBarcode } from '../support/camera';
+import { expect, test } from '../support/phone';
+import { captureScreen } from '../support/screenshot';
+
+const SEARCH_LABEL = 'Product, shade or item number';
+const DEMO_SHIPMENT_NUMBER = '1Z4M7V210392817465';
+
+test('inventory', async ({ installApp }) => {
+  const phone = await installApp(await createTestAccount({ dataset: 'demo' }));
+  await phone.signIn();
+  await phone.openTab('Inventory');
+  await captureScreen(phone, 'inventory-on-hand');
+  await phone.tapControl('radio', /^To order/);
+  await captureScreen(phone, 'inventory-to-order');
+  await phone.tapControl('radio', 'On hand');
+  await phone.tapButton('Add product');
+  await captureScreen(phone, 'inventory-add');
+  await phone.tapButton('Close');
+  await phone.tapButton('Count stock');
+  for (const count of ['4', '0', '12', '3', '6', '2', '5']) {
+    await phone.getControl('textbox', /^How many/).fill(count);
+    await phone.tapButton('Next');
+  }
+  await captureScreen(phone, 'inventory-count');
+  await phone.tapButton('Done');
+  await phone.fillField(SEARCH_LABEL, 'rosewood');
+  await phone.tapButton(/^Satin Lipstick/);
+  await captureScreen(phone, 'inventory-item');
+  await phone.tapButton('Remove stock');
+  await phone.tapControl('checkbox', 'Demo');
+  await captureScreen(phone, 'inventory-adjust');
+  await phone.tapButton('Close Remove stock');
+  await phone.tapButton(/^Low-stock alert/);
+  await captureScreen(phone, 'inventory-threshold');
+});
+
+test('the scanner', async ({ installApp }) => {
+  const phone = await installApp(await createTestAccount({ dataset: 'demo' }));
+  await phone.signIn();
+  await phone.openTab('Inventory');
+  await phone.tapButton('Scan label');
+  await captureScreen(phone, 'scanner');
+  await scanBarcode(phone, 'MV-404');
+  await expect(phone.getText('No shipment found')).toBeVisible();
+  await captureScreen(phone, 'scanner-not-found');
+  await scanBarcode(phone, DEMO_SHIPMENT_NUMBER);
+  await phone.tapButton('One less Gentle Cleanser');
+  await captureScreen(phone, 'scanner-confirm');
+  await phone.tapButton(/^Add 14 items/);
+  await phone.tapButton('Scan label');
+  await scanBarcode(phone, DEMO_SHIPMENT_NUMBER);
+  await expect(phone.getText('14 items added to your inventory')).toBeHidden();
+  await captureScreen(phone, 'scanner-duplicate');
+  await phone.tapButton('View shipment');
+  await captureScreen(phone, 'scanner-shipment');
+  await phone.tapButton('Back');
+  await phone.tapButton('Close');
+  await phone.page.evaluate(() => (deviceFakes.camera.permission = 'denied'));
+  await phone.setOffline(true);
+  await phone.tapButton('Scan label');
+  await phone.fillField('Shipment number', 'MV-2044');
+  await phone.tapButton('Find shipment');
+  await captureScreen(phone, 'scanner-denied-offline');
+});
+
+test('the catalog', async ({ installApp }) => {
+  const phone = await installApp(await createTestAccount({ dataset: 'demo' }));
+  await phone.signIn();
+  await phone.openTab('More');
+  await phone.tapButton(/^Catalog/);
+  await captureScreen(phone, 'catalog');
+  await phone.tapControl('checkbox', 'Lips');
+  await phone.tapButton(/^Satin Lipstick/);
+  await captureScreen(phone, 'catalog-product');
+  await phone.tapButton('Add to ticket');
+  await captureScreen(phone, 'catalog-add-to-ticket');
+});
+
+test('an empty shelf', async ({ installApp }) => {
+  const phone = await installApp(await createTestAccount());
+  await phone.signIn();
+  await phone.openTab('Inventory');
+  await captureScreen(phone, 'inventory-empty');
+  await phone.tapControl('radio', 'To order');
+  await captureScreen(phone, 'inventory-to-order-empty');
+});
