@@ -1,0 +1,85 @@
+"""Finds the table in a file: its sheet, its header row and its data rows."""
+
+import re
+from collections.abc import Iterator
+from contextlib import suppress
+from dataclasses import dataclass
+from itertools import islice
+
+from dewbook.core.limits import MAX_IMPORT_ROW_COUNT
+from dewbook.imports.errors import SpreadsheetError
+from dewbook.imports.headers import HeaderVocabulary
+from dewbook.imports.sheets import Row, Sheet, open_sheets
+
+MAX_HEADER_ROW_INDEX = 30
+TOTAL_LABEL = re.compile(r"(grand |sub ?)?totals?:?", re.IGNORECASE)
+DATA_CHARACTERS = re.compile(r"@|\d{2}")
+WORD_CHARACTER = re.compile(r"[^\W_]")
+
+
+@dataclass(frozen=True)
+class Table:
+    sheet_name: str | None
+    headers: list[str]
+    rows: list[Row]
+
+
+def read_table(content: bytes, vocabulary: HeaderVocabulary) -> Table:
+    """The header is the row, among the first of each sheet, that names the most known fields."""
+
+    def score_header(candidate: tuple[Sheet, Row]) -> tuple[int, int]:
+        cells = candidate[1].cells
+        match_count = vocabulary.count_matches(cells)
+        # Equal matches prefer the earlier row, since data can contain a header's word.
+        return match_count, min(sum(map(bool, cells)), 2)
+
+    sheets = open_sheets(content)
+    candidates = [(sheet, row) for sheet in sheets for row in _read_first_rows(sheet)]
+    if not candidates:
+        # Reading without suppressing errors reports the cause when the first row is damaged.
+        for sheet in sheets:
+            next(sheet.iterate_rows(), None)
+        raise _create_empty_file_error()
+    sheet, first_row = max(candidates, key=score_header)
+    has_header = vocabulary.count_matches(first_row.cells) > 0 or not any(
+        DATA_CHARACTERS.search(cell) for cell in first_row.cells
+    )
+    rows = list(islice(_iterate_data_rows(sheet, first_row, has_header), MAX_IMPORT_ROW_COUNT + 1))
+    if not rows:
+        raise _create_empty_file_error()
+    if len(rows) > MAX_IMPORT_ROW_COUNT:
+        raise SpreadsheetError(
+            f"The file exceeds the limit of {MAX_IMPORT_ROW_COUNT:,} rows", code="too_many_rows"
+        )
+
+    headers = first_row.cells if has_header else []
+    # In delimited text, cells beyond the header mean that a value contains the delimiter.
+    if not (has_header and sheet.is_delimited):
+        headers = headers + [""] * (max(len(row.cells) for row in rows) - len(headers))
+    return Table(sheet.name, headers, rows)
+
+
+def _read_first_rows(sheet: Sheet) -> list[Row]:
+    """Stop at an error, which is expected when `sheet` uses the wrong delimiter."""
+    rows = []
+    with suppress(SpreadsheetError):
+        for row in islice(filter(_has_content, sheet.iterate_rows()), MAX_HEADER_ROW_INDEX):
+            rows.append(row)
+    return rows
+
+
+def _iterate_data_rows(sheet: Sheet, first_row: Row, has_header: bool) -> Iterator[Row]:
+    for row in filter(_has_content, sheet.iterate_rows()):
+        is_header = has_header and row.cells == first_row.cells
+        is_total = TOTAL_LABEL.fullmatch(next(filter(None, row.cells)))
+        if row.number >= first_row.number and not is_header and not is_total:
+            yield row
+
+
+def _has_content(row: Row) -> bool:
+    """False for an empty row and for a ruler such as "-----"."""
+    return any(map(WORD_CHARACTER.search, row.cells))
+
+
+def _create_empty_file_error() -> SpreadsheetError:
+    return SpreadsheetError("The file has no data rows", code="empty_file")
