@@ -1,0 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { RowGroup } from '../../components/Card';
+import { SectionTitle } from '../../components/SectionTitle';
+import { formatCount } from '../../domain/text';
+import { CHECKOUT_METHOD_LABELS } from '../tickets/ticket.model';
+import { type Report, STOCK_USE_LABELS } from './report.model';
+import { AmountRow, BestSellerRow, TopCustomerRow } from './ReportRows';
+import { useOpenTickets } from './useOpenTickets';
+
+type SectionProps = { report: Report };
+
+export function RankingSections({ report: { range, bestSellers, topCustomers } }: SectionProps) {
+  const navigation = useNavigation();
+  return (
+    <>
+      <SectionTitle
+        title="Best sellers"
+        action={{ label: 'See all', onPress: () => navigation.navigate('BestSellers', { range }) }}
+      />
+      <RowGroup>
+        {bestSellers.map((entry) => (
+          <BestSellerRow key={entry.sku} entry={entry} range={range} />
+        ))}
+      </RowGroup>
+      <SectionTitle
+        title="Top customers"
+        action={{ label: 'See all', onPress: () => navigation.navigate('TopCustomers', { range }) }}
+      />
+      <RowGroup>
+        {topCustomers.map((entry) => (
+          <TopCustomerRow key={entry.customerId} entry={entry} range={range} />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+export function PaymentSection({ report: { range, paymentTotals, totals } }: SectionProps) {
+  const openTickets = useOpenTickets(range);
+  if (paymentTotals.length === 0 && totals.balanceDueCents === 0) return null;
+  return (
+    <>
+      <SectionTitle title="How they paid" />
+      <RowGroup>
+        {paymentTotals.map(({ method, ticketCount, amountCents }) => (
+          <AmountRow
+            key={method}
+            title={CHECKOUT_METHOD_LABELS[method]}
+            subtitle={formatCount(ticketCount, 'ticket')}
+            amountCents={amountCents}
+            onPress={() => openTickets(CHECKOUT_METHOD_LABELS[method], { paymentMethod: method })}
+          />
+        ))}
+        {totals.balanceDueCents > 0 && (
+          <AmountRow
+            title="Owed to you"
+            subtitle="Not paid yet"
+            amountCents={totals.balanceDueCents}
+            onPress={() => openTickets('Owed to you', { isUnpaid: true })}
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+}
+
+export function CostSection({ report: { range, totals } }: SectionProps) {
+  const openTickets = useOpenTickets(range);
+  return (
+    <>
+      <SectionTitle title="Discounts and costs" />
+      <RowGroup>
+        <AmountRow
+          title="Discounts"
+          subtitle="Already taken off your sales"
+          amountCents={totals.discountCents}
+          onPress={() => openTickets('Discounts', { hasDiscount: true })}
+        />
+        <AmountRow
+          title="Cost of products sold"
+          subtitle="At your wholesale price"
+          amountCents={totals.costCents}
+          onPress={() => openTickets('Cost of products sold')}
+        />
+        {totals.shippingCents > 0 && (
+          <AmountRow
+            title="Shipping charged"
+            subtitle="Not part of sales or profit"
+            amountCents={totals.shippingCents}
+            onPress={() => openTickets('Shipping charged', { hasShipping: true })}
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+}
+
+export function StockUseSection({ report: { range, stockUseTotals } }: SectionProps) {
+  const navigation = useNavigation();
+  if (stockUseTotals.length === 0) return null;
+  return (
+    <>
+      <SectionTitle title="Stock used, at cost" />
+      <RowGroup>
+        {stockUseTotals.map(({ reason, quantity, costCents }) => (
+          <AmountRow
+            key={reason}
+            title={STOCK_USE_LABELS[reason]}
+            subtitle={formatCount(quantity, 'item')}
+            amountCents={costCents}
+            onPress={() => navigation.navigate('StockUse', { range, reason })}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
