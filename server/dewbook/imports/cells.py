@@ -55,7 +55,7 @@ def parse_sku(text: str) -> str | None:
         return None
     # "1E5" is a possible item number, whereas a spreadsheet writes "1E+05".
     is_literal = "e" in text.lower() and "+" not in text
-    return parse_line(text if is_literal else restore_digits(text), 64)
+    return parse_line(text if is_literal else restore_digits(text), limits.MAX_IDENTIFIER_LENGTH)
 
 
 def parse_boolean(text: str) -> bool | None:
@@ -78,8 +78,9 @@ def parse_amount_cents(text: str) -> int | None:
 def _parse_scaled_number(text: str, *, scale: int, maximum: int) -> int | None:
     if is_placeholder(text):
         return None
-    normalized_text = unicodedata.normalize("NFKC", check_length(text, MAX_NUMBER_LENGTH))
-    number_text = NUMBER_UNITS.sub("", normalized_text.lower())
+    if len(text) > MAX_NUMBER_LENGTH:
+        raise CellError("invalid_value")
+    number_text = NUMBER_UNITS.sub("", unicodedata.normalize("NFKC", text).lower())
     if AMBIGUOUS_NUMBER.fullmatch(number_text):
         raise CellError("ambiguous_number")
     if DECIMAL_POINT_NUMBER.fullmatch(number_text):

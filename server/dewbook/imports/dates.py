@@ -44,11 +44,12 @@ class DateColumn:
             for order in readings
             if order and len(readings) == 1
         }
-        self._order = proven_orders.pop() if len(proven_orders) == 1 else answer
+        self._is_order_proven = len(proven_orders) == 1
+        self._order = proven_orders.pop() if self._is_order_proven else answer
 
     def find_question(self) -> DateQuestion | None:
         for text, readings in self._readings_by_text.items():
-            if len(readings) > 1 and self._order is None:
+            if len(readings) > 1 and not self._is_order_proven:
                 return DateQuestion(
                     value=text, day_first=readings["dayFirst"], month_first=readings["monthFirst"]
                 )

@@ -30,7 +30,7 @@ FIELDS_QUERY = Query(description="One field for each column. Omit it to guess fr
 
 
 def count_upload(consultant_id: ConsultantId, resources: ResourcesDependency) -> None:
-    RateLimit(resources, UPLOAD_LIMIT, "import", consultant_id).count_request()
+    RateLimit(resources, UPLOAD_LIMIT, "import", consultant_id).count_if_available()
 
 
 async def receive_file(request: Request) -> bytes:

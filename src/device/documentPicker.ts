@@ -1,0 +1,10 @@
+export interface PickedDocument {
+  name: string;
+  /** Null when the file is larger than `maxByteCount`, and was therefore not read. */
+  content: Uint8Array<ArrayBuffer> | null;
+}
+
+export interface DocumentPicker {
+  /** Resolves to null when she cancels. Rejects when the file cannot be read. */
+  pickSpreadsheet(maxByteCount: number): Promise<PickedDocument | null>;
+}
