@@ -6,6 +6,7 @@ import { expoSqlite } from '../src/device/expo/sqlite';
 import { SsePushGateway } from '../src/device/ssePushGateway';
 import { BrowserDatePicker } from './fakes/BrowserDatePicker';
 import { BrowserDocumentView } from './fakes/BrowserDocumentView';
+import { BrowserDocumentPicker } from './fakes/browserDocumentPicker';
 import { BrowserFiles } from './fakes/browserFiles';
 import { createDeviceFakes, type DeviceFakes } from './fakes/deviceFakes';
 
@@ -16,7 +17,11 @@ declare global {
 
 /** Services for the browser preview. SQLite, the network and live updates are real. */
 export function createPreviewServices(apiUrl: string): DeviceServices {
-  globalThis.deviceFakes = { ...createDeviceFakes(), files: new BrowserFiles() };
+  globalThis.deviceFakes = {
+    ...createDeviceFakes(),
+    documentPicker: new BrowserDocumentPicker(),
+    files: new BrowserFiles(),
+  };
   return {
     ...globalThis.deviceFakes,
     apiUrl,

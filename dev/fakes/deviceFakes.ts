@@ -2,6 +2,7 @@ import { FakeBackgroundTask } from './fakeBackgroundTask';
 import { FakeFiles } from './fakeFiles';
 import { FakeCamera } from './fakeCamera';
 import { FakeContacts } from './fakeContacts';
+import { FakeDocumentPicker } from './fakeDocumentPicker';
 import { FakeHaptics } from './fakeHaptics';
 import { FakeLinks } from './fakeLinks';
 import { FakeNotifications } from './fakeNotifications';
@@ -16,6 +17,7 @@ export function createDeviceFakes() {
     files: new FakeFiles(),
     camera: new FakeCamera(),
     contacts: new FakeContacts(),
+    documentPicker: new FakeDocumentPicker(),
     haptics: new FakeHaptics(),
     links: new FakeLinks(),
     notifications: new FakeNotifications(),

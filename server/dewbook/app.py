@@ -18,6 +18,7 @@ from dewbook.delivery_orders.router import router as delivery_orders_router
 from dewbook.events.broker import run_event_broker
 from dewbook.events.router import router as events_router
 from dewbook.health.router import router as health_router
+from dewbook.imports.router import router as imports_router
 from dewbook.inventory.router import router as inventory_router
 from dewbook.invoices.router import router as invoices_router
 from dewbook.outbound.kannel import create_kannel_gateway
@@ -28,6 +29,7 @@ ROUTERS = [
     health_router,
     auth_router,
     sync_router,
+    imports_router,
     events_router,
     company_router,
     inventory_router,

@@ -22,8 +22,12 @@ export class ApiClient {
   }
 
   /** Returns the response body, or throws `ApiError` or `NetworkError`. */
-  async sendRequest<Data>(call: ApiCall<Data>, accessToken?: string): Promise<Data> {
-    const { data, error, response } = await this.callWithTimeout(call, accessToken);
+  async sendRequest<Data>(
+    call: ApiCall<Data>,
+    accessToken?: string,
+    timeoutMs = REQUEST_TIMEOUT_MS,
+  ): Promise<Data> {
+    const { data, error, response } = await this.callWithTimeout(call, accessToken, timeoutMs);
     if (isErrorResponse(error)) throw new ApiError(response.status, error.code, error.field);
     if (response.status >= 500) throw new ApiError(response.status, 'server_error');
     // A captive portal or a proxy can answer with any status, but not with the API's body.
@@ -37,9 +41,10 @@ export class ApiClient {
   private async callWithTimeout<Data>(
     call: ApiCall<Data>,
     accessToken: string | undefined,
+    timeoutMs: number,
   ): ReturnType<ApiCall<Data>> {
     const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    const timer = setTimeout(() => controller.abort(), timeoutMs);
     const headers: RequestOptions['headers'] = accessToken
       ? { Authorization: `Bearer ${accessToken}` }
       : {};

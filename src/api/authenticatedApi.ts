@@ -20,15 +20,15 @@ export class AuthenticatedApi {
     private readonly callbacks: TokenCallbacks,
   ) {}
 
-  async sendRequest<Data>(call: ApiCall<Data>): Promise<Data> {
+  async sendRequest<Data>(call: ApiCall<Data>, timeoutMs?: number): Promise<Data> {
     const { accessToken } = this.tokens;
     try {
-      return await this.client.sendRequest(call, accessToken);
+      return await this.client.sendRequest(call, accessToken, timeoutMs);
     } catch (error) {
       if (!hasErrorCode(error, 'invalid_token')) throw error;
       // A concurrent request may have refreshed the token already.
       if (this.tokens.accessToken === accessToken) await this.refreshOnce();
-      return this.client.sendRequest(call, this.tokens.accessToken);
+      return this.client.sendRequest(call, this.tokens.accessToken, timeoutMs);
     }
   }
 

@@ -2,6 +2,7 @@ import type { BackgroundTask } from './backgroundTask';
 import type { Camera } from './camera';
 import type { Contacts } from './contacts';
 import type { DatePicker } from './datePicker';
+import type { DocumentPicker } from './documentPicker';
 import type { Files } from './files';
 import type { Haptics } from './haptics';
 import type { Links } from './links';
@@ -30,6 +31,7 @@ export interface DeviceServices extends CoreServices {
   contacts: Contacts;
   DatePicker: DatePicker;
   DocumentView: DocumentView;
+  documentPicker: DocumentPicker;
   files: Files;
   haptics: Haptics;
   links: Links;

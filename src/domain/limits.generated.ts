@@ -1,5 +1,6 @@
 // Generated from server/openapi.json by `npm run generate:api`.
 export const MAX_NAME_LENGTH = 100;
+export const MAX_IDENTIFIER_LENGTH = 64;
 export const MAX_EMAIL_LENGTH = 254;
 export const EMAIL_PATTERN = "^[^\\s\\x00-\\x1f@<>(),;:\"\\\\]+@[^\\s\\x00-\\x1f@<>(),;:\"\\\\.]+(\\.[^\\s\\x00-\\x1f@<>(),;:\"\\\\.]+)+$";
 export const MAX_PHONE_LENGTH = 40;
@@ -25,3 +26,6 @@ export const MAX_PULL_PAGE_SIZE = 10000;
 export const MAX_COMPANY_BATCH_SIZE = 1000;
 export const MAX_REQUEST_BYTES = 16777216;
 export const EVENT_HEARTBEAT_SECONDS = 15;
+export const MAX_IMPORT_BYTES = 10485760;
+export const MAX_IMPORT_ROW_COUNT = 20000;
+export const MAX_IMPORT_COLUMN_COUNT = 200;

@@ -23,6 +23,13 @@ export function isProductSellable(product: { isActive: boolean; onHand: number }
   return product.isActive || product.onHand > 0;
 }
 
+export function calculateUnitCostCents(
+  product: Pick<Product, 'retailPriceCents'>,
+  wholesaleDiscountPpm: number,
+): number {
+  return applyRate(product.retailPriceCents, PPM_SCALE - wholesaleDiscountPpm);
+}
+
 export function createLine(id: string, product: Product, wholesaleDiscountPpm: number): TicketLine {
   return {
     id,
@@ -32,7 +39,7 @@ export function createLine(id: string, product: Product, wholesaleDiscountPpm: n
     quantity: 1,
     backorderedQuantity: 0,
     unitPriceCents: product.retailPriceCents,
-    unitCostCents: applyRate(product.retailPriceCents, PPM_SCALE - wholesaleDiscountPpm),
+    unitCostCents: calculateUnitCostCents(product, wholesaleDiscountPpm),
   };
 }
 

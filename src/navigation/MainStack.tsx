@@ -17,6 +17,14 @@ import { ReminderFormScreen } from '../screens/reminders/form/ReminderFormScreen
 import { ScannerScreen } from '../screens/scanner/ScannerScreen';
 import { ShipmentDetailScreen } from '../screens/scanner/ShipmentDetailScreen';
 import { BalanceListScreen } from '../screens/tickets/balances/BalanceListScreen';
+import { ExportScreen } from '../screens/export/ExportScreen';
+import { SpreadsheetImportScreen } from '../screens/import/SpreadsheetImportScreen';
+import {
+  BestSellersScreen,
+  StockUseScreen,
+  TopCustomersScreen,
+} from '../screens/reports/ReportListScreens';
+import { ReportsScreen } from '../screens/reports/ReportsScreen';
 import { TicketDetailScreen } from '../screens/tickets/detail/TicketDetailScreen';
 import { ProductPickerScreen } from '../screens/tickets/editor/ProductPickerScreen';
 import { SaleCompleteScreen } from '../screens/tickets/editor/SaleCompleteScreen';
@@ -41,6 +49,13 @@ export function MainStack() {
 
       <Stack.Screen name="ProfileForm" component={ProfileFormScreen} options={SLIDE_UP} />
       <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
+
+      <Stack.Screen name="Reports" component={ReportsScreen} />
+      <Stack.Screen name="BestSellers" component={BestSellersScreen} />
+      <Stack.Screen name="TopCustomers" component={TopCustomersScreen} />
+      <Stack.Screen name="StockUse" component={StockUseScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
+      <Stack.Screen name="SpreadsheetImport" component={SpreadsheetImportScreen} />
 
       <Stack.Screen name="CustomerForm" component={CustomerFormScreen} options={SLIDE_UP} />
       <Stack.Screen name="CustomerDetail" component={CustomerDetailScreen} />

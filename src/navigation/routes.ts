@@ -2,7 +2,9 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { DateRange } from '../domain/dateRange';
 import type { DraftTarget } from '../storage/draftRepository';
+import type { StockUseReason } from '../storage/stockUseRepository';
 import type { TicketFilter } from '../storage/ticketRepository';
 
 export type TabRoutes = {
@@ -40,6 +42,13 @@ export type StackRoutes = {
   Invoice: { ticketId: string };
   FilteredTickets: { title: string; query: TicketFilter };
   BalanceList: undefined;
+
+  Reports: undefined;
+  BestSellers: { range: DateRange };
+  TopCustomers: { range: DateRange };
+  StockUse: { range: DateRange; reason: StockUseReason };
+  Export: undefined;
+  SpreadsheetImport: { kind: 'customers' | 'stock' };
 
   InventoryItem: { sku: string };
   AddInventoryItem: undefined;

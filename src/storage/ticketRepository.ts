@@ -27,6 +27,7 @@ export interface TicketFilter {
   /** Completed, with a balance due. */
   isUnpaid?: boolean;
   hasDiscount?: boolean;
+  hasShipping?: boolean;
   source?: Ticket['source'];
   deliveryOrderStatus?: Ticket['deliveryOrderStatus'];
   /** Has a payment by this method. */
@@ -66,6 +67,7 @@ function matchFilter(filter: TicketFilter): SQL | undefined {
     startDate ? gte(tickets.saleDate, startDate) : undefined,
     endDate ? lte(tickets.saleDate, endDate) : undefined,
     filter.isUnpaid ? isUnpaid : undefined,
+    filter.hasShipping ? gt(tickets.shippingCents, 0) : undefined,
     filter.hasDiscount ? gt(tickets.discountCents, 0) : undefined,
     paymentMethod &&
       sql`exists (select 1 from ${payments} where ${payments.ticketId} = ${tickets.id} and ${payments.method} = ${paymentMethod})`,

@@ -1,6 +1,7 @@
 """Input limits. The OpenAPI document exports them, so the app's forms apply the same values."""
 
 MAX_NAME_LENGTH = 100
+MAX_IDENTIFIER_LENGTH = 64
 MAX_EMAIL_LENGTH = 254
 EMAIL_PATTERN = (
     r'^[^\s\x00-\x1f@<>(),;:"\\]+@[^\s\x00-\x1f@<>(),;:"\\.]+(\.[^\s\x00-\x1f@<>(),;:"\\.]+)+$'

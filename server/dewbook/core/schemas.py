@@ -49,7 +49,7 @@ Timestamp = Annotated[
 Name = Annotated[str, constrain_text(limits.MAX_NAME_LENGTH)]
 FullName = Annotated[str, constrain_text(2 * limits.MAX_NAME_LENGTH + 1)]
 ShortText = Annotated[str, constrain_text(limits.MAX_SHORT_TEXT_LENGTH)]
-Identifier = Annotated[str, constrain_text(64)]
+Identifier = Annotated[str, constrain_text(limits.MAX_IDENTIFIER_LENGTH)]
 Phone = Annotated[str, constrain_text(limits.MAX_PHONE_LENGTH)]
 Email = Annotated[
     str, StringConstraints(max_length=limits.MAX_EMAIL_LENGTH, pattern=limits.EMAIL_PATTERN)

@@ -32,7 +32,9 @@ def check_length(text: str, max_length: int) -> str:
 
 def parse_line(text: str, max_length: int = limits.MAX_NAME_LENGTH) -> str:
     """Replace the line breaks and tabs of a single-line value with spaces."""
-    return check_length(" ".join(filter(None, map(str.strip, re.split(r"[\n\t]", text)))), max_length)
+    return check_length(
+        " ".join(filter(None, map(str.strip, re.split(r"[\n\t]", text)))), max_length
+    )
 
 
 def parse_short_text(text: str) -> str:

@@ -70,14 +70,18 @@ def read_customers(
     dates = {
         date_field: DateColumn(
             chain.from_iterable(
-                list_cells(table, index) for index, field in enumerate(fields) if field == date_field
+                list_cells(table, index)
+                for index, field in enumerate(fields)
+                if field == date_field
             ),
             answer=date_order,
             today=today,
         )
         for date_field in DATE_FIELDS
     }
-    rows, problems = parse_records(table, fields, lambda record: _parse_customer(record, dates, today))
+    rows, problems = parse_records(
+        table, fields, lambda record: _parse_customer(record, dates, today)
+    )
     questions = (column.find_question() for column in dates.values())
     return CustomerSpreadsheet(
         sheet_name=table.sheet_name,

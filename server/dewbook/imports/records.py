@@ -84,9 +84,7 @@ def describe_columns(table: Table, fields: Sequence[str]) -> list[SpreadsheetCol
     return [
         SpreadsheetColumn(
             header=header[:MAX_EXCERPT_LENGTH],
-            samples=[
-                text[:MAX_EXCERPT_LENGTH] for text in list_cells(table, index)[:SAMPLE_COUNT]
-            ],
+            samples=[text[:MAX_EXCERPT_LENGTH] for text in list_cells(table, index)[:SAMPLE_COUNT]],
             field=field,
         )
         for index, (header, field) in enumerate(zip(table.headers, fields, strict=True))

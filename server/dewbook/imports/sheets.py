@@ -81,7 +81,9 @@ def check_file_size(byte_count: int) -> None:
 
 def _iterate_text_rows(text: str, delimiter: str) -> Iterator[Row]:
     # Without `strict`, an unclosed quote would silently absorb all later rows.
-    reader = csv.reader(StringIO(text, None), delimiter=delimiter, skipinitialspace=True, strict=True)
+    reader = csv.reader(
+        StringIO(text, None), delimiter=delimiter, skipinitialspace=True, strict=True
+    )
     row_number = 0
     try:
         for row_number, cells in enumerate(reader, start=1):
@@ -124,7 +126,9 @@ def _iterate_worksheet_rows(worksheet: Any) -> Iterator[Row]:
     # Some programs store wrong dimensions, which would truncate the rows.
     worksheet.reset_dimensions()
     try:
-        for row_number, cells in enumerate(worksheet.iter_rows(max_row=MAX_WORKSHEET_ROW_NUMBER), 1):
+        for row_number, cells in enumerate(
+            worksheet.iter_rows(max_row=MAX_WORKSHEET_ROW_NUMBER), 1
+        ):
             if any(cell.value is not None for cell in cells):
                 yield _build_row(row_number, map(_format_cell, cells))
     except SpreadsheetError:

@@ -7,6 +7,7 @@ import { expoCamera } from './camera';
 import { expoContacts } from './contacts';
 import { NativeDatePicker } from './DatePicker';
 import { NativeDocumentView } from './DocumentView';
+import { expoDocumentPicker } from './documentPicker';
 import { expoFiles } from './files';
 import { expoHaptics } from './haptics';
 import { expoLinks } from './links';
@@ -27,6 +28,7 @@ export function createExpoServices(apiUrl: string): DeviceServices {
     contacts: expoContacts,
     DatePicker: NativeDatePicker,
     DocumentView: NativeDocumentView,
+    documentPicker: expoDocumentPicker,
     files: expoFiles,
     haptics: expoHaptics,
     links: expoLinks,

@@ -13,12 +13,13 @@ import {
 import { CHECKOUT_METHOD_LABELS } from '../tickets/ticket.model';
 import { defineMoneyColumn, formatLocalTime, PRODUCT_COLUMNS } from './exportColumns';
 
-const TICKET_COLUMNS: CsvColumn<Pick<Ticket, 'number' | 'saleDate' | 'status' | 'customerName'>>[] = [
-  ['Ticket', ({ number }) => number],
-  ['Sale date', ({ saleDate }) => saleDate],
-  ['Status', ({ status }) => capitalizeText(status)],
-  ['Customer', ({ customerName }) => customerName],
-];
+const TICKET_COLUMNS: CsvColumn<Pick<Ticket, 'number' | 'saleDate' | 'status' | 'customerName'>>[] =
+  [
+    ['Ticket', ({ number }) => number],
+    ['Sale date', ({ saleDate }) => saleDate],
+    ['Status', ({ status }) => capitalizeText(status)],
+    ['Customer', ({ customerName }) => customerName],
+  ];
 
 export async function buildTicketsCsv(reader: Reader): Promise<string> {
   const tickets = await listExportTickets(reader);

@@ -8,7 +8,10 @@ import { getProfile } from '../../storage/profileRepository';
 import { STOCK_USE_LABELS } from '../reports/report.model';
 import { defineMoneyColumn, formatLocalTime, PRODUCT_COLUMNS } from './exportColumns';
 
-const REASON_LABELS: Record<Movement['reason'] | NonNullable<Movement['adjustmentReason']>, string> = {
+const REASON_LABELS: Record<
+  Movement['reason'] | NonNullable<Movement['adjustmentReason']>,
+  string
+> = {
   ...STOCK_USE_LABELS,
   recount: 'Count',
   sale: 'Sale',

@@ -56,7 +56,11 @@ export async function buildYearSummaryCsv(reader: Reader, year: string): Promise
   return formatCsv(COLUMNS, rows);
 }
 
-async function loadSummaryRow(reader: Reader, label: string, range: DateRange): Promise<SummaryRow> {
+async function loadSummaryRow(
+  reader: Reader,
+  label: string,
+  range: DateRange,
+): Promise<SummaryRow> {
   return {
     label,
     totals: await getSalesTotals(reader, range),

@@ -58,7 +58,9 @@ export function ColumnsStep({
 
   return (
     <Screen
-      header={<StackHeader title="Check the columns" subtitle={joinDetails(file.name, sheetName)} />}
+      header={
+        <StackHeader title="Check the columns" subtitle={joinDetails(file.name, sheetName)} />
+      }
       footer={
         <>
           {isSubmitted && error ? <FieldError message={error} /> : null}

@@ -47,8 +47,8 @@ export function ReviewStep<Row, Value>({
   // `useLocalQuery` would serialize all the rows into its cache key on every render.
   const queryOptions = {
     queryKey: [useId()],
-    queryFn: () => database.readTracked((reader) => previewImport(reader, importer, file.spreadsheet)),
-    gcTime: 0,
+    queryFn: () =>
+      database.readTracked((reader) => previewImport(reader, importer, file.spreadsheet)),
     structuralSharing: false,
   };
   const outcomes = useQuery(queryOptions).data?.value;

@@ -96,7 +96,9 @@ async function saveCounts(transaction: Transaction, counts: readonly StockCount[
   await adjustStock(transaction, counts);
   for (const lowThreshold of new Set(counts.map((count) => count.lowThreshold))) {
     if (lowThreshold === null) continue;
-    const skus = counts.filter((count) => count.lowThreshold === lowThreshold).map(({ sku }) => sku);
+    const skus = counts
+      .filter((count) => count.lowThreshold === lowThreshold)
+      .map(({ sku }) => sku);
     await updateInventoryItems(transaction, skus, { lowThreshold });
   }
 }

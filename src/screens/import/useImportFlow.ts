@@ -83,8 +83,10 @@ export function useImportFlow<Row, Value>(importer: Importer<Row, Value>) {
     const result = await write((transaction) =>
       importRows(transaction, importer, file.spreadsheet.rows, showProgress),
     );
-    if (result.isSaved) haptics.notifySuccess();
-    setState(result.isSaved ? { step: 'done', savedCount: result.value } : { step: 'review', file });
+    if (result.isSaved) haptics.playEffect('success');
+    setState(
+      result.isSaved ? { step: 'done', savedCount: result.value } : { step: 'review', file },
+    );
   });
 
   const changeColumns = (file: ParsedFile<Row>) => setState({ step: 'columns', file });

@@ -1,8 +1,11 @@
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Landmark from 'lucide-react-native/icons/landmark';
 import LogOut from 'lucide-react-native/icons/log-out';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Share from 'lucide-react-native/icons/share';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useState } from 'react';
 
@@ -70,6 +73,11 @@ function Menu({ profile, navigation }: MenuProps) {
       <RowGroup>
         <MenuRow icon={BookOpen} title="Catalog" onPress={() => navigation.navigate('Catalog')} />
         <MenuRow
+          icon={ChartColumn}
+          title="Reports"
+          onPress={() => navigation.navigate('Reports')}
+        />
+        <MenuRow
           icon={Landmark}
           title="Sales tax"
           value={defaultTaxRatePpm === null ? 'Not set' : formatPercent(defaultTaxRatePpm)}
@@ -80,6 +88,21 @@ function Menu({ profile, navigation }: MenuProps) {
           title="Wholesale discount"
           value={formatPercent(wholesaleDiscountPpm)}
           onPress={() => setOpenSheet('wholesaleDiscount')}
+        />
+      </RowGroup>
+
+      <SectionTitle title="Spreadsheets" />
+      <RowGroup>
+        <MenuRow icon={Share} title="Export" onPress={() => navigation.navigate('Export')} />
+        <MenuRow
+          icon={FileSpreadsheet}
+          title="Import customers"
+          onPress={() => navigation.navigate('SpreadsheetImport', { kind: 'customers' })}
+        />
+        <MenuRow
+          icon={FileSpreadsheet}
+          title="Import stock counts"
+          onPress={() => navigation.navigate('SpreadsheetImport', { kind: 'stock' })}
         />
       </RowGroup>
 

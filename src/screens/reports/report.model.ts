@@ -86,7 +86,9 @@ export function getComparisonBadge(
 ): BadgeProps {
   const rangeText = formatReportRange(comparison.range, today);
   if (comparison.salesCents === 0) return { label: `No sales ${rangeText}`, tone: 'neutral' };
-  const percent = Math.round((100 * Math.abs(salesCents - comparison.salesCents)) / comparison.salesCents);
+  const percent = Math.round(
+    (100 * Math.abs(salesCents - comparison.salesCents)) / comparison.salesCents,
+  );
   if (percent === 0) return { label: `Level with ${rangeText}`, tone: 'neutral' };
   return salesCents > comparison.salesCents
     ? { label: `+${formatInteger(percent)}% on ${rangeText}`, tone: 'success' }
