@@ -9,6 +9,7 @@ export const MAX_SHORT_TEXT_LENGTH = 200;
 export const MAX_NOTE_LENGTH = 2000;
 export const MAX_TAG_LENGTH = 30;
 export const MAX_SIX_THINGS_ITEM_LENGTH = 60;
+export const MAX_SIX_THINGS_ITEM_COUNT = 6;
 export const MAX_PASSWORD_LENGTH = 256;
 export const MAX_AMOUNT_CENTS = 9999999;
 export const MAX_QUANTITY = 9999;

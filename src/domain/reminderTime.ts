@@ -13,9 +13,14 @@ export interface DueChoice {
   dueTime: Date;
 }
 
+/** Returns 9:00 local time on `localDate`, also on a day when the clocks change. */
+export function getMorningTime(localDate: string): Date {
+  return setHours(parseLocalDate(localDate), DEFAULT_DUE_HOUR);
+}
+
 /** Returns the quick choices for a due time, each at 9:00 local time. The first is the default. */
 export function listDueChoices(today: string): [DueChoice, ...DueChoice[]] {
-  const morning = setHours(parseLocalDate(today), DEFAULT_DUE_HOUR);
+  const morning = getMorningTime(today);
   return [
     { label: 'Tomorrow', dueTime: addDays(morning, 1) },
     { label: 'In 2 days', dueTime: addDays(morning, 2) },

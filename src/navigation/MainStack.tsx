@@ -13,7 +13,9 @@ import { InventoryItemScreen } from '../screens/inventory/item/InventoryItemScre
 import { InvoiceScreen } from '../screens/invoices/InvoiceScreen';
 import { ProfileFormScreen } from '../screens/more/profile/ProfileFormScreen';
 import { SyncStatusScreen } from '../screens/more/syncStatus/SyncStatusScreen';
+import { NotificationSettingsScreen } from '../screens/notifications/NotificationSettingsScreen';
 import { ReminderFormScreen } from '../screens/reminders/form/ReminderFormScreen';
+import { ReminderListScreen } from '../screens/reminders/ReminderListScreen';
 import { ScannerScreen } from '../screens/scanner/ScannerScreen';
 import { ShipmentDetailScreen } from '../screens/scanner/ShipmentDetailScreen';
 import { BalanceListScreen } from '../screens/tickets/balances/BalanceListScreen';
@@ -32,6 +34,8 @@ import { TicketCustomerScreen } from '../screens/tickets/editor/TicketCustomerSc
 import { TicketEditorScreen } from '../screens/tickets/editor/TicketEditorScreen';
 import { useEmptyDraftCleanup } from '../screens/tickets/editor/useEmptyDraftCleanup';
 import { FilteredTicketsScreen } from '../screens/tickets/list/FilteredTicketsScreen';
+import { CelebrationScreen } from '../screens/today/sixThings/CelebrationScreen';
+import { SixThingsEditorScreen } from '../screens/today/sixThings/SixThingsEditorScreen';
 import { MainTabs } from './MainTabs';
 import type { StackRoutes } from './routes';
 
@@ -56,6 +60,11 @@ export function MainStack() {
       <Stack.Screen name="StockUse" component={StockUseScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="SpreadsheetImport" component={SpreadsheetImportScreen} />
+
+      <Stack.Screen name="SixThingsEditor" component={SixThingsEditorScreen} options={SLIDE_UP} />
+      <Stack.Screen name="Celebration" component={CelebrationScreen} options={FADE} />
+      <Stack.Screen name="ReminderList" component={ReminderListScreen} />
+      <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
 
       <Stack.Screen name="CustomerForm" component={CustomerFormScreen} options={SLIDE_UP} />
       <Stack.Screen name="CustomerDetail" component={CustomerDetailScreen} />

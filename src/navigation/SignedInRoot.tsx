@@ -1,4 +1,4 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 
@@ -13,6 +13,8 @@ import { deleteEmptyDrafts } from '../storage/draftRepository';
 import { createNavigationTheme } from '../theme/libraryThemes';
 import { useCurrentTheme } from '../theme/themeContext';
 import { MainStack } from './MainStack';
+import type { StackRoutes } from './routes';
+import { useNotificationSchedule, useNotificationTaps } from './useNotifications';
 
 export function SignedInRoot() {
   const { sync } = useAccount();
@@ -38,9 +40,19 @@ function MainNavigation() {
   const writeLocally = useLocalWrite();
   useEffect(() => void writeLocally(deleteEmptyDrafts), [writeLocally]);
 
+  const navigationRef = useNavigationContainerRef<StackRoutes>();
+  const [isNavigationReady, setIsNavigationReady] = useState(false);
+  useNotificationSchedule();
+  useNotificationTaps(isNavigationReady ? navigationRef : null);
+
   return (
     <QueryClientProvider client={queryClient}>
-      <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+      <NavigationContainer
+        ref={navigationRef}
+        onReady={() => setIsNavigationReady(true)}
+        theme={navigationTheme}
+        documentTitle={{ enabled: false }}
+      >
         <MainStack />
       </NavigationContainer>
     </QueryClientProvider>

@@ -21,6 +21,13 @@ export type StackRoutes = {
   ProfileForm: undefined;
   SyncStatus: undefined;
 
+  /** Without `listId`, starts a list for today. `focusIndex` is the field that takes the focus. */
+  SixThingsEditor: { listId?: string; focusIndex?: number } | undefined;
+  /** `date` is the local date of the list that was completed. */
+  Celebration: { date: string };
+  ReminderList: undefined;
+  NotificationSettings: undefined;
+
   /** Without `customerId`, creates a customer. */
   CustomerForm: { customerId?: string } | undefined;
   CustomerDetail: { customerId: string };

@@ -8,7 +8,7 @@ import { countItems } from '../domain/ticketDraft';
 import { type ChildCollection, defineEntity, type Entity } from './entityDefinition';
 import { customers, customerTags, notes, tags } from './schema/customers';
 import { inventoryItems, movements, products, shipments } from './schema/inventory';
-import { reminders, sixThingsLists } from './schema/planning';
+import { reminders, reorderDismissals, sixThingsLists } from './schema/planning';
 import { profiles } from './schema/profile';
 import { payments, ticketLines, tickets } from './schema/tickets';
 
@@ -87,6 +87,12 @@ export const ENTITIES: { [Name in EntityName]: Entity<Name> } = {
     parent: CUSTOMER_PARENT,
   }),
   sixThingsList: defineEntity({ name: 'sixThingsList', table: sixThingsLists, keyField: 'id' }),
+  reorderDismissal: defineEntity({
+    name: 'reorderDismissal',
+    table: reorderDismissals,
+    keyField: 'id',
+    parent: CUSTOMER_PARENT,
+  }),
 };
 
 export const ENTITY_NAMES = Object.keys(ENTITIES) as EntityName[];

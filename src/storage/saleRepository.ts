@@ -3,6 +3,7 @@ import { RuleError } from '../domain/ruleError';
 import { getDiscountError } from '../domain/ticketDraft';
 import { deductStock, restoreStock } from '../domain/ticketStock';
 import type { Transaction } from './database';
+import { removeFollowUps, scheduleFollowUps } from './followUpRepository';
 import { saveRecord } from './localWrites';
 import { getPaidCents } from './paymentRepository';
 import { getRecord } from './recordStore';
@@ -43,6 +44,7 @@ export async function completeTicket(
     await getMovementTime(transaction, skus),
   );
   await saveRecord(transaction, 'ticket', sale);
+  await scheduleFollowUps(transaction, sale);
 
   const unpaidCents = sale.totalCents - (await getPaidCents(transaction, ticketId));
   if (method !== 'later' && unpaidCents > 0) {
@@ -87,6 +89,7 @@ export async function voidTicket(transaction: Transaction, ticketId: string): Pr
     'ticket',
     restoreStock({ ...sale, status: 'voided', voidedAt }, voidedAt),
   );
+  await removeFollowUps(transaction, sale);
 }
 
 export async function requireTicket(transaction: Transaction, ticketId: string): Promise<Ticket> {

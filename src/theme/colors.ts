@@ -77,3 +77,10 @@ export const ARTWORK_COLORS = {
   plum: '#4A2436',
   highlight: '#FFFFFF',
 };
+
+/** The celebration screen, in both color schemes. */
+export const CELEBRATION_COLORS = {
+  gradientStart: '#B22A66',
+  gradientEnd: '#5E0F34',
+  content: '#FFFFFF',
+};

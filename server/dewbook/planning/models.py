@@ -29,3 +29,12 @@ class SixThingsListRow(SyncedRow, table=True):
     items: list[dict[str, Any]] = Field(sa_type=JSON_COLUMN)
     created_at: datetime.datetime = Field(sa_type=TIMESTAMP_COLUMN)
     completed_at: datetime.datetime | None = Field(sa_type=TIMESTAMP_COLUMN)
+
+
+class ReorderDismissalRow(SyncedRow, table=True):
+    __tablename__ = "reorder_dismissal"
+    __table_args__ = create_owner_indexes("version", "customer_id")
+
+    id: str = Field(primary_key=True, sa_type=UUID_COLUMN)
+    customer_id: str = Field(sa_type=UUID_COLUMN)
+    dismissed_on: datetime.date | None

@@ -3,7 +3,7 @@ from typing import Annotated, Literal
 
 from pydantic import Field
 
-from dewbook.core.limits import MAX_SIX_THINGS_ITEM_LENGTH
+from dewbook.core.limits import MAX_SIX_THINGS_ITEM_COUNT, MAX_SIX_THINGS_ITEM_LENGTH
 from dewbook.core.schemas import ApiModel, ShortText, Timestamp, Uuid, constrain_text
 from dewbook.sync.entity import SyncedRecord
 
@@ -26,6 +26,14 @@ class SixThingsItem(ApiModel):
 class SixThingsList(SyncedRecord):
     id: Uuid
     date: datetime.date
-    items: list[SixThingsItem] = Field(min_length=1, max_length=6)
+    items: list[SixThingsItem] = Field(min_length=1, max_length=MAX_SIX_THINGS_ITEM_COUNT)
     created_at: Timestamp
     completed_at: Timestamp | None = None
+
+
+class ReorderDismissal(SyncedRecord):
+    """Hides the reorder suggestions of one customer that are due by `dismissedOn`."""
+
+    id: Uuid
+    customer_id: Uuid
+    dismissed_on: datetime.date | None = None

@@ -9,7 +9,7 @@ from pydantic import ValidationError
 
 from dewbook.core.errors import ApiError, InvalidInputError, convert_validation_errors
 from dewbook.sync.entity import ACCEPTED, SUPERSEDED, MergeResult, Upsert
-from dewbook.sync.registry import ENTITIES
+from dewbook.sync.registry import ENTITIES, POST_MERGE_RULES
 from dewbook.sync.schemas import Change, ChangeResult
 from dewbook.sync.unit_of_work import AnyEntity, UnitOfWork
 
@@ -115,7 +115,10 @@ def _apply_upsert(unit: UnitOfWork, change: ValidChange) -> MergeResult:
         return MergeResult("superseded", "record_deleted")
     # Without the cap, a device with a fast clock would win against every later edit.
     record.updated_at = min(record.updated_at, unit.now)
-    return entity.merge(unit, Upsert(entity, record, change.changed_fields))
+    result = entity.merge(unit, Upsert(entity, record, change.changed_fields))
+    for apply_rule in POST_MERGE_RULES.get(entity, []):
+        apply_rule(unit, change.key)
+    return result
 
 
 def _is_overridden_by_deletion(unit: UnitOfWork, entity: AnyEntity, record: Any) -> bool:

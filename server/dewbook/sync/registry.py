@@ -1,11 +1,13 @@
 """Every synced entity that belongs to a consultant."""
 
+from collections.abc import Callable
+
 from dewbook.customers.sync import CUSTOMER, CUSTOMER_TAG, NOTE, TAG
 from dewbook.inventory.sync import INVENTORY_ITEM, MOVEMENT, SHIPMENT
 from dewbook.payments.sync import PAYMENT
-from dewbook.planning.sync import REMINDER, SIX_THINGS_LIST
+from dewbook.planning.sync import REMINDER, REORDER_DISMISSAL, SIX_THINGS_LIST, prune_voided_series
 from dewbook.profiles.sync import PROFILE
-from dewbook.sync.unit_of_work import AnyEntity
+from dewbook.sync.unit_of_work import AnyEntity, UnitOfWork
 from dewbook.tickets.sync import TICKET
 
 ENTITIES: list[AnyEntity] = [
@@ -21,4 +23,10 @@ ENTITIES: list[AnyEntity] = [
     PAYMENT,
     REMINDER,
     SIX_THINGS_LIST,
+    REORDER_DISMISSAL,
 ]
+
+# Rules of other packages that run after a record is merged. Each receives the record's key.
+POST_MERGE_RULES: dict[AnyEntity, list[Callable[[UnitOfWork, str], None]]] = {
+    TICKET: [prune_voided_series],
+}

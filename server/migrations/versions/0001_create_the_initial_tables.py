@@ -420,6 +420,36 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "reorder_dismissal",
+        sa.Column("consultant_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "field_times",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("customer_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("dismissed_on", sa.Date(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["consultant_id"], ["consultant.id"], name=op.f("fk_reorder_dismissal_consultant_id")
+        ),
+        sa.PrimaryKeyConstraint("consultant_id", "id", name=op.f("pk_reorder_dismissal")),
+    )
+    op.create_index(
+        op.f("ix_reorder_dismissal_consultant_id_customer_id"),
+        "reorder_dismissal",
+        ["consultant_id", "customer_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_reorder_dismissal_consultant_id_version"),
+        "reorder_dismissal",
+        ["consultant_id", "version"],
+        unique=False,
+    )
+    op.create_table(
         "shipment",
         sa.Column("consultant_id", sa.Uuid(as_uuid=False), nullable=False),
         sa.Column("version", sa.BigInteger(), nullable=False),

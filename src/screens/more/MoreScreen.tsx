@@ -1,7 +1,9 @@
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
+import Bell from 'lucide-react-native/icons/bell';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Landmark from 'lucide-react-native/icons/landmark';
 import LogOut from 'lucide-react-native/icons/log-out';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -73,6 +75,11 @@ function Menu({ profile, navigation }: MenuProps) {
       <RowGroup>
         <MenuRow icon={BookOpen} title="Catalog" onPress={() => navigation.navigate('Catalog')} />
         <MenuRow
+          icon={CalendarClock}
+          title="Reminders"
+          onPress={() => navigation.navigate('ReminderList')}
+        />
+        <MenuRow
           icon={ChartColumn}
           title="Reports"
           onPress={() => navigation.navigate('Reports')}
@@ -108,6 +115,11 @@ function Menu({ profile, navigation }: MenuProps) {
 
       <SectionTitle title="Settings" />
       <RowGroup>
+        <MenuRow
+          icon={Bell}
+          title="Notifications"
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
         <MenuRow
           icon={SunMoon}
           title="Appearance"

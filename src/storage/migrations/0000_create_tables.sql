@@ -106,6 +106,13 @@ CREATE TABLE `reminders` (
 --> statement-breakpoint
 CREATE INDEX `reminders_by_due_time` ON `reminders` (`is_done`,`due_at`);--> statement-breakpoint
 CREATE INDEX `reminders_by_customer` ON `reminders` (`customer_id`);--> statement-breakpoint
+CREATE TABLE `reorder_dismissals` (
+	`id` text PRIMARY KEY NOT NULL,
+	`customer_id` text NOT NULL,
+	`dismissed_on` text,
+	`updated_at` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `six_things_lists` (
 	`id` text PRIMARY KEY NOT NULL,
 	`date` text NOT NULL,
@@ -225,4 +232,5 @@ CREATE INDEX `tickets_by_date` ON `tickets` (`sale_date`,`created_at`,`search_ke
 CREATE INDEX `tickets_by_status` ON `tickets` (`status`,`sale_date`,`created_at`);--> statement-breakpoint
 CREATE INDEX `tickets_by_customer` ON `tickets` (`customer_id`,`status`,`sale_date`);--> statement-breakpoint
 CREATE INDEX `tickets_by_total` ON `tickets` (`status`,`id`,`total_cents`);--> statement-breakpoint
-CREATE INDEX `tickets_by_number` ON `tickets` (`number`);
+CREATE INDEX `tickets_by_number` ON `tickets` (`number`);--> statement-breakpoint
+CREATE INDEX `rejected_deliveries` ON `tickets` (`status`,`sale_date`) WHERE delivery_order_status = 'rejected';

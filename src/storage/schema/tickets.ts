@@ -42,6 +42,9 @@ export const tickets = sqliteTable(
     index('tickets_by_customer').on(table.customerId, table.status, table.saleDate),
     index('tickets_by_total').on(table.status, table.id, table.totalCents),
     index('tickets_by_number').on(table.number),
+    index('rejected_deliveries')
+      .on(table.status, table.saleDate)
+      .where(sql`delivery_order_status = 'rejected'`),
   ],
 );
 

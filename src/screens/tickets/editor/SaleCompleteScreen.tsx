@@ -22,14 +22,17 @@ import { useGoBack } from '../../../hooks/useGoBack';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
 import type { StackScreenProps } from '../../../navigation/routes';
+import { listTicketFollowUps } from '../../../storage/followUpRepository';
 import { getTicketDetails } from '../../../storage/ticketRepository';
 import { createStylesHook } from '../../../theme/themeContext';
+import { FollowUpsRow } from '../../reminders/FollowUpsRow';
 import { describePayment, getCustomerFirstName } from '../ticket.model';
 import { useStartTicket } from '../useStartTicket';
 
 export function SaleCompleteScreen({ navigation, route }: StackScreenProps<'SaleComplete'>) {
   const styles = useStyles();
   const { ticketId } = route.params;
+  const { data: followUps = [] } = useLocalQuery(listTicketFollowUps, ticketId);
   const goBack = useGoBack();
   const startTicket = useStartTicket('replace');
   const isNarrow = useIsNarrow();
@@ -90,6 +93,7 @@ export function SaleCompleteScreen({ navigation, route }: StackScreenProps<'Sale
                 />
               ))}
             <RowGroup>
+              {followUps.length > 0 && <FollowUpsRow followUps={followUps} />}
               <Row
                 leading={<IconTile icon={ReceiptText} />}
                 title="View ticket"

@@ -1,0 +1,90 @@
+import { createTestAccount } from '../../dev/testing/testAccount';
+import { expect, type Phone, test } from '../support/phone';
+import { captureScreen } from '../support/screenshot';
+
+const SHORT_TEXTS = ['Call Maria', 'Pack party kit', 'Book two facials', 'Mail samples', 'Bank'];
+const LONG_TEXTS = [
+  'Ask Marguerite whether Wednesday works for her bridal party.',
+  'Mail samples',
+  'WRITE THANK-YOU NOTES TO EVERY GUEST FROM MONDAY’S WORKSHOP!',
+  'Confirm Friday with Denise and bring the new lipstick shades',
+];
+
+async function scrollTo(phone: Phone, text: string | RegExp): Promise<void> {
+  await phone
+    .getText(text)
+    .first()
+    .evaluate((element) => element.scrollIntoView());
+}
+
+async function saveList(phone: Phone, texts: string[]): Promise<void> {
+  for (const [index, text] of texts.entries()) await phone.fillField(`Thing ${index + 1}`, text);
+  await phone.tapButton('Save list');
+  await expect(phone.getControl('checkbox', texts.at(-1) ?? '')).toBeVisible();
+}
+
+test('Today with a full day', async ({ installApp }) => {
+  const phone = await installApp(await createTestAccount({ dataset: 'demo' }));
+  await phone.signIn();
+  await expect(phone.getText('2 of 6')).toBeVisible();
+  await captureScreen(phone, 'today');
+  await scrollTo(phone, 'Web orders');
+  await captureScreen(phone, 'today-reach-out');
+  await phone.tapButton(/2-day check-in/);
+  await captureScreen(phone, 'today-reminder-sheet');
+  await phone.tapButton(/^Close /);
+  await phone.tapButton(/Due to reorder/);
+  await captureScreen(phone, 'today-reorder-sheet');
+  await phone.tapButton(/^Close /);
+
+  await phone.tapButton('All reminders');
+  await captureScreen(phone, 'reminders');
+  await phone.tapControl('checkbox', 'Done');
+  await captureScreen(phone, 'reminders-done');
+  await phone.tapButton('Back');
+
+  for (const name of [/^Call Maria/, /^Confirm Friday/, /^Book two/, /^Place my/]) {
+    await phone.tapControl('checkbox', name);
+  }
+  await captureScreen(phone, 'celebration');
+  await phone.tapButton('Back to Today');
+  await captureScreen(phone, 'today-finished');
+  await phone.tapButton('Start another list');
+  await captureScreen(phone, 'six-things-editor');
+});
+
+test('Today on a new account', async ({ installApp }) => {
+  const phone = await installApp(await createTestAccount());
+  await phone.signIn();
+  await captureScreen(phone, 'today-new-account');
+  await phone.tapButton('All reminders');
+  await captureScreen(phone, 'reminders-empty');
+  await phone.tapButton('Back');
+
+  await phone.tapButton('Add your six most important things');
+  await phone.tapButton('Save list');
+  await captureScreen(phone, 'six-things-editor-error');
+  for (let itemCount = 1; itemCount <= SHORT_TEXTS.length; itemCount += 1) {
+    await saveList(phone, SHORT_TEXTS.slice(0, itemCount));
+    await captureScreen(phone, `six-things-${itemCount}`);
+    await phone.tapButton(/^Edit list/);
+  }
+  await saveList(phone, LONG_TEXTS);
+  await phone.tapControl('checkbox', /^Confirm Friday/);
+  await scrollTo(phone, 'Six most important things');
+  await captureScreen(phone, 'six-things-long');
+});
+
+test('notification settings', async ({ installApp }) => {
+  const phone = await installApp(await createTestAccount());
+  await phone.signIn();
+  await phone.openTab('More');
+  for (const permission of ['granted', 'requestable', 'denied'] as const) {
+    await phone.page.evaluate((state) => {
+      globalThis.deviceFakes.notifications.permission = state;
+    }, permission);
+    await phone.tapButton(/^Notifications/);
+    await captureScreen(phone, `notification-settings-${permission}`);
+    await phone.tapButton('Back');
+  }
+});

@@ -1,0 +1,130 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useState } from 'react';
+
+import { Avatar } from '../../components/Avatar';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Chip, ScrollRow } from '../../components/Chip';
+import { StackHeader } from '../../components/Headers';
+import { IconButton } from '../../components/IconButton';
+import { MessageView } from '../../components/MessageView';
+import { QueryList } from '../../components/QueryList';
+import { IconTile, Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { toLocalDate } from '../../domain/dates';
+import { formatFullName } from '../../domain/personName';
+import { formatDueTime } from '../../domain/reminderTime';
+import { formatInteger, joinDetails } from '../../domain/text';
+import { useLocalQuery, usePagedQuery } from '../../hooks/useLocalQuery';
+import { useToday } from '../../hooks/useToday';
+import type { StackScreenProps } from '../../navigation/routes';
+import {
+  type AgendaReminder,
+  countOpenReminders,
+  listReminders,
+  type ReminderView,
+} from '../../storage/agendaRepository';
+import { ReminderSheet } from './ReminderSheet';
+import { useReminderActions } from './useReminderActions';
+
+const VIEWS: Record<ReminderView, { label: string; emptyTitle: string }> = {
+  open: { label: 'To do', emptyTitle: 'No reminders' },
+  overdue: { label: 'Overdue', emptyTitle: 'Nothing is overdue' },
+  today: { label: 'Today', emptyTitle: 'Nothing is due today' },
+  upcoming: { label: 'Upcoming', emptyTitle: 'Nothing is coming up' },
+  done: { label: 'Done', emptyTitle: 'Nothing is done yet' },
+};
+
+function getSectionTitle({ isDone, dueAt }: AgendaReminder, today: string): string {
+  const dueDate = toLocalDate(dueAt);
+  if (isDone) return VIEWS.done.label;
+  if (dueDate === today) return VIEWS.today.label;
+  return dueDate < today ? VIEWS.overdue.label : VIEWS.upcoming.label;
+}
+
+export function ReminderListScreen({ navigation }: StackScreenProps<'ReminderList'>) {
+  const today = useToday();
+  const [view, setView] = useState<ReminderView>('open');
+  const [selectedReminder, setSelectedReminder] = useState<AgendaReminder | null>(null);
+  const source = usePagedQuery(listReminders, { view, today });
+  const { data: counts } = useLocalQuery(countOpenReminders, today);
+  const { toggleDone } = useReminderActions();
+  const addReminder = () => navigation.navigate('ReminderForm');
+
+  function getChipLabel(chipView: ReminderView): string {
+    const { label } = VIEWS[chipView];
+    return counts && chipView !== 'done' ? `${label} ${formatInteger(counts[chipView])}` : label;
+  }
+
+  function renderReminder(reminder: AgendaReminder) {
+    const { title, isDone, dueAt, customer } = reminder;
+    const name = customer && formatFullName(customer);
+    return (
+      <Card>
+        <Row
+          leading={name ? <Avatar name={name} /> : <IconTile icon={BellRing} />}
+          title={title}
+          subtitle={joinDetails(name, formatDueTime(dueAt, today))}
+          onPress={() => setSelectedReminder(reminder)}
+          control={
+            <IconButton
+              icon={isDone ? RotateCcw : Check}
+              label={`${isDone ? 'Reopen' : 'Mark done'}: ${title}`}
+              onPress={() => toggleDone(reminder)}
+            />
+          }
+        />
+      </Card>
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <>
+          <StackHeader title="Reminders">
+            <IconButton
+              icon={Plus}
+              label="Add"
+              variant="tonal"
+              isLabelVisible
+              onPress={addReminder}
+            />
+          </StackHeader>
+          <ScrollRow>
+            {(Object.keys(VIEWS) as ReminderView[]).map((chipView) => (
+              <Chip
+                key={chipView}
+                label={getChipLabel(chipView)}
+                isSelected={chipView === view}
+                onPress={() => setView(chipView)}
+              />
+            ))}
+          </ScrollRow>
+        </>
+      }
+    >
+      <QueryList
+        source={source}
+        getKey={({ id }) => id}
+        getSectionTitle={(reminder) => getSectionTitle(reminder, today)}
+        renderItem={renderReminder}
+        emptyView={
+          <MessageView
+            icon={BellRing}
+            title={VIEWS[view].emptyTitle}
+            message="Set one for a call, a delivery or a party."
+          >
+            <Button label="Add a reminder" onPress={addReminder} />
+          </MessageView>
+        }
+      />
+      {selectedReminder && (
+        <ReminderSheet reminder={selectedReminder} onClose={() => setSelectedReminder(null)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,175 @@
+import { useIsFocused } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, useLongPressGesture } from 'react-native-gesture-handler';
+import Animated, {
+  cancelAnimation,
+  Easing,
+  interpolate,
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { Bubble } from '../../../components/Bubble';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { createStylesHook } from '../../../theme/themeContext';
+import { type BubbleFrame, LINE_HEIGHT_RATIO } from './bubbleLayout.model';
+
+const POP_DURATION_MS = 380;
+const DRIFT_DISTANCE = 2.5;
+const DROPLET_SIZE = 9;
+const DROPLET_ANGLES = [10, 55, 100, 145, 190, 235, 280, 325];
+
+interface TaskBubbleProps {
+  text: string;
+  isDone: boolean;
+  color: string;
+  frame: BubbleFrame;
+  /** Differs between neighbors, so that they do not move in step. */
+  driftPeriodMs: number;
+  onToggle(): void;
+  onEdit(): void;
+}
+
+/** With reduced motion, Reanimated skips each of these animations. */
+export function TaskBubble({
+  text,
+  isDone,
+  color,
+  frame,
+  driftPeriodMs,
+  onToggle,
+  onEdit,
+}: TaskBubbleProps) {
+  const styles = useStyles();
+  const { left, top, diameter, fontSize, textWidth } = frame;
+  const size = { width: diameter, height: diameter };
+  const longPress = useLongPressGesture({
+    testID: text,
+    runOnJS: true,
+    onActivate: () => onEdit(),
+  });
+  const driftStyle = useDrift(driftPeriodMs, !isDone);
+
+  const popProgress = useSharedValue(isDone ? 1 : 0);
+  useEffect(() => {
+    popProgress.set(
+      withTiming(isDone ? 1 : 0, { duration: POP_DURATION_MS, easing: Easing.out(Easing.quad) }),
+    );
+  }, [isDone, popProgress]);
+  const sphereStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(popProgress.get(), [0, 0.25, 0.5, 1], [1, 1, 0, 0]),
+    transform: [{ scale: interpolate(popProgress.get(), [0, 0.5, 1], [1, 1.2, 1]) }],
+  }));
+  const outlineStyle = useAnimatedStyle(() => ({ opacity: popProgress.get() }));
+
+  return (
+    <View style={[styles.frame, { left, top }]}>
+      <GestureDetector gesture={longPress} touchAction="pan-y">
+        <Touchable
+          role="checkbox"
+          aria-label={text}
+          aria-checked={isDone}
+          accessibilityActions={[{ name: 'edit', label: 'Edit' }]}
+          onAccessibilityAction={onEdit}
+          onPress={onToggle}
+          style={[styles.target, size]}
+        >
+          <Animated.View style={[styles.content, size, driftStyle]}>
+            <Animated.View style={[styles.outline, outlineStyle]} />
+            <Animated.View style={[StyleSheet.absoluteFill, sphereStyle]}>
+              <Bubble size={diameter} color={color} />
+            </Animated.View>
+            {DROPLET_ANGLES.map((angle) => (
+              <Droplet
+                key={angle}
+                angle={angle}
+                color={color}
+                radius={diameter / 2}
+                popProgress={popProgress}
+              />
+            ))}
+            {isDone && (
+              <View style={styles.check}>
+                <Icon glyph={Check} color="textMuted" size={16} />
+              </View>
+            )}
+            <Text
+              variant="captionStrong"
+              color={isDone ? 'textMuted' : 'onPastel'}
+              align="center"
+              style={{ width: textWidth, fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }}
+            >
+              {text}
+            </Text>
+          </Animated.View>
+        </Touchable>
+      </GestureDetector>
+    </View>
+  );
+}
+
+/** Moves the content along a small figure eight while the screen is visible. */
+function useDrift(periodMs: number, isEnabled: boolean) {
+  const isActive = useIsFocused() && isEnabled;
+  const phase = useSharedValue(0);
+  useEffect(() => {
+    if (!isActive) return;
+    const cycle = withTiming(phase.get() + 1, { duration: periodMs, easing: Easing.linear });
+    phase.set(withRepeat(cycle, -1));
+    return () => cancelAnimation(phase);
+  }, [isActive, periodMs, phase]);
+  return useAnimatedStyle(() => ({
+    transform: [
+      { translateX: Math.sin(2 * Math.PI * phase.get()) * DRIFT_DISTANCE * 0.6 },
+      { translateY: Math.sin(4 * Math.PI * phase.get()) * DRIFT_DISTANCE },
+    ],
+  }));
+}
+
+interface DropletProps {
+  angle: number;
+  color: string;
+  radius: number;
+  popProgress: SharedValue<number>;
+}
+
+function Droplet({ angle, color, radius, popProgress }: DropletProps) {
+  const flightStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(popProgress.get(), [0, 0.3, 0.5, 1], [0, 0, 1, 0]),
+    transform: [
+      { rotate: `${angle}deg` },
+      { translateX: radius * interpolate(popProgress.get(), [0, 1], [0.8, 1.45]) },
+    ],
+  }));
+  const offset = radius - DROPLET_SIZE / 2;
+  const placement = { left: offset, top: offset, backgroundColor: color };
+  return <Animated.View style={[useStyles().droplet, placement, flightStyle]} />;
+}
+
+const useStyles = createStylesHook(({ colors, radii, spacing }) => ({
+  frame: { position: 'absolute' },
+  target: { borderRadius: radii.pill },
+  content: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  outline: {
+    position: 'absolute',
+    inset: 2,
+    borderColor: colors.outline,
+    borderRadius: radii.pill,
+    borderStyle: 'dashed',
+    borderWidth: 1,
+  },
+  check: { marginTop: -spacing.sm },
+  droplet: {
+    position: 'absolute',
+    width: DROPLET_SIZE,
+    height: DROPLET_SIZE,
+    borderRadius: radii.pill,
+  },
+}));

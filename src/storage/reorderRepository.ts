@@ -1,0 +1,78 @@
+import { and, eq, gte, lt, sql } from 'drizzle-orm';
+
+import { addLocalDays } from '../domain/dates';
+import { deriveId } from '../domain/identifiers';
+import {
+  pickReorderSuggestions,
+  REORDER_HISTORY_DAYS,
+  type ReorderSuggestion,
+} from '../domain/reorderSuggestions';
+import { type Contact, contactFields } from './agendaRepository';
+import { lastOrderDate } from './customerRepository';
+import type { Reader, Transaction } from './database';
+import { saveRecord } from './localWrites';
+import { customers } from './schema/customers';
+import { reorderDismissals } from './schema/planning';
+import { ticketLines, tickets } from './schema/tickets';
+import { matchAnyValue } from './sqlHelpers';
+
+export interface CustomerReorder extends ReorderSuggestion {
+  customer: Contact;
+}
+
+/** The pick uses only sales before `today`, so it is the same all day and on every device. */
+export async function listReorderSuggestions(
+  { db }: Reader,
+  today: string,
+): Promise<CustomerReorder[]> {
+  const isRecentSale = and(
+    eq(tickets.status, 'completed'),
+    gte(tickets.saleDate, addLocalDays(today, -REORDER_HISTORY_DAYS)),
+    lt(tickets.saleDate, today),
+  );
+  const repeatCustomerIds = sql`select ${tickets.customerId} from ${tickets} where ${isRecentSale} group by 1 having count(*) > 1`;
+  const histories = await db
+    .select({
+      customerId: tickets.customerId,
+      productName: ticketLines.name,
+      dates: sql`group_concat(distinct ${tickets.saleDate})`.mapWith((text: string) =>
+        text.split(','),
+      ),
+      dismissedOn: reorderDismissals.dismissedOn,
+    })
+    .from(customers)
+    .crossJoin(tickets)
+    .innerJoin(ticketLines, eq(ticketLines.ticketId, tickets.id))
+    .leftJoin(reorderDismissals, eq(reorderDismissals.customerId, customers.id))
+    .where(
+      and(
+        sql`${customers.id} in (${repeatCustomerIds})`,
+        eq(tickets.customerId, customers.id),
+        isRecentSale,
+      ),
+    )
+    // By name, so that another shade of the same product counts as a reorder.
+    .groupBy(customers.id, ticketLines.name)
+    .having(sql`count(distinct ${tickets.saleDate}) > 1`)
+    .orderBy(customers.id, ticketLines.name);
+
+  const suggestions = pickReorderSuggestions(histories, today);
+  const pickedIds = suggestions.map(({ customerId }) => customerId);
+  const contacts = await db
+    .select(contactFields)
+    .from(customers)
+    .where(and(matchAnyValue(customers.id, pickedIds), lt(lastOrderDate, today)));
+  return suggestions.flatMap((suggestion) => {
+    const customer = contacts.find(({ id }) => id === suggestion.customerId);
+    return customer ? [{ ...suggestion, customer }] : [];
+  });
+}
+
+/** Hides the customer's suggestions that are due by `dismissedOn`. Null hides none. */
+export function setReorderDismissal(
+  transaction: Transaction,
+  { customerId, dismissedOn }: { customerId: string; dismissedOn: string | null },
+): Promise<void> {
+  const id = deriveId('reorderDismissal', customerId);
+  return saveRecord(transaction, 'reorderDismissal', { id, customerId, dismissedOn });
+}
