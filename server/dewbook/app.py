@@ -21,6 +21,8 @@ from dewbook.health.router import router as health_router
 from dewbook.imports.router import router as imports_router
 from dewbook.inventory.router import router as inventory_router
 from dewbook.invoices.router import router as invoices_router
+from dewbook.messages.router import router as messages_router
+from dewbook.messages.unsubscribe_router import router as unsubscribe_router
 from dewbook.outbound.kannel import create_kannel_gateway
 from dewbook.outbound.sms import SmsGateway
 from dewbook.sync.router import router as sync_router
@@ -32,6 +34,8 @@ ROUTERS = [
     imports_router,
     events_router,
     company_router,
+    messages_router,
+    unsubscribe_router,
     inventory_router,
     invoices_router,
     delivery_orders_router,

@@ -9,13 +9,14 @@ from dewbook.core.celery_app import create_celery_app
 from dewbook.core.resources import Resources, create_resources
 from dewbook.core.settings import Settings
 from dewbook.invoices.emails import INVOICE_EMAIL
+from dewbook.messages.service import GROUP_MESSAGE
 from dewbook.outbound.dispatcher import Dispatcher
 from dewbook.outbound.kannel import create_kannel_gateway
 from dewbook.outbound.kinds import MessageKind
 from dewbook.outbound.sms import SmsGateway
 from dewbook.outbound.tasks import register_outbound_tasks
 
-MESSAGE_KINDS: list[MessageKind] = [INVOICE_EMAIL]
+MESSAGE_KINDS: list[MessageKind] = [GROUP_MESSAGE, INVOICE_EMAIL]
 
 
 def create_worker(resources: Resources, sms_gateway: SmsGateway | None = None) -> Celery:

@@ -8,6 +8,7 @@ import { countItems } from '../domain/ticketDraft';
 import { type ChildCollection, defineEntity, type Entity } from './entityDefinition';
 import { customers, customerTags, notes, tags } from './schema/customers';
 import { inventoryItems, movements, products, shipments } from './schema/inventory';
+import { messageSends } from './schema/messages';
 import { reminders, reorderDismissals, sixThingsLists } from './schema/planning';
 import { profiles } from './schema/profile';
 import { payments, ticketLines, tickets } from './schema/tickets';
@@ -93,6 +94,7 @@ export const ENTITIES: { [Name in EntityName]: Entity<Name> } = {
     keyField: 'id',
     parent: CUSTOMER_PARENT,
   }),
+  messageSend: defineEntity({ name: 'messageSend', table: messageSends, keyField: 'id' }),
 };
 
 export const ENTITY_NAMES = Object.keys(ENTITIES) as EntityName[];

@@ -1,34 +1,34 @@
 """Builds an email in which user text cannot add or alter a header."""
 
 import re
-from email.errors import MessageError
-from email.headerregistry import Address
+from contextlib import suppress
+from email.header import Header
 from email.message import EmailMessage
 from email.policy import SMTP
-from email.utils import format_datetime
+from email.utils import format_datetime, formataddr
 
 from dewbook.core.clock import get_current_time
 from dewbook.outbound.errors import PermanentDeliveryError
 from dewbook.outbound.schemas import Attachment, EmailContent
 
-# `refold_source` keeps the unsubscribe URL on one line; folding would encode and break it.
+# `refold_source` leaves raw values as they are. Folding would encode the unsubscribe URL.
 POLICY = SMTP.clone(cte_type="7bit", refold_source="none")
+ADDRESS_PATTERN = re.compile(r"[\w.!#$%&'*+/=?^`{|}~-]+@[\w.-]+", re.ASCII)
 WORD_JOINER = "\u2060"
 
 
 def build_email(
     content: EmailContent, attachment: Attachment | None, *, message_id: str, from_address: str
 ) -> EmailMessage:
-    sender = _build_address(content.sender_name, from_address)
     email = EmailMessage(policy=POLICY)
-    email["From"] = sender
-    email["To"] = _build_address(content.to_name, content.to_address)
+    email.set_raw("From", _format_mailbox(content.sender_name, from_address))
+    email.set_raw("To", _format_mailbox(content.to_name, content.to_address))
     if content.reply_to_address:
-        email["Reply-To"] = _build_address(content.sender_name, content.reply_to_address)
+        email.set_raw("Reply-To", _format_mailbox(content.sender_name, content.reply_to_address))
     email["Subject"] = _clean_header_text(content.subject)
     email["Date"] = format_datetime(get_current_time())
     # Every attempt has the same ID, so a mailbox can discard a repeated delivery.
-    email.set_raw("Message-ID", f"<{message_id}@{sender.domain}>")
+    email.set_raw("Message-ID", f"<{message_id}@{email['From'].addresses[0].domain}>")
     if content.unsubscribe_url:
         email.set_raw("List-Unsubscribe", f"<{content.unsubscribe_url}>")
         email["List-Unsubscribe-Post"] = "List-Unsubscribe=One-Click"
@@ -48,12 +48,18 @@ def _clean_header_text(text: str) -> str:
     return re.sub(r"[\s\x00-\x1f\x7f]+", " ", text).strip().replace("=?", f"={WORD_JOINER}?")
 
 
-def _build_address(name: str, address: str) -> Address:
+def _format_mailbox(name: str, address: str) -> str:
+    """Return a raw header value. The library's own folding drops the quotes of a long name."""
+    name = _clean_header_text(name)
+    if name.isascii():
+        return formataddr((name, _encode_address(address)))
+    return f"{Header(name, 'utf-8').encode()} <{_encode_address(address)}>"
+
+
+def _encode_address(address: str) -> str:
     local_part, _, domain = address.rpartition("@")
-    try:
+    with suppress(UnicodeError):
         ascii_address = f"{local_part}@{domain.encode('idna').decode()}"
-        if not ascii_address.isascii() or "=?" in ascii_address:
-            raise ValueError("The address is not plain ASCII")
-        return Address(_clean_header_text(name), addr_spec=ascii_address)
-    except (ValueError, MessageError) as error:
-        raise PermanentDeliveryError("An address is malformed", code="invalid_address") from error
+        if ADDRESS_PATTERN.fullmatch(ascii_address) and "=?" not in ascii_address:
+            return ascii_address
+    raise PermanentDeliveryError("An address is malformed", code="invalid_address")

@@ -4,6 +4,7 @@ from collections.abc import Callable
 
 from dewbook.customers.sync import CUSTOMER, CUSTOMER_TAG, NOTE, TAG
 from dewbook.inventory.sync import INVENTORY_ITEM, MOVEMENT, SHIPMENT
+from dewbook.messages.sync import MESSAGE_SEND
 from dewbook.payments.sync import PAYMENT
 from dewbook.planning.sync import REMINDER, REORDER_DISMISSAL, SIX_THINGS_LIST, prune_voided_series
 from dewbook.profiles.sync import PROFILE
@@ -24,6 +25,7 @@ ENTITIES: list[AnyEntity] = [
     REMINDER,
     SIX_THINGS_LIST,
     REORDER_DISMISSAL,
+    MESSAGE_SEND,
 ]
 
 # Rules of other packages that run after a record is merged. Each receives the record's key.

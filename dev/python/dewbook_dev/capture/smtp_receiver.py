@@ -6,12 +6,14 @@ from contextlib import contextmanager
 
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import SMTP, Envelope, Session
+from redis import RedisError
 
 from dewbook_dev.capture.store import CaptureStore, parse_email
 
 HOST = "127.0.0.1"
+REFUSED_DOMAIN = "refused.example.com"
 REPLIES_BY_DOMAIN = {
-    "refused.example.com": "550 No such mailbox",
+    REFUSED_DOMAIN: "550 No such mailbox",
     "deferred.example.com": "451 Try again later",
 }
 
@@ -29,7 +31,12 @@ class CaptureHandler:
         return "250 OK"
 
     async def handle_DATA(self, _server: SMTP, _session: Session, envelope: Envelope) -> str:  # noqa: N802
-        self._store.add_message(parse_email(envelope.rcpt_tos, envelope.original_content or b""))
+        try:
+            self._store.add_message(
+                parse_email(envelope.rcpt_tos, envelope.original_content or b"")
+            )
+        except RedisError:
+            return "451 The store is unavailable"
         return "250 OK"
 
 

@@ -7,6 +7,7 @@ from dewbook_dev.fake_api import (
     auth_routes,
     delivery_routes,
     invoice_routes,
+    message_routes,
     shipment_routes,
     sync_routes,
 )
@@ -18,6 +19,7 @@ ROUTERS = [
     invoice_routes.router,
     shipment_routes.router,
     sync_routes.router,
+    message_routes.router,
 ]
 
 
