@@ -1,6 +1,6 @@
 import { useSnackbar } from '../components/SnackbarProvider';
 import type { Ticket } from '../domain/records';
-import { RuleError } from '../domain/ruleError';
+import { describeRequestError } from '../sync/onlineRequest';
 import { runTicketRequest } from '../sync/ticketRequest';
 import { useAccount } from './appContext';
 
@@ -15,9 +15,7 @@ export function useTicketRequest(
       await runTicketRequest(account, ticket, sendRequest);
       return true;
     } catch (error) {
-      showSnackbar(
-        error instanceof RuleError ? error.message : 'This could not be sent. Please try again.',
-      );
+      showSnackbar(describeRequestError(error));
       return false;
     }
   };

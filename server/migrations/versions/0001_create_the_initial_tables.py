@@ -178,6 +178,20 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "email_subscription",
+        sa.Column("consultant_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("address_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("token", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("is_unsubscribed", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["consultant_id"], ["consultant.id"], name=op.f("fk_email_subscription_consultant_id")
+        ),
+        sa.PrimaryKeyConstraint(
+            "consultant_id", "address_hash", name=op.f("pk_email_subscription")
+        ),
+        sa.UniqueConstraint("token", name=op.f("uq_email_subscription_token")),
+    )
+    op.create_table(
         "installation",
         sa.Column("consultant_id", sa.Uuid(as_uuid=False), nullable=False),
         sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
@@ -214,6 +228,36 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_inventory_item_consultant_id_version"),
         "inventory_item",
+        ["consultant_id", "version"],
+        unique=False,
+    )
+    op.create_table(
+        "message_send",
+        sa.Column("consultant_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "field_times",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("channel", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("delivery_method", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("subject", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("body", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "recipients", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["consultant_id"], ["consultant.id"], name=op.f("fk_message_send_consultant_id")
+        ),
+        sa.PrimaryKeyConstraint("consultant_id", "id", name=op.f("pk_message_send")),
+    )
+    op.create_index(
+        op.f("ix_message_send_consultant_id_version"),
+        "message_send",
         ["consultant_id", "version"],
         unique=False,
     )

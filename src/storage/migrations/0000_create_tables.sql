@@ -93,6 +93,18 @@ CREATE TABLE `local_values` (
 	`json` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `message_sends` (
+	`id` text PRIMARY KEY NOT NULL,
+	`channel` text NOT NULL,
+	`delivery_method` text NOT NULL,
+	`subject` text,
+	`body` text NOT NULL,
+	`recipients` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `message_sends_by_creation_time` ON `message_sends` (`created_at`);--> statement-breakpoint
 CREATE TABLE `reminders` (
 	`id` text PRIMARY KEY NOT NULL,
 	`title` text NOT NULL,
