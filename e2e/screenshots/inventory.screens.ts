@@ -22,10 +22,11 @@ test('inventory', async ({ installApp }) => {
     await phone.getControl('textbox', /^How many/).fill(count);
     await phone.tapButton('Next');
   }
+  await expect(phone.getText('7 counts saved')).toBeVisible();
   await captureScreen(phone, 'inventory-count');
   await phone.tapButton('Done');
-  await phone.fillField(SEARCH_LABEL, 'rosewood');
-  await phone.tapButton(/^Satin Lipstick/);
+  await phone.fillField(SEARCH_LABEL, 'gentle cleanser');
+  await phone.tapButton(/^Gentle Cleanser/);
   await captureScreen(phone, 'inventory-item');
   await phone.tapButton('Remove stock');
   await phone.tapControl('checkbox', 'Demo');

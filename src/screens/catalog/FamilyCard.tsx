@@ -37,7 +37,7 @@ export const FamilyCard = memo(function FamilyCard({ family, onOpen }: FamilyCar
       >
         <ProductImage product={product} height={122} width="100%" />
         <View style={styles.details}>
-          <Text variant="label" numberOfLines={2}>
+          <Text variant="label" numberOfLines={3}>
             {product.name}
           </Text>
           {hasSwatches(family) ? (

@@ -28,6 +28,7 @@ export function InventoryListScreen({ navigation, route }: TabScreenProps<'Inven
   const [searchText, setSearchText] = useState('');
   const { data: summary, isError, refetch } = useLocalQuery(summarizeInventory);
   const orderSkus = summary?.orderSkus ?? [];
+  const hasItems = summary?.trackedCount !== 0;
   const shareOrderList = useOrderListSharing(orderSkus);
   const subtitle =
     summary &&
@@ -38,11 +39,9 @@ export function InventoryListScreen({ navigation, route }: TabScreenProps<'Inven
   );
 
   function renderList() {
-    if (view === 'onHand') {
-      return <OnHandList searchText={searchText} onClearSearch={() => setSearchText('')} />;
-    }
     if (isError) return <ReadErrorView onRetry={refetch} />;
-    return summary ? <OrderList skus={orderSkus} /> : <SkeletonRows />;
+    if (view === 'toOrder') return summary ? <OrderList skus={orderSkus} /> : <SkeletonRows />;
+    return <OnHandList searchText={hasItems ? searchText : ''} onClearSearch={() => setSearchText('')} />;
   }
 
   return (
@@ -82,7 +81,7 @@ export function InventoryListScreen({ navigation, route }: TabScreenProps<'Inven
             value={view}
             onChange={(nextView) => navigation.setParams({ view: nextView })}
           />
-          {view === 'onHand' && summary?.trackedCount !== 0 && (
+          {view === 'onHand' && hasItems && (
             <SearchField
               placeholder={PRODUCT_SEARCH_PLACEHOLDER}
               searchText={searchText}
@@ -93,11 +92,14 @@ export function InventoryListScreen({ navigation, route }: TabScreenProps<'Inven
       }
     >
       {renderList()}
-      <FloatingButton
-        label="Scan label"
-        icon={ScanBarcode}
-        onPress={() => navigation.navigate('Scanner')}
-      />
+      {/* An empty list has the button among its own actions, which this one would cover. */}
+      {summary && (view === 'onHand' ? hasItems : orderSkus.length > 0) && (
+        <FloatingButton
+          label="Scan label"
+          icon={ScanBarcode}
+          onPress={() => navigation.navigate('Scanner')}
+        />
+      )}
     </Screen>
   );
 }

@@ -35,6 +35,7 @@ export function OnHandList({ searchText, onClearSearch }: OnHandListProps) {
             variant="tonal"
             onPress={() => navigation.navigate('CountStock')}
           />
+          <Button label="Scan label" onPress={() => navigation.navigate('Scanner')} />
         </MessageView>
       }
     />

@@ -40,10 +40,11 @@ export function OrderList({ skus }: { skus: string[] }) {
           message="Products that run low, or that you owe a customer, appear here."
         >
           <Button
-            label="Browse the catalog"
+            label="Open catalog"
             variant="tonal"
             onPress={() => navigation.navigate('Catalog')}
           />
+          <Button label="Scan label" onPress={() => navigation.navigate('Scanner')} />
         </MessageView>
       }
     />

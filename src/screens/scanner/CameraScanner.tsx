@@ -62,7 +62,7 @@ export function CameraScanner({
         </View>
         <View style={styles.guide}>
           <View style={styles.frame} />
-          <Text align="center">Hold the long tracking barcode inside the frame</Text>
+          <Text align="center">Point at the tracking barcode</Text>
         </View>
       </ThemeContext>
       <View style={[styles.notice, { bottom: insets.bottom + SPACING.lg }]}>{children}</View>

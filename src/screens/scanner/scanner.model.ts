@@ -46,7 +46,9 @@ export function describeIncomingLine(line: ShipmentLine, product?: InventoryDeta
   const variantLabel = getVariantLabel(product);
   if (backorders.length > 0) return joinDetails(variantLabel, formatBackorders(backorders));
   if (!isTracked && onHand === 0) return joinDetails(variantLabel, 'New to your stock');
-  return joinDetails(variantLabel, `${onHand} on hand → ${onHand + getReceivedQuantity(line)}`);
+  const changeText = `${onHand} on hand → ${onHand + getReceivedQuantity(line)}`;
+  // No-break spaces keep both counts on one line.
+  return joinDetails(variantLabel, changeText.replaceAll(' ', '\u00a0'));
 }
 
 /** Returns null when the received quantity equals the shipped quantity. */
