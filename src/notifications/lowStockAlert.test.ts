@@ -1,9 +1,12 @@
+import { FakeBackgroundTask } from '../../dev/fakes/fakeBackgroundTask';
 import { FakeNotifications } from '../../dev/fakes/fakeNotifications';
 import { addSale, addStock, BALM_SKU, LIPSTICK_SKU } from '../../dev/testing/factories';
 import { addTrackedItem } from '../../dev/testing/stockFactories';
 import { createSyncedDevice, syncDevices, TestDevice } from '../../dev/testing/testDevice';
+import { AccountManager } from '../account/accountManager';
 import { updateProfile } from '../storage/profileRepository';
 import { updateInventoryItems } from '../storage/stockRepository';
+import { setUpBackgroundSync } from '../sync/backgroundSync';
 import { sendLowStockAlert } from './lowStockAlert';
 
 let phone: TestDevice;
@@ -55,6 +58,21 @@ it('alerts for a sale that a pull delivers', async () => {
   await syncDevices(tablet, phone);
   await checkStock();
   expect(notifications.shown).toHaveLength(1);
+});
+
+it('alerts from a background sync that launches the app', async () => {
+  await phone.sync();
+  await phone.close();
+  const tablet = await createSyncedDevice(phone.testAccount);
+  await addStock(tablet, -2);
+  await tablet.sync();
+
+  const backgroundTask = new FakeBackgroundTask();
+  const services = { ...phone.services, backgroundTask, notifications };
+  phone.accountManager = new AccountManager(phone.services);
+  setUpBackgroundSync(services, phone.accountManager);
+  await backgroundTask.runTask();
+  expect(notifications.shown).toMatchObject([{ title: 'Honey Lip Balm is running low' }]);
 });
 
 it('does not repeat an alert after a restart', async () => {

@@ -69,10 +69,25 @@ export async function getInventoryDetails(
 }
 
 export async function summarizeInventory({ db }: Reader): Promise<InventorySummary> {
-  const levels = await db
-    .select({ sku: products.sku, retailPriceCents: products.retailPriceCents, ...stockLevelFields })
+  // The query has a row for every product, and Drizzle's row mapping would take longer than it.
+  const rows = (await db
+    .select({
+      sku: products.sku,
+      retailPriceCents: products.retailPriceCents,
+      onHand: stockLevelFields.onHand,
+      lowThreshold: stockLevelFields.lowThreshold,
+      isTracked: stockLevelFields.isTracked,
+      manualOrderQuantity: stockLevelFields.manualOrderQuantity,
+      backorderedQuantity: stockLevelFields.backorderedQuantity,
+    })
     .from(products)
-    .leftJoin(inventoryItems, eq(inventoryItems.sku, products.sku));
+    .leftJoin(inventoryItems, eq(inventoryItems.sku, products.sku))
+    .values()) as [string, number, number, number, number, number, number][];
+  const levels = rows.map(
+    ([sku, retailPriceCents, onHand, lowThreshold, trackedFlag, manualOrderQuantity, backorderedQuantity]) => ({
+      sku, retailPriceCents, onHand, lowThreshold, isTracked: trackedFlag === 1, manualOrderQuantity, backorderedQuantity,
+    }),
+  );
   const items = levels.filter(({ isTracked }) => isTracked);
   return {
     unitCount: items.reduce((sum, item) => sum + item.onHand, 0),
