@@ -10,6 +10,7 @@ test('inventory', async ({ installApp }) => {
   const phone = await installApp(await createTestAccount({ dataset: 'demo' }));
   await phone.signIn();
   await phone.openTab('Inventory');
+  await expect(phone.getText('Mineral Sunscreen SPF 50')).toBeVisible();
   await captureScreen(phone, 'inventory-on-hand');
   await phone.tapControl('radio', /^To order/);
   await captureScreen(phone, 'inventory-to-order');
@@ -27,6 +28,7 @@ test('inventory', async ({ installApp }) => {
   await phone.tapButton('Done');
   await phone.fillField(SEARCH_LABEL, 'gentle cleanser');
   await phone.tapButton(/^Gentle Cleanser/);
+  await expect(phone.getText('History')).toBeVisible();
   await captureScreen(phone, 'inventory-item');
   await phone.tapButton('Remove stock');
   await phone.tapControl('checkbox', 'Demo');
@@ -62,6 +64,7 @@ test('the scanner', async ({ installApp }) => {
   await phone.tapButton('Scan label');
   await phone.fillField('Shipment number', 'MV-2044');
   await phone.tapButton('Find shipment');
+  await expect(phone.getText('This needs a connection')).toBeVisible();
   await captureScreen(phone, 'scanner-denied-offline');
 });
 
@@ -85,4 +88,30 @@ test('an empty shelf', async ({ installApp }) => {
   await captureScreen(phone, 'inventory-empty');
   await phone.tapControl('radio', 'To order');
   await captureScreen(phone, 'inventory-to-order-empty');
+});
+
+test('an item that is owed', async ({ installApp }) => {
+  const phone = await installApp(await createTestAccount({ dataset: 'demo' }));
+  await phone.signIn();
+  await phone.openTab('More');
+  await phone.tapButton(/^Catalog/);
+  await phone.fillField(SEARCH_LABEL, 'rosewood');
+  await phone.tapButton(/^Satin Lipstick/);
+  await phone.tapButton('Add to ticket');
+  await phone.tapButton('New ticket');
+  await phone.tapButton(/Maria Alvarez/);
+  await phone.tapButton(/^Complete/);
+  await phone.tapButton('Done');
+  await phone.restart();
+  await phone.openTab('Inventory');
+  await phone.tapControl('radio', /^To order/);
+  await phone.page.mouse.move(200, 500);
+  await phone.page.mouse.wheel(0, 2000);
+  await expect(phone.getText('Owed: 1 for Maria')).toBeVisible();
+  await captureScreen(phone, 'inventory-to-order-owed');
+  await phone.tapButton(/Owed: 1 for Maria/);
+  await expect(phone.getText('Waiting for it')).toBeVisible();
+  await captureScreen(phone, 'inventory-item-owed');
+  await phone.tapButton(/^1 to order/);
+  await captureScreen(phone, 'inventory-order-quantity');
 });

@@ -4,6 +4,7 @@ import { addSale, addStock, BALM_SKU, LIPSTICK_SKU } from '../../dev/testing/fac
 import { addTrackedItem } from '../../dev/testing/stockFactories';
 import { createSyncedDevice, syncDevices, TestDevice } from '../../dev/testing/testDevice';
 import { AccountManager } from '../account/accountManager';
+import type { DeviceServices } from '../device/deviceServices';
 import { updateProfile } from '../storage/profileRepository';
 import { updateInventoryItems } from '../storage/stockRepository';
 import { setUpBackgroundSync } from '../sync/backgroundSync';
@@ -68,9 +69,9 @@ it('alerts from a background sync that launches the app', async () => {
   await tablet.sync();
 
   const backgroundTask = new FakeBackgroundTask();
-  const services = { ...phone.services, backgroundTask, notifications };
+  const services: Partial<DeviceServices> = { ...phone.services, backgroundTask, notifications };
   phone.accountManager = new AccountManager(phone.services);
-  setUpBackgroundSync(services, phone.accountManager);
+  setUpBackgroundSync(services as DeviceServices, phone.accountManager);
   await backgroundTask.runTask();
   expect(notifications.shown).toMatchObject([{ title: 'Honey Lip Balm is running low' }]);
 });
