@@ -27,7 +27,10 @@ export function buildShipment({
 }
 
 /** Stores an unapplied shipment on `device` and on the server. */
-export async function registerShipment(device: TestDevice, options?: ShipmentOptions): Promise<void> {
+export async function registerShipment(
+  device: TestDevice,
+  options?: ShipmentOptions,
+): Promise<void> {
   await device.write((transaction) => saveRecord(transaction, 'shipment', buildShipment(options)));
   await device.sync();
 }

@@ -1,5 +1,9 @@
 import vectors from '../../dev/fixtures/trackingNumbers.json';
-import { formatTrackingNumber, normalizeTrackingNumber, parseTrackingNumber } from './trackingNumber';
+import {
+  formatTrackingNumber,
+  normalizeTrackingNumber,
+  parseTrackingNumber,
+} from './trackingNumber';
 
 it.each(vectors)('parses $name', ({ barcode, number }) => {
   expect(parseTrackingNumber(barcode)).toBe(number);

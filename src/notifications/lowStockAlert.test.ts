@@ -125,9 +125,12 @@ it('combines the crossings of one sale', async () => {
 it.each([
   { canPrompt: true, promptCount: 1 },
   { canPrompt: false, promptCount: 0 },
-])('prompts $promptCount times when canPrompt is $canPrompt', async ({ canPrompt, promptCount }) => {
-  notifications.permission = 'requestable';
-  await addStock(phone, -2);
-  await sendLowStockAlert(phone.account, notifications, { canPrompt });
-  expect(notifications.promptCount).toBe(promptCount);
-});
+])(
+  'prompts $promptCount times when canPrompt is $canPrompt',
+  async ({ canPrompt, promptCount }) => {
+    notifications.permission = 'requestable';
+    await addStock(phone, -2);
+    await sendLowStockAlert(phone.account, notifications, { canPrompt });
+    expect(notifications.promptCount).toBe(promptCount);
+  },
+);

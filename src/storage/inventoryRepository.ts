@@ -84,8 +84,22 @@ export async function summarizeInventory({ db }: Reader): Promise<InventorySumma
     .leftJoin(inventoryItems, eq(inventoryItems.sku, products.sku))
     .values()) as [string, number, number, number, number, number, number][];
   const levels = rows.map(
-    ([sku, retailPriceCents, onHand, lowThreshold, trackedFlag, manualOrderQuantity, backorderedQuantity]) => ({
-      sku, retailPriceCents, onHand, lowThreshold, isTracked: trackedFlag === 1, manualOrderQuantity, backorderedQuantity,
+    ([
+      sku,
+      retailPriceCents,
+      onHand,
+      lowThreshold,
+      trackedFlag,
+      manualOrderQuantity,
+      backorderedQuantity,
+    ]) => ({
+      sku,
+      retailPriceCents,
+      onHand,
+      lowThreshold,
+      isTracked: trackedFlag === 1,
+      manualOrderQuantity,
+      backorderedQuantity,
     }),
   );
   const items = levels.filter(({ isTracked }) => isTracked);

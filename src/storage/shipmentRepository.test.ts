@@ -1,6 +1,10 @@
 import { BALM_SKU, getOnHand, LIPSTICK_SKU } from '../../dev/testing/factories';
 import { dumpRecords, recordStatements } from '../../dev/testing/inspection';
-import { buildShipment, getOrderQuantity, registerShipment } from '../../dev/testing/stockFactories';
+import {
+  buildShipment,
+  getOrderQuantity,
+  registerShipment,
+} from '../../dev/testing/stockFactories';
 import { createDevicePair, createSyncedDevice, syncDevices } from '../../dev/testing/testDevice';
 import { setOrderQuantity } from './orderListRepository';
 import { applyShipment } from './shipmentRepository';

@@ -29,7 +29,11 @@ const BIRTHDAY: ScheduledNotification = {
 
 beforeEach(() => {
   jest.resetAllMocks();
-  library.getPermissionsAsync.mockResolvedValue({ status: 'denied', granted: false, canAskAgain: true });
+  library.getPermissionsAsync.mockResolvedValue({
+    status: 'denied',
+    granted: false,
+    canAskAgain: true,
+  });
 });
 
 it('treats the "denied" status of a fresh Android install as requestable', async () => {

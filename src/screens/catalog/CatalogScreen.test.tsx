@@ -1,7 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { addCustomer, addDraft, addStock, LIPSTICK_SKU } from '../../../dev/testing/factories';
-import { fillField, openTab, pressButton, pressControl, renderApp } from '../../../dev/testing/renderApp';
+import {
+  fillField,
+  openTab,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../../dev/testing/renderApp';
 import { getOrderQuantity } from '../../../dev/testing/stockFactories';
 import { createSyncedDevice, type TestDevice } from '../../../dev/testing/testDevice';
 
@@ -46,7 +52,9 @@ it('adds the chosen shade to an open draft', async () => {
   await pressControl('radio', /^Poppy/);
   await pressButton('Add to ticket');
   await pressButton(/Maria Alvarez/);
-  expect(await screen.findByRole('button', { name: 'One more Satin Lipstick, Poppy' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'One more Satin Lipstick, Poppy' }),
+  ).toBeOnTheScreen();
 });
 
 it('starts a new ticket when there is no draft', async () => {

@@ -1,8 +1,21 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { addDraft, addSale, addStock, BALM_SKU, getOnHand, LIPSTICK_SKU } from '../../../dev/testing/factories';
+import {
+  addDraft,
+  addSale,
+  addStock,
+  BALM_SKU,
+  getOnHand,
+  LIPSTICK_SKU,
+} from '../../../dev/testing/factories';
 import { listRecords } from '../../../dev/testing/inspection';
-import { fillField, openTab, pressButton, pressControl, renderApp } from '../../../dev/testing/renderApp';
+import {
+  fillField,
+  openTab,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../../dev/testing/renderApp';
 import { addTrackedItem, getOrderQuantity } from '../../../dev/testing/stockFactories';
 import { createSyncedDevice, type TestDevice } from '../../../dev/testing/testDevice';
 import type { DeviceFakes } from '../../../dev/fakes/deviceFakes';
@@ -31,7 +44,9 @@ describe('On hand', () => {
     await pressButton(/^Complete/);
     await pressButton('Done');
     await openTab('Inventory');
-    expect(await screen.findByRole('button', { name: /^Honey Lip Balm.*3\s*Low$/ })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: /^Honey Lip Balm.*3\s*Low$/ }),
+    ).toBeOnTheScreen();
     await waitFor(() => expect(notifications.shown).toHaveLength(1));
   });
 

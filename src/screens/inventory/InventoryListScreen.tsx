@@ -41,7 +41,9 @@ export function InventoryListScreen({ navigation, route }: TabScreenProps<'Inven
   function renderList() {
     if (isError) return <ReadErrorView onRetry={refetch} />;
     if (view === 'toOrder') return summary ? <OrderList skus={orderSkus} /> : <SkeletonRows />;
-    return <OnHandList searchText={hasItems ? searchText : ''} onClearSearch={() => setSearchText('')} />;
+    return (
+      <OnHandList searchText={hasItems ? searchText : ''} onClearSearch={() => setSearchText('')} />
+    );
   }
 
   return (

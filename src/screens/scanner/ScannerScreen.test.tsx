@@ -2,8 +2,18 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createDeviceFakes, type DeviceFakes } from '../../../dev/fakes/deviceFakes';
 import { addSale, addStock, BALM_SKU, getOnHand } from '../../../dev/testing/factories';
-import { fillField, openTab, pressButton, renderApp, setConnected } from '../../../dev/testing/renderApp';
-import { buildShipment, registerShipment, SHIPMENT_NUMBER } from '../../../dev/testing/stockFactories';
+import {
+  fillField,
+  openTab,
+  pressButton,
+  renderApp,
+  setConnected,
+} from '../../../dev/testing/renderApp';
+import {
+  buildShipment,
+  registerShipment,
+  SHIPMENT_NUMBER,
+} from '../../../dev/testing/stockFactories';
 import { createSyncedDevice, type TestDevice } from '../../../dev/testing/testDevice';
 import { applyShipment } from '../../storage/shipmentRepository';
 
