@@ -6,15 +6,31 @@ import credentials from '../companyApiKey.json';
 import { nodeFetch, type TestAccount } from './testAccount';
 
 type Schemas = components['schemas'];
+type Method = 'GET' | 'POST' | 'PUT';
 
 /** `path` is relative to the account's `/company/consultants/{companyAccountId}`. */
-export async function sendCompanyRequest<Result>(
-  { apiUrl, companyAccountId }: TestAccount,
-  method: 'GET' | 'POST' | 'PUT',
+export function sendCompanyRequest<Result>(
+  account: TestAccount,
+  method: Method,
   path: string,
   body?: object,
 ): Promise<Result> {
-  const response = await nodeFetch(`${apiUrl}/company/consultants/${companyAccountId}${path}`, {
+  return requestCompanyPath(
+    account,
+    method,
+    `/consultants/${account.companyAccountId}${path}`,
+    body,
+  );
+}
+
+/** `path` is relative to `/company`. */
+export async function requestCompanyPath<Result>(
+  { apiUrl }: TestAccount,
+  method: Method,
+  path: string,
+  body?: object,
+): Promise<Result> {
+  const response = await nodeFetch(`${apiUrl}/company${path}`, {
     method,
     headers: { Authorization: `Bearer ${credentials.apiKey}`, 'Content-Type': 'application/json' },
     body: body && JSON.stringify(body),

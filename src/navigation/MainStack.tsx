@@ -7,6 +7,7 @@ import { CustomerDetailScreen } from '../screens/customers/detail/CustomerDetail
 import { CustomerProductsScreen } from '../screens/customers/detail/CustomerProductsScreen';
 import { CustomerFormScreen } from '../screens/customers/form/CustomerFormScreen';
 import { NoteFormScreen } from '../screens/customers/notes/NoteFormScreen';
+import { DeliveryOrderScreen } from '../screens/delivery/DeliveryOrderScreen';
 import { AddInventoryItemScreen } from '../screens/inventory/AddInventoryItemScreen';
 import { CountStockScreen } from '../screens/inventory/count/CountStockScreen';
 import { InventoryItemScreen } from '../screens/inventory/item/InventoryItemScreen';
@@ -80,6 +81,7 @@ export function MainStack() {
       <Stack.Screen name="TicketDetail" component={TicketDetailScreen} />
 
       <Stack.Screen name="Invoice" component={InvoiceScreen} />
+      <Stack.Screen name="DeliveryOrder" component={DeliveryOrderScreen} />
       <Stack.Screen name="FilteredTickets" component={FilteredTicketsScreen} />
       <Stack.Screen name="BalanceList" component={BalanceListScreen} />
 

@@ -3,6 +3,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { DateRange } from '../domain/dateRange';
+import type { Ticket } from '../domain/records';
 import type { DraftTarget } from '../storage/draftRepository';
 import type { StockUseReason } from '../storage/stockUseRepository';
 import type { TicketFilter } from '../storage/ticketRepository';
@@ -47,6 +48,8 @@ export type StackRoutes = {
   TicketDetail: { ticketId: string };
 
   Invoice: { ticketId: string };
+  /** `payment` is the editor's choice, which applies when the order completes a draft. */
+  DeliveryOrder: { ticketId: string; payment?: Pick<Ticket, 'paymentMethod' | 'paymentNote'> };
   FilteredTickets: { title: string; query: TicketFilter };
   BalanceList: undefined;
 

@@ -12,10 +12,10 @@ export const INVOICE_TERMS = defineLocalValue('invoiceTerms', '');
 export interface Invoice {
   ticket: Ticket;
   /** Null when the customer is deleted. */
-  customer: Customer | null;
-  seller: Profile;
+  customer: Pick<Customer, 'firstName' | 'lastName' | 'phones' | 'email' | 'address'> | null;
+  seller: Pick<Profile, 'displayName' | 'phone' | 'email' | 'address'>;
   /** Oldest first. */
-  payments: Payment[];
+  payments: Pick<Payment, 'amountCents' | 'method' | 'paidAt'>[];
   termsTemplate: string;
 }
 

@@ -11,7 +11,15 @@ import { matchSearchText } from './sqlHelpers';
 
 export interface TicketSummary extends Pick<
   Ticket,
-  'id' | 'number' | 'customerId' | 'customerName' | 'status' | 'source' | 'saleDate' | 'totalCents'
+  | 'id'
+  | 'number'
+  | 'customerId'
+  | 'customerName'
+  | 'status'
+  | 'source'
+  | 'deliveryOrderStatus'
+  | 'saleDate'
+  | 'totalCents'
 > {
   itemCount: number;
   paidCents: number;
@@ -88,6 +96,7 @@ export function listTickets({ db }: Reader, query: TicketQuery): Promise<TicketS
       source: tickets.source,
       saleDate: tickets.saleDate,
       totalCents: tickets.totalCents,
+      deliveryOrderStatus: tickets.deliveryOrderStatus,
       itemCount: tickets.itemCount,
       paidCents,
     })

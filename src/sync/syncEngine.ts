@@ -9,6 +9,7 @@ import {
   recordPushResults,
 } from '../storage/changeQueue';
 import type { Database, Transaction } from '../storage/database';
+import { INVOICE_TERMS } from '../storage/invoiceRepository';
 import { setLocalValue } from '../storage/localValues';
 import {
   applyPulledRecords,
@@ -110,6 +111,7 @@ export async function applyPage(
   receivedAt: Date,
 ): Promise<void> {
   await applyPulledRecords(transaction, page.records, page.tombstones);
+  if (page.invoiceTerms) await setLocalValue(transaction, INVOICE_TERMS, page.invoiceTerms.text);
   await setCursor(transaction, page.cursor);
   if (page.hasMore) return;
   await applyRetainedRecords(transaction);

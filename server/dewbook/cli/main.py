@@ -8,7 +8,7 @@ from contextlib import closing
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError, ProgrammingError
 
-from dewbook.cli import accounts, api_keys, catalog, sync_epoch
+from dewbook.cli import accounts, api_keys, catalog, invoice_terms, sync_epoch
 from dewbook.cli.commands import CommandHandler
 from dewbook.core.errors import ApiError, convert_validation_errors
 from dewbook.core.resources import create_resources
@@ -18,6 +18,7 @@ COMMAND_GROUPS = [
     accounts.register_commands,
     api_keys.register_commands,
     catalog.register_commands,
+    invoice_terms.register_commands,
     sync_epoch.register_commands,
 ]
 

@@ -121,6 +121,7 @@ def _complete_draft(
     ticket.completed_at = unit.now
     ticket.sale_date = request.sale_date
     ticket.payment_method = request.payment_method
+    ticket.payment_note = request.payment_note if request.payment_method == "other" else None
     validate_ticket(ticket)
 
     payments = unit.find_records(PAYMENT, "ticket_id", ticket.id)
@@ -131,7 +132,7 @@ def _complete_draft(
             ticket_id=ticket.id,
             amount_cents=unpaid_cents,
             method=request.payment_method,
-            note=ticket.payment_note if request.payment_method == "other" else None,
+            note=ticket.payment_note,
             paid_at=unit.now,
             completion_id=completion_id,
             updated_at=unit.now,

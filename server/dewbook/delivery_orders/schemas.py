@@ -23,6 +23,7 @@ class DeliveryOrderRequest(TicketAttempt):
     payment_method: Literal[PaymentMethod, "later"] = Field(
         default="later", description="Pays the unpaid amount when the ticket is a draft."
     )
+    payment_note: ShortText | None = None
 
 
 class DeliveryRecipient(ApiModel):
@@ -58,11 +59,6 @@ class DeliveryOrder(ApiModel):
 
 class CompanyDeliveryOrder(DeliveryOrder):
     company_account_id: str
-
-
-class DeliveryOrderPage(ApiModel):
-    orders: list[CompanyDeliveryOrder] = Field(description="Oldest first.")
-    has_more: bool = Field(description="Pass the last order's `id` as `after` for the next page.")
 
 
 class DeliveryDecision(ApiModel):

@@ -9,7 +9,6 @@ from dewbook.delivery_orders.schemas import (
     CompanyDeliveryOrder,
     DeliveryDecision,
     DeliveryOrder,
-    DeliveryOrderPage,
     DeliveryOrderRequest,
     DeliveryOrderStatus,
 )
@@ -42,24 +41,30 @@ def decide_order(session: Session, *, order_id: str, decision: DeliveryDecision)
 
 
 def list_orders(
-    session: Session, *, status: DeliveryOrderStatus, after_id: str | None, page_size: int
-) -> DeliveryOrderPage:
+    session: Session,
+    *,
+    status: DeliveryOrderStatus,
+    company_account_id: str | None,
+    after_id: str | None,
+    limit: int,
+) -> list[CompanyDeliveryOrder]:
     sort_columns = (col(DeliveryOrderRow.submitted_at), col(DeliveryOrderRow.id))
     query = (
         select(DeliveryOrderRow, Consultant.company_account_id)
         .join(Consultant)
         .where(DeliveryOrderRow.status == status)
         .order_by(*sort_columns)
-        .limit(page_size + 1)
+        .limit(limit)
     )
+    if company_account_id:
+        query = query.where(Consultant.company_account_id == company_account_id)
     if after_id:
         last_row = _require_row(session, after_id)
         query = query.where(tuple_(*sort_columns) > (last_row.submitted_at, last_row.id))
-    orders = [
+    return [
         CompanyDeliveryOrder.model_validate(row.model_dump() | {"company_account_id": account_id})
         for row, account_id in session.exec(query)
     ]
-    return DeliveryOrderPage(orders=orders[:page_size], has_more=len(orders) > page_size)
 
 
 def _require_row(session: Session, order_id: str) -> DeliveryOrderRow:

@@ -8,6 +8,7 @@ from sqlmodel import Session
 from dewbook.catalog.models import ProductRow
 from dewbook.catalog.schemas import Product
 from dewbook.core.database import get_table
+from dewbook.invoices.terms import load_changed_terms
 from dewbook.sync.cursor import Cursor, calculate_page_range
 from dewbook.sync.models import ServerState, SyncCounter
 from dewbook.sync.postgres_store import TOMBSTONES
@@ -48,7 +49,13 @@ def read_page_json(
     query = _build_page_query(tuple(entities), includes_catalog)
     records_json, tombstones_json = session.connection().execute(query, parameters).one()
     progress_members = page.describe_progress().model_dump_json()[1:-1]
-    return f'{{{progress_members},"records":{records_json},"tombstones":{tombstones_json}}}'
+    members = f'{progress_members},"records":{records_json},"tombstones":{tombstones_json}'
+    if not includes_catalog:
+        return f"{{{members}}}"
+    terms = load_changed_terms(
+        session, start_version=page.start.catalog_version, end_version=page.end.catalog_version
+    )
+    return f'{{{members},"invoiceTerms":{terms.model_dump_json() if terms else "null"}}}'
 
 
 def _match_page(table: Table) -> ColumnElement[bool]:

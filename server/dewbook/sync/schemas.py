@@ -5,6 +5,7 @@ from pydantic import Field, SkipValidation, create_model
 from dewbook.catalog.schemas import Product
 from dewbook.core.limits import MAX_PUSH_CHANGE_COUNT
 from dewbook.core.schemas import ApiModel, Identifier, Timestamp, Uuid
+from dewbook.invoices.schemas import InvoiceTerms
 from dewbook.sync.registry import ENTITIES
 
 
@@ -61,3 +62,4 @@ class PullProgress(ApiModel):
 class PullResponse(PullProgress):
     records: PulledRecords
     tombstones: list[Tombstone]
+    invoice_terms: InvoiceTerms | None = Field(description="Null unless they changed in this page.")

@@ -28,6 +28,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("company_account_id", name=op.f("uq_consultant_company_account_id")),
     )
     op.create_table(
+        "invoice_terms",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invoice_terms")),
+    )
+    op.create_table(
         "product",
         sa.Column("sku", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("version", sa.BigInteger(), nullable=False),

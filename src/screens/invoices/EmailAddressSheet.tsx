@@ -21,7 +21,7 @@ export function EmailAddressSheet({ firstName, onSave, onClose }: EmailAddressSh
       title="Email invoice"
       initialText=""
       schema={requiredEmailField}
-      field={{ label: 'Email', ...INPUT_KINDS.email }}
+      field={{ label: 'Email address', ...INPUT_KINDS.email }}
       saveLabel="Save and send"
       onSave={onSave}
       onClose={onClose}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -33,6 +34,7 @@ export function InvoiceScreen({ route }: StackScreenProps<'Invoice'>) {
 
 function InvoicePreview({ invoice }: { invoice: Invoice }) {
   const styles = useStyles();
+  const navigation = useNavigation();
   const { DocumentView } = useServices();
   const { startEmail, isUploading, addressSheetProps } = useInvoiceEmail(invoice);
   const [sharePdf, isSharing] = useInvoiceFile(invoice, 'shareFile');
@@ -48,11 +50,15 @@ function InvoicePreview({ invoice }: { invoice: Invoice }) {
             <IconButton icon={FileText} label="Open PDF" isDisabled={isOpening} onPress={openPdf} />
           </StackHeader>
           {isSellerAddressMissing(invoice) && (
-            <Banner
-              icon={MapPin}
-              tone="warning"
-              message="Her right to cancel needs your address."
-            />
+            <Banner icon={MapPin} tone="warning" message="Her right to cancel needs your address.">
+              <Button
+                label="Add"
+                accessibilityLabel="Add your address"
+                variant="text"
+                isCompact
+                onPress={() => navigation.navigate('ProfileForm')}
+              />
+            </Banner>
           )}
           {emailBadge && (
             <Banner

@@ -28,7 +28,13 @@ export const TicketRow = memo(function TicketRow({ ticket }: { ticket: TicketSum
             <TicketBadges ticket={ticket} paidCents={ticket.paidCents} />
           </>
         }
-      />
+      >
+        {ticket.deliveryOrderStatus === 'rejected' && ticket.status !== 'voided' && (
+          <Text variant="captionStrong" color="error">
+            Delivery rejected
+          </Text>
+        )}
+      </Row>
     </Card>
   );
 });

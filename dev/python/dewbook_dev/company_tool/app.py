@@ -13,6 +13,7 @@ from dewbook_dev.company_tool.page import TOOL_PATH, render_template
 from dewbook_dev.company_tool.pages import (
     consultants,
     customers,
+    delivery_orders,
     inventory,
     shipments,
     tickets,
@@ -26,6 +27,7 @@ SECTIONS = [
     ("Inventory", "inventory", inventory.router),
     ("Web order", "web-order", web_orders.router),
     ("Shipments", "shipments", shipments.router),
+    ("Delivery orders", "delivery-orders", delivery_orders.router),
 ]
 
 FONT_DIRECTORY = Path(__file__).parents[4] / "node_modules/@expo-google-fonts"

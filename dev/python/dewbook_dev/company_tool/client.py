@@ -34,10 +34,10 @@ class CompanyClient:
         error.status_code = HTTPStatus(response.status_code)
         raise error
 
-    async def list_items(self, path: str) -> list[JsonObject]:
+    async def list_items(self, path: str, **filters: str) -> list[JsonObject]:
         """Return every page of a list."""
         items: list[JsonObject] = []
-        query: JsonObject = {"limit": MAX_COMPANY_BATCH_SIZE}
+        query: JsonObject = {"limit": MAX_COMPANY_BATCH_SIZE, **filters}
         while True:
             page = await self.send_request("GET", path, query=query)
             items += page["items"]

@@ -36,4 +36,4 @@ async def pull_records(
         else:
             tombstones.append(Tombstone(entity=write.entity.name, entity_id=write.key))
     progress = page.describe_progress().model_dump(mode="json")
-    return progress | {"records": records, "tombstones": tombstones}
+    return progress | {"records": records, "tombstones": tombstones, "invoiceTerms": None}

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import FileText from 'lucide-react-native/icons/file-text';
 
 import { RowGroup } from '../../../components/Card';
+import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { Text } from '../../../components/Text';
@@ -47,6 +49,14 @@ export function OrdersSection({ customer, tickets }: OrdersSectionProps) {
             title={capitalizeText(formatRelativeDate(ticket.saleDate, today))}
             subtitle={joinDetails(ticket.number, formatCount(ticket.itemCount, 'item'))}
             onPress={() => openTicket(ticket)}
+            control={
+              <IconButton
+                icon={FileText}
+                label={`Invoice ${ticket.number}`}
+                variant="tonal"
+                onPress={() => navigation.navigate('Invoice', { ticketId: ticket.id })}
+              />
+            }
             trailing={
               <>
                 <Text variant="amount">{formatMoney(ticket.totalCents)}</Text>

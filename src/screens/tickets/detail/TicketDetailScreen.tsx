@@ -5,7 +5,7 @@ import { useEffect, useState } from 'react';
 
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { Card, RowGroup } from '../../../components/Card';
+import { RowGroup } from '../../../components/Card';
 import { StackHeader } from '../../../components/Headers';
 import { QueryScreen } from '../../../components/QueryScreen';
 import { IconTile, Row } from '../../../components/Row';
@@ -19,6 +19,10 @@ import { countItems } from '../../../domain/ticketDraft';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { getTicketDetails, type TicketDetails } from '../../../storage/ticketRepository';
+import { canSendForDelivery } from '../../delivery/delivery.model';
+import { DeliveryStatusCard } from '../../delivery/DeliveryStatusCard';
+import { SendForDeliveryRow } from '../../delivery/SendForDeliveryRow';
+import { EmailInvoiceRow, PreviewInvoiceRow } from '../../invoices/InvoiceRows';
 import { getCustomerFirstName } from '../ticket.model';
 import { TicketBadges } from '../TicketBadges';
 import { AmountRow, TotalsCard } from '../TotalsCard';
@@ -74,6 +78,7 @@ function TicketDetail(details: TicketDetails) {
     >
       <ScrollContent>
         <TicketBanners {...details} />
+        <DeliveryStatusCard ticket={ticket} />
         <CustomerCard ticket={ticket} customer={customer} />
         <SectionTitle title={formatCount(countItems(ticket), 'item')} />
         <RowGroup>
@@ -94,8 +99,11 @@ function TicketDetail(details: TicketDetails) {
           )}
         </TotalsCard>
         {payments.length > 0 && <PaymentSection payments={payments} />}
-        {customer && (
-          <Card>
+        <RowGroup>
+          {customer && <EmailInvoiceRow ticketId={ticket.id} />}
+          <PreviewInvoiceRow ticketId={ticket.id} title="Preview or share invoice" />
+          {customer && canSendForDelivery(ticket) && <SendForDeliveryRow ticketId={ticket.id} />}
+          {customer && (
             <Row
               leading={<IconTile icon={Copy} />}
               title="Copy to a new ticket"
@@ -103,8 +111,8 @@ function TicketDetail(details: TicketDetails) {
               hasChevron
               onPress={openCopy}
             />
-          </Card>
-        )}
+          )}
+        </RowGroup>
         {ticket.status === 'completed' && (
           <Button label="Void ticket" icon={Ban} variant="danger" onPress={confirmVoid} />
         )}

@@ -7,6 +7,8 @@ import type { TicketLine } from '../../../domain/records';
 import { formatCount } from '../../../domain/text';
 import { countItems } from '../../../domain/ticketDraft';
 import type { TicketDetails } from '../../../storage/ticketRepository';
+import { SendForDeliveryRow } from '../../delivery/SendForDeliveryRow';
+import { PreviewInvoiceRow } from '../../invoices/InvoiceRows';
 import { type AmountName, AmountRow, TotalsCard } from '../TotalsCard';
 import { AmountSheet } from './AmountSheet';
 import { DeleteDraftButton } from './DeleteDraftButton';
@@ -48,6 +50,13 @@ export function DraftContent({ details, isReadOnly, editDraft }: DraftContentPro
           </>
         )}
       </TotalsCard>
+      <RowGroup>
+        <PreviewInvoiceRow ticketId={ticket.id} title="Draft invoice" />
+        <SendForDeliveryRow
+          ticketId={ticket.id}
+          payment={{ paymentMethod: ticket.paymentMethod, paymentNote: ticket.paymentNote }}
+        />
+      </RowGroup>
       <DeleteDraftButton ticket={ticket} paidCents={paidCents} />
       {openLine && (
         <LineSheet line={openLine} editDraft={editDraft} onClose={() => setOpenLine(null)} />

@@ -26,6 +26,7 @@ import { listTicketFollowUps } from '../../../storage/followUpRepository';
 import { getTicketDetails } from '../../../storage/ticketRepository';
 import { createStylesHook } from '../../../theme/themeContext';
 import { FollowUpsRow } from '../../reminders/FollowUpsRow';
+import { EmailInvoiceRow, PreviewInvoiceRow } from '../../invoices/InvoiceRows';
 import { describePayment, getCustomerFirstName } from '../ticket.model';
 import { useStartTicket } from '../useStartTicket';
 
@@ -94,6 +95,8 @@ export function SaleCompleteScreen({ navigation, route }: StackScreenProps<'Sale
               ))}
             <RowGroup>
               {followUps.length > 0 && <FollowUpsRow followUps={followUps} />}
+              <EmailInvoiceRow ticketId={ticketId} />
+              <PreviewInvoiceRow ticketId={ticketId} />
               <Row
                 leading={<IconTile icon={ReceiptText} />}
                 title="View ticket"

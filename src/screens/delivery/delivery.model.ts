@@ -1,0 +1,51 @@
+import * as z from 'zod/mini';
+
+import type { BadgeProps } from '../../components/Badge';
+import { createRequiredTextField } from '../../domain/formFields';
+import { MAX_NAME_LENGTH, MAX_SHORT_TEXT_LENGTH } from '../../domain/limits.generated';
+import type { Ticket } from '../../domain/records';
+import { formatCount } from '../../domain/text';
+
+export const deliveryFormSchema = z.object({
+  address: z.object({
+    street: createRequiredTextField(MAX_SHORT_TEXT_LENGTH, 'Enter her street address'),
+    city: createRequiredTextField(MAX_NAME_LENGTH, 'Enter her city'),
+    region: createRequiredTextField(MAX_NAME_LENGTH, 'Enter her state'),
+    postalCode: createRequiredTextField(MAX_NAME_LENGTH, 'Enter her ZIP code'),
+  }),
+});
+
+type OrderStatus = Exclude<Ticket['deliveryOrderStatus'], 'none'>;
+
+export const ORDER_STATUS_TEXTS: Record<OrderStatus, { badge: BadgeProps; summary: string }> = {
+  submitted: { badge: { label: 'Submitted', tone: 'info' }, summary: 'Waiting for the company' },
+  accepted: {
+    badge: { label: 'Accepted', tone: 'success' },
+    summary: 'The company ships it to her',
+  },
+  rejected: {
+    badge: { label: 'Rejected', tone: 'error' },
+    summary: 'The company will not ship it',
+  },
+};
+
+/** A rejected order is resent from its status card instead. */
+export function canSendForDelivery({ status, deliveryOrderStatus }: Ticket): boolean {
+  return status !== 'voided' && deliveryOrderStatus === 'none';
+}
+
+/** Returns what sending does to the ticket and to her stock, in sentences. */
+export function describeOrderEffects(ticket: Ticket): string {
+  const deductedQuantity = -ticket.movements.reduce((sum, { delta }) => sum + delta, 0);
+  const backorderedQuantity = ticket.lines.reduce((sum, line) => sum + line.backorderedQuantity, 0);
+  return [
+    ticket.status === 'draft' && 'This completes the ticket.',
+    deductedQuantity > 0
+      ? `${formatCount(deductedQuantity, 'item goes', 'items go')} back into your stock.`
+      : 'Nothing is taken from your stock.',
+    backorderedQuantity > 0 &&
+      `The ${formatCount(backorderedQuantity, 'item')} you owe her will leave your To order list.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}

@@ -1,0 +1,28 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { useSnackbar } from '../../components/SnackbarProvider';
+import type { Ticket } from '../../domain/records';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useLocalWrite } from '../../hooks/useLocalWrite';
+import { scheduleFollowUps } from '../../storage/followUpRepository';
+
+export const ORDER_SENT_MESSAGE = 'Sent to the company';
+
+/** Closes the screen when a pull shows `attempt`, whether or not its own reply arrived. */
+export function useCloseAfterOrder(ticket: Ticket, attempt: number): void {
+  const goBack = useGoBack();
+  const showSnackbar = useSnackbar();
+  const writeLocally = useLocalWrite();
+  const [wasDraft] = useState(ticket.status === 'draft');
+  const isSubmitted = ticket.deliveryAttemptCount >= attempt;
+
+  const closeScreen = useEffectEvent(() => {
+    showSnackbar(ORDER_SENT_MESSAGE);
+    if (wasDraft) void writeLocally((transaction) => scheduleFollowUps(transaction, ticket));
+    goBack();
+  });
+
+  useEffect(() => {
+    if (isSubmitted) closeScreen();
+  }, [isSubmitted]);
+}

@@ -1,0 +1,68 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { postDeliveryOrder } from '../../api/deliveryApi';
+import { useConfirmation } from '../../components/ConfirmationProvider';
+import { useSnackbar } from '../../components/SnackbarProvider';
+import { formatAddressLines } from '../../domain/address';
+import { toAddressInput } from '../../domain/formFields';
+import type { CheckoutMethod, Customer, Ticket } from '../../domain/records';
+import { useAccount } from '../../hooks/appContext';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction';
+import { useLocalWrite } from '../../hooks/useLocalWrite';
+import { useTicketRequest } from '../../hooks/useTicketRequest';
+import { useToday } from '../../hooks/useToday';
+import { updateCustomer } from '../../storage/customerRepository';
+import { deliveryFormSchema, describeOrderEffects } from './delivery.model';
+import { ORDER_SENT_MESSAGE, useCloseAfterOrder } from './useCloseAfterOrder';
+
+export function useDeliveryOrderForm(
+  ticket: Ticket,
+  customer: Customer,
+  payment: { paymentMethod: CheckoutMethod; paymentNote: string | null },
+) {
+  const { api } = useAccount();
+  const today = useToday();
+  const confirmAction = useConfirmation();
+  const showSnackbar = useSnackbar();
+  const writeLocally = useLocalWrite();
+  const runRequest = useTicketRequest(ticket);
+  // Fixed while the screen is open, so that a retry after a lost reply repeats the same attempt.
+  const [attempt] = useState(ticket.deliveryAttemptCount + 1);
+  const { control, handleSubmit, formState, reset } = useForm({
+    defaultValues: { address: toAddressInput(customer.address) },
+    resolver: zodResolver(deliveryFormSchema),
+  });
+  useDiscardGuard(formState.isDirty);
+  useCloseAfterOrder(ticket, attempt);
+
+  const [submitOrder, isSending] = useExclusiveAction(async () => {
+    const body = {
+      ticketId: ticket.id,
+      attempt,
+      totalCents: ticket.totalCents,
+      saleDate: today,
+      ...payment,
+    };
+    if (await runRequest(() => postDeliveryOrder(api, body))) showSnackbar(ORDER_SENT_MESSAGE);
+  });
+
+  const sendOrder = handleSubmit(async ({ address }) => {
+    const isConfirmed = await confirmAction({
+      title: 'Send this order?',
+      message: `The company ships it to ${formatAddressLines(address).join(', ')}. ${describeOrderEffects(ticket)} Only the company can cancel it.`,
+      confirmLabel: 'Send order',
+    });
+    if (!isConfirmed) return;
+    const { isSaved } = await writeLocally((transaction) =>
+      updateCustomer(transaction, { customerId: customer.id, changes: { address } }),
+    );
+    if (!isSaved) return;
+    reset({ address });
+    await submitOrder();
+  });
+
+  return { control, sendOrder, isSending };
+}
