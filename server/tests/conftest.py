@@ -5,6 +5,7 @@ from dewbook_dev.capture.store import CaptureStore
 from dewbook_dev.capture.worker import run_capturing_worker
 from dewbook_dev.databases import use_temporary_database
 from dewbook_dev.test_app import create_test_app
+from tests.company_api import CompanyApi
 from tests.device import Device, create_account
 
 
@@ -41,6 +42,11 @@ def account(client):
 @pytest.fixture
 def device(client, account):
     return Device(client, account)
+
+
+@pytest.fixture
+def company(client, account):
+    return CompanyApi(client, account["companyAccountId"])
 
 
 @pytest.fixture(scope="module")

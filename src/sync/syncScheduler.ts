@@ -61,6 +61,8 @@ export class SyncScheduler {
 
   startAutomaticSync(): void {
     this.isAutomatic = true;
+    // The queue may have changed while nothing was subscribed to it.
+    void this.loadStatus();
     this.unsubscribers = [
       this.database.subscribe((tableNames) => {
         if (tableNames.has(getTableName(pendingChanges))) void this.handleQueueChange();

@@ -2,6 +2,8 @@
 
 from fastapi import APIRouter, FastAPI
 
+from dewbook.auth.schemas import RefreshRequest, TokenPair
+from dewbook.auth.tokens import create_token_pair, decode_token
 from dewbook.core.database import begin_transaction
 from dewbook.core.resources import ResourcesDependency
 from dewbook.core.settings import Settings
@@ -24,6 +26,14 @@ def create_test_account(account: SeededAccount, resources: ResourcesDependency) 
 @router.get("/captured-messages")
 def list_captured_messages(recipient: str, resources: ResourcesDependency) -> list[CapturedMessage]:
     return CaptureStore(resources).list_messages(recipient)
+
+
+@router.post("/expired-tokens")
+def create_expired_tokens(body: RefreshRequest, resources: ResourcesDependency) -> TokenPair:
+    """Return the session's tokens as they are after their lifetimes have passed."""
+    claims = decode_token(resources.settings, body.refresh_token, "refresh")
+    lifetimes = {"access_token_ttl_seconds": -1, "refresh_token_ttl_seconds": -1}
+    return create_token_pair(resources.settings.model_copy(update=lifetimes), claims)
 
 
 def create_test_app(settings: Settings) -> FastAPI:

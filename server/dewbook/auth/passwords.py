@@ -29,9 +29,8 @@ def validate_password_hash(password_hash: str) -> str:
         or iteration_count > MAX_ITERATION_COUNT
         or lane_count > MAX_LANE_COUNT
     ):
-        raise ValueError(
-            f"passwordHash exceeds m={MAX_MEMORY_KIB}, t={MAX_ITERATION_COUNT} or p={MAX_LANE_COUNT}"
-        )
+        limits = f"m={MAX_MEMORY_KIB}, t={MAX_ITERATION_COUNT} or p={MAX_LANE_COUNT}"
+        raise ValueError(f"passwordHash exceeds {limits}")
     return password_hash
 
 

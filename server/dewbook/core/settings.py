@@ -57,5 +57,3 @@ class Settings(DatabaseSettings, OutboundSettings):
     access_token_ttl_seconds: int = Field(default=15 * 60, ge=1)
     refresh_token_ttl_seconds: int = Field(default=90 * 24 * 60 * 60, ge=1)
     cors_origin_regex: str | None = None
-    # The region of phone numbers that have no country code.
-    phone_region: str = Field(default="US", pattern=r"^[A-Z]{2}$")

@@ -26,6 +26,7 @@ def merge_ticket(unit: UnitOfWork, upsert: Upsert[Ticket]) -> MergeResult:
     else:
         ticket = stored.model_copy(deep=True)
         ticket.updated_at = max(stored.updated_at, incoming.updated_at)
+        ticket.remote_id = incoming.remote_id or stored.remote_id
         result = _compare_completions(incoming, stored)
         if ticket.status == "completed":
             _apply_new_deductions(unit, ticket, incoming)
