@@ -1,10 +1,10 @@
 """Finds the customer who placed a web order: by `remoteId`, then email, then phone."""
 
-import phonenumbers
 from sqlalchemy import ColumnElement, Text
 from sqlmodel import Session, col, func, or_, select
 
 from dewbook.company.web_order_schemas import WebOrderCustomer
+from dewbook.core.phone_numbers import normalize_phone_number
 from dewbook.customers.models import CustomerRow
 
 # Every way of writing a phone number ends in the same digits.
@@ -32,24 +32,12 @@ def find_matching_customer_id(
         if row := session.exec(query.where(condition)).first():
             return row[0]
 
-    buyer_phone = _normalize_phone(buyer.phone, phone_region) if buyer.phone else None
+    buyer_phone = normalize_phone_number(buyer.phone, phone_region) if buyer.phone else None
     if buyer_phone is None:
         return None
     stored_digits = func.regexp_replace(col(CustomerRow.phones).cast(Text), r"\D", "", "g")
     candidates = query.where(stored_digits.contains(buyer_phone[-PHONE_SUFFIX_LENGTH:]))
     for customer_id, phones in session.exec(candidates):
-        if any(_normalize_phone(phone, phone_region) == buyer_phone for phone in phones):
+        if any(normalize_phone_number(phone, phone_region) == buyer_phone for phone in phones):
             return customer_id
     return None
-
-
-def _normalize_phone(text: str, phone_region: str) -> str | None:
-    """Return E.164, or None unless `text` has the length of a complete number."""
-    try:
-        number = phonenumbers.parse(text, phone_region)
-    except phonenumbers.NumberParseException:
-        return None
-    possibility = phonenumbers.is_possible_number_with_reason(number)
-    if possibility != phonenumbers.ValidationResult.IS_POSSIBLE:
-        return None
-    return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)

@@ -2,8 +2,7 @@
 
 from collections.abc import Collection
 
-import phonenumbers
-
+from dewbook.core.phone_numbers import normalize_phone_number
 from dewbook.customers.schemas import Customer
 from dewbook.outbound.schemas import Channel, SkipCode
 
@@ -12,7 +11,7 @@ def find_address(customer: Customer, channel: Channel, phone_region: str) -> str
     """Return her email address, or her first complete phone number in E.164 format."""
     if channel == "email":
         return customer.email
-    numbers = (_normalize_phone_number(phone, phone_region) for phone in customer.phones)
+    numbers = (normalize_phone_number(phone, phone_region) for phone in customer.phones)
     return next(filter(None, numbers), None)
 
 
@@ -29,14 +28,3 @@ def find_skip_code(
     if address is None:
         return "no_address"
     return "unsubscribed" if address in unsubscribed_addresses else None
-
-
-def _normalize_phone_number(text: str, phone_region: str) -> str | None:
-    try:
-        number = phonenumbers.parse(text, phone_region)
-    except phonenumbers.NumberParseException:
-        return None
-    possibility = phonenumbers.is_possible_number_with_reason(number)
-    if possibility != phonenumbers.ValidationResult.IS_POSSIBLE:
-        return None
-    return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
