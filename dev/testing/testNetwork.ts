@@ -39,6 +39,10 @@ export class TestNetwork implements Network {
     this.interceptors.push({ path, intercept });
   }
 
+  clearInterceptors(): void {
+    this.interceptors.length = 0;
+  }
+
   /** The next request to `path` reaches the server, and its reply is lost. */
   dropNextReply(path: string): void {
     this.interceptOnce(path, async (_, forwardRequest) => {
