@@ -1,9 +1,10 @@
 import { addDraft, addSale, addStock, BALM_SKU, getOnHand } from '../../dev/testing/factories';
 import { findTableScans, listRecords } from '../../dev/testing/inspection';
 import { createSyncedDevice, type TestDevice } from '../../dev/testing/testDevice';
+import { addWebOrder } from '../../dev/testing/ticketFactories';
 import { listUnsentChanges } from './changeQueue';
 import { editDraft } from './draftRepository';
-import { completeTicket, voidTicket } from './saleRepository';
+import { completeTicket, fulfillBackorder, requireTicket, voidTicket } from './saleRepository';
 
 let phone: TestDevice;
 
@@ -41,6 +42,55 @@ it('restores stock once when a ticket is voided twice', async () => {
   await phone.write(voidTicket, id);
   await phone.write(voidTicket, id);
   expect(await getOnHand(phone)).toBe(5);
+});
+
+it('completes a prepaid web order with its own tax and no second payment', async () => {
+  const { id: ticketId } = await addWebOrder(phone, { isPrepaid: true });
+  await phone.write(completeTicket, { ticketId, method: 'cash' });
+  await phone.sync();
+  expect(await listRecords(phone, 'ticket')).toMatchObject([
+    { status: 'completed', totalCents: 1084 },
+  ]);
+  expect(await listRecords(phone, 'payment')).toMatchObject([{ amountCents: 1084 }]);
+});
+
+describe('a backorder of 3', () => {
+  let backorder: { ticketId: string; lineId: string };
+
+  beforeEach(async () => {
+    const sale = await addSale(phone, { quantities: { [BALM_SKU]: 3 } });
+    backorder = { ticketId: sale.id, lineId: sale.lines[0]?.id ?? '' };
+  });
+
+  async function syncAndGetQuantities(): Promise<object> {
+    await phone.sync();
+    const { lines } = await phone.write(requireTicket, backorder.ticketId);
+    return { onHand: await getOnHand(phone), backordered: lines[0]?.backorderedQuantity };
+  }
+
+  it('is taken from stock once when it is fulfilled twice', async () => {
+    await addStock(phone, 7);
+    await phone.write(fulfillBackorder, backorder);
+    await phone.write(fulfillBackorder, backorder);
+    expect(await syncAndGetQuantities()).toEqual({ onHand: 4, backordered: 0 });
+  });
+
+  it('is fulfilled in part when 2 are on hand', async () => {
+    await addStock(phone, 2);
+    await phone.write(fulfillBackorder, backorder);
+    expect(await syncAndGetQuantities()).toEqual({ onHand: 0, backordered: 1 });
+  });
+
+  it('is refused when none are on hand', async () => {
+    await expect(phone.write(fulfillBackorder, backorder)).rejects.toThrow('None on hand');
+  });
+
+  it('returns its fulfilled units to stock when the ticket is voided', async () => {
+    await addStock(phone, 2);
+    await phone.write(fulfillBackorder, backorder);
+    await phone.write(voidTicket, backorder.ticketId);
+    expect(await syncAndGetQuantities()).toEqual({ onHand: 2, backordered: 0 });
+  });
 });
 
 it('refuses to complete a ticket whose discount exceeds its subtotal', async () => {

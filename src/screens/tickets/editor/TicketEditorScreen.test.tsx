@@ -1,8 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
   addCustomer,
   addDraft,
+  addSale,
   addStock,
   BALM_SKU,
   type TicketOptions,
@@ -12,6 +13,7 @@ import {
   fillField,
   openTab,
   pressButton,
+  pressControl,
   renderApp,
   setConnected,
 } from '../../../../dev/testing/renderApp';
@@ -20,6 +22,10 @@ import {
   createSyncedDevice,
   type TestDevice,
 } from '../../../../dev/testing/testDevice';
+import { addWebOrder } from '../../../../dev/testing/ticketFactories';
+import { changeLineQuantity } from '../../../domain/ticketDraft';
+import { editDraft } from '../../../storage/draftRepository';
+import { completeTicket } from '../../../storage/saleRepository';
 
 async function startTicketWithLipBalm(customerName: RegExp): Promise<void> {
   await pressButton('New ticket');
@@ -112,4 +118,88 @@ it('deletes a draft that is closed without a line', async () => {
   await pressButton('One less Honey Lip Balm');
   await pressButton('Close');
   expect(await screen.findByText('No tickets yet')).toBeOnTheScreen();
+});
+
+it('deletes at launch a draft that was empty when the app was killed', async () => {
+  const phone = await createSyncedDevice();
+  const { id: ticketId, customerId, lines } = await addDraft(phone);
+  await phone.write(editDraft, {
+    target: { ticketId, customerId },
+    applyEdit: (draft) => changeLineQuantity(draft, lines[0]?.id ?? '', -1),
+  });
+  await renderApp(phone);
+  await openTab('Tickets');
+  expect(await screen.findByText('No tickets yet')).toBeOnTheScreen();
+});
+
+it('restores a removed line with its edited price on Undo', async () => {
+  await openDraft();
+  await pressButton(/^Honey Lip Balm/);
+  await fillField('Price each', '7.50');
+  await pressButton('Save');
+  await pressButton('One less Honey Lip Balm');
+  await pressButton('Undo');
+  expect(await screen.findByRole('button', { name: 'Complete · $7.50' })).toBeOnTheScreen();
+});
+
+it('deletes a draft after a confirmation', async () => {
+  await openDraft();
+  await pressButton('Delete draft');
+  await pressButton('Delete');
+  expect(await screen.findByText('No tickets yet')).toBeOnTheScreen();
+});
+
+it('records the note of an "other" payment', async () => {
+  const phone = await openDraft();
+  await pressControl('radio', 'Other');
+  await pressButton('Add a note, like Venmo');
+  await fillField('Paid by', 'Venmo');
+  await pressButton('Save');
+  await pressButton(/^Complete/);
+  await screen.findByText('Maria Alvarez · Paid by Venmo · A-0001');
+  expect(await listRecords(phone, 'payment')).toMatchObject([{ method: 'other', note: 'Venmo' }]);
+});
+
+it('offers all products when a search finds none in stock', async () => {
+  await openDraft();
+  await pressButton('Add a product');
+  await fillField('Product, shade or item number', '10100');
+  await pressButton('Look in all products');
+  expect(await screen.findByRole('button', { name: /^Add Satin Lipstick/ })).toBeOnTheScreen();
+});
+
+it('leaves the editor when another device completes the draft', async () => {
+  const phone = await openDraft();
+  await waitFor(() => phone.sync());
+  const tablet = await createSyncedDevice(phone.testAccount);
+  const [draft] = await listRecords(tablet, 'ticket');
+  await tablet.write(completeTicket, { ticketId: draft?.id ?? '', method: 'card' });
+  await tablet.sync();
+  await phone.sync();
+  await screen.findByText('Ticket A-0001 was completed on another device.');
+  expect(await screen.findByRole('button', { name: 'Void ticket' })).toBeOnTheScreen();
+});
+
+it('shows a prepaid web order as paid, without controls that change its amounts', async () => {
+  const phone = await createSyncedDevice();
+  await addWebOrder(phone, { isPrepaid: true });
+  await renderApp(phone);
+  await openTab('Tickets');
+  await pressButton(/Maria Alvarez/);
+  await screen.findByText('Paid $10.84 online.');
+  expect(screen.queryByRole('button', { name: /^(One more|Tax|Add a product)/ })).toBeNull();
+});
+
+it.each(['Close', 'Save draft'])('closes only the editor on a double tap of %s', async (name) => {
+  const phone = await createSyncedDevice();
+  await addSale(phone);
+  await renderApp(phone);
+  await openTab('Tickets');
+  await pressButton(/Maria Alvarez/);
+  await pressButton(/^Copy to a new ticket/);
+  await screen.findByRole('button', { name: 'Save draft' });
+  const { onClick } = screen.getByRole('button', { name }).props;
+  // Both taps arrive before the next render.
+  await act(async () => [1, 2].forEach(() => onClick({ nativeEvent: {} })));
+  expect(await screen.findByRole('button', { name: 'Void ticket' })).toBeOnTheScreen();
 });
