@@ -1,30 +1,27 @@
 /** Creates the ticket and catalog states that only the server produces. */
 import type { Product, Ticket } from '../../src/domain/records';
-import { saveRecord } from '../../src/storage/localWrites';
 import { getRecord, storeRecords } from '../../src/storage/recordStore';
-import { addDraft } from './factories';
+import { placeWebOrder } from './companyApi';
+import { BALM_SKU } from './factories';
+import { listRecords } from './inspection';
 import type { TestDevice } from './testDevice';
 
-/** One lip balm at 10.00, with 0.84 of tax where the app would calculate 0.83. */
+/** W-1001 from Priya Shah: one lip balm at 10.00, with 0.84 of tax instead of the app's 0.83. */
 export async function addWebOrder(
   device: TestDevice,
   { isPrepaid }: { isPrepaid: boolean },
 ): Promise<Ticket> {
-  const draft = await addDraft(device, { taxRatePpm: 82_500 });
-  const order: Ticket = { ...draft, source: 'webSite', taxCents: 84, totalCents: 1084 };
-  await device.write(async (transaction) => {
-    await saveRecord(transaction, 'ticket', order);
-    if (!isPrepaid) return;
-    await saveRecord(transaction, 'payment', {
-      id: transaction.createId(),
-      ticketId: order.id,
-      amountCents: order.totalCents,
-      method: 'card',
-      note: null,
-      paidAt: transaction.now,
-      completionId: null,
-    });
+  await placeWebOrder(device.testAccount, {
+    orderNumber: '1001',
+    lines: [{ sku: BALM_SKU, quantity: 1, unitPriceCents: 1000 }],
+    taxRatePpm: 82_500,
+    taxCents: 84,
+    totalCents: 1084,
+    payment: isPrepaid ? { method: 'card', amountCents: 1084 } : null,
   });
+  await device.sync();
+  const order = (await listRecords(device, 'ticket')).find(({ number }) => number === 'W-1001');
+  if (!order) throw new Error('The pull did not return ticket W-1001');
   return order;
 }
 

@@ -8,6 +8,7 @@ test('a sale', async ({ installApp }) => {
   await phone.tapButton('New ticket');
   await captureScreen(phone, 'ticket-customer');
   await phone.tapButton(/^Maria Alvarez/);
+  await phone.getText('Bought before').waitFor();
   await captureScreen(phone, 'ticket-editor-empty');
   await phone.tapButton('Add a product');
   await phone.tapControl('radio', 'All');
@@ -27,10 +28,13 @@ test('a sale', async ({ installApp }) => {
   await captureScreen(phone, 'ticket-discount');
   await phone.tapButton('Save');
   await phone.tapControl('radio', 'Card');
+  await phone.getText('Bought before').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'ticket-editor');
   await phone.tapButton(/^Complete/);
+  await phone.getControl('button', 'Next guest').waitFor();
   await captureScreen(phone, 'ticket-complete');
   await phone.tapButton(/^View ticket/);
+  await phone.getControl('button', 'Void ticket').waitFor();
   await captureScreen(phone, 'ticket-detail');
   await phone.tapButton(/^Handed over/);
   await captureScreen(phone, 'ticket-shortage');
@@ -48,6 +52,7 @@ test('the ticket list, a web order and balances', async ({ installApp }) => {
   await phone.openTab('Tickets');
   await captureScreen(phone, 'ticket-list');
   await phone.tapButton(/W-2087/);
+  await phone.getControl('button', /^Complete/).waitFor();
   await captureScreen(phone, 'ticket-web-order');
   await phone.tapButton('Close');
   await phone.tapButton('Filter tickets');
@@ -59,6 +64,7 @@ test('the ticket list, a web order and balances', async ({ installApp }) => {
   await phone.tapButton('Owed to you');
   await captureScreen(phone, 'ticket-balances');
   await phone.tapButton(/Since/);
+  await phone.getControl('button', 'Void ticket').waitFor();
   await captureScreen(phone, 'ticket-unpaid');
   await phone.tapButton(/^Record payment/);
   await captureScreen(phone, 'ticket-payment');
@@ -71,6 +77,7 @@ test('a new account with a long name and a large amount', async ({ installApp })
   await captureScreen(phone, 'ticket-customer-empty');
   await phone.fillField('Find or add a name', 'Alexandria Montgomery-Featherstonehaughs');
   await phone.tapButton(/^Add “/);
+  await phone.getText('What would she like?').waitFor();
   await captureScreen(phone, 'ticket-editor-no-stock');
   await phone.tapButton('Add a product');
   await phone.tapControl('radio', 'In stock');
@@ -85,12 +92,14 @@ test('a new account with a long name and a large amount', async ({ installApp })
   await captureScreen(phone, 'ticket-editor-long');
   await phone.tapControl('radio', 'Later');
   await phone.tapButton(/^Complete/);
+  await phone.getControl('button', 'Next guest').waitFor();
   await captureScreen(phone, 'ticket-complete-long');
   await phone.tapButton('Done');
   await phone.openTab('Tickets');
   await phone.tapButton('Owed to you');
   await captureScreen(phone, 'ticket-balances-long');
   await phone.tapButton(/Since/);
+  await phone.getControl('button', 'Void ticket').waitFor();
   await captureScreen(phone, 'ticket-unpaid-long');
   await phone.tapButton(/^Record payment/);
   await phone.tapButton('Save payment');

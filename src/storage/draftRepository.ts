@@ -101,6 +101,11 @@ export async function deleteDraft(transaction: Transaction, ticketId: string): P
   await deleteRecords(transaction, 'ticket', [ticketId]);
 }
 
+export async function deleteDraftIfEmpty(transaction: Transaction, ticketId: string): Promise<void> {
+  const ticket = await getRecord(transaction, 'ticket', ticketId);
+  if (ticket?.lines.length === 0) await deleteDraft(transaction, ticketId);
+}
+
 /** Deletes the drafts that this installation numbered and that have no line left. */
 export async function deleteEmptyDrafts(transaction: Transaction): Promise<void> {
   const drafts = await transaction.db

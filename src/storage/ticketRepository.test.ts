@@ -35,9 +35,9 @@ it('includes a sale at 23:58 on March 31 in March, and excludes one on April 1',
 });
 
 it.each<[TicketFilter, string[]]>([
-  [{ status: 'draft' }, ['A-0003', 'A-0004']],
+  [{ status: 'draft' }, ['A-0003', 'W-1001']],
   [{ isUnpaid: true }, ['A-0002']],
-  [{ source: 'webSite' }, ['A-0004']],
+  [{ source: 'webSite' }, ['W-1001']],
   [{ paymentMethod: 'card' }, ['A-0001']],
   [{ sku: LIPSTICK_SKU }, ['A-0002']],
   [{ hasDiscount: true }, ['A-0001']],

@@ -9,6 +9,7 @@ import { formatMoney } from '../../../domain/money';
 import { formatProductName } from '../../../domain/productText';
 import type { Ticket, TicketLine } from '../../../domain/records';
 import { joinDetails } from '../../../domain/text';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import type { StockedProduct } from '../../../storage/productRepository';
 import { createStylesHook } from '../../../theme/themeContext';
 import { getCustomerFirstName } from '../ticket.model';
@@ -21,10 +22,11 @@ interface SaleLineRowProps {
 }
 
 export function SaleLineRow({ ticket, line, product }: SaleLineRowProps) {
+  const isNarrow = useIsNarrow();
   return (
     <>
       <Row
-        leading={<ProductImage product={product} />}
+        leading={!isNarrow && <ProductImage product={product} />}
         title={line.name}
         subtitle={joinDetails(line.shade, `${line.quantity} × ${formatMoney(line.unitPriceCents)}`)}
         trailing={<Text variant="amount">{formatMoney(line.quantity * line.unitPriceCents)}</Text>}

@@ -12,7 +12,7 @@ import { Touchable } from '../../../components/Touchable';
 import type { Ticket } from '../../../domain/records';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import type { DraftTarget } from '../../../storage/draftRepository';
-import { SIZES } from '../../../theme/theme';
+import { SIZES, SPACING } from '../../../theme/theme';
 
 export function EditorHeader({ ticket, target }: { ticket: Ticket; target: DraftTarget }) {
   const navigation = useNavigation();
@@ -57,6 +57,6 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: SIZES.touchTarget,
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'center', gap: SPACING.sm,
   },
 });

@@ -132,6 +132,17 @@ it('deletes at launch a draft that was empty when the app was killed', async () 
   expect(await screen.findByText('No tickets yet')).toBeOnTheScreen();
 });
 
+it('deletes an unpaid web order that is closed without a line', async () => {
+  const phone = await createSyncedDevice();
+  await addWebOrder(phone, { isPrepaid: false });
+  await renderApp(phone);
+  await openTab('Tickets');
+  await pressButton(/Priya Shah/);
+  await pressButton('One less Honey Lip Balm');
+  await pressButton('Close');
+  expect(await screen.findByText('No tickets yet')).toBeOnTheScreen();
+});
+
 it('restores a removed line with its edited price on Undo', async () => {
   await openDraft();
   await pressButton(/^Honey Lip Balm/);
@@ -185,7 +196,7 @@ it('shows a prepaid web order as paid, without controls that change its amounts'
   await addWebOrder(phone, { isPrepaid: true });
   await renderApp(phone);
   await openTab('Tickets');
-  await pressButton(/Maria Alvarez/);
+  await pressButton(/Priya Shah/);
   await screen.findByText('Paid $10.84 online.');
   expect(screen.queryByRole('button', { name: /^(One more|Tax|Add a product)/ })).toBeNull();
 });

@@ -15,14 +15,10 @@ import { isPrepaidWebOrder } from '../../../domain/ticketBalance';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
 import { useLocalWrite } from '../../../hooks/useLocalWrite';
 import type { StackScreenProps } from '../../../navigation/routes';
-import type { Reader } from '../../../storage/database';
 import {
-  deleteEmptyDrafts,
-  type DraftTarget,
-  getTicketOrBlankDraft,
+  deleteDraftIfEmpty,
 } from '../../../storage/draftRepository';
-import { getSuggestions, type Suggestions } from '../../../storage/purchaseHistoryRepository';
-import { loadTicketDetails, type TicketDetails } from '../../../storage/ticketRepository';
+import { type EditorData, loadEditorData } from '../../../storage/draftEditorRepository';
 import { CheckoutBar } from './CheckoutBar';
 import { DraftContent } from './DraftContent';
 import { EditorHeader } from './EditorHeader';
@@ -30,26 +26,15 @@ import { SuggestionStrip } from './SuggestionStrip';
 import { useCheckout } from './useCheckout';
 import { useDraftEditor } from './useDraftEditor';
 
-interface EditorData {
-  details: TicketDetails;
-  suggestions: Suggestions;
-}
-
-async function loadEditorData(reader: Reader, target: DraftTarget): Promise<EditorData | null> {
-  const ticket = await getTicketOrBlankDraft(reader, target);
-  if (!ticket) return null;
-  return {
-    details: await loadTicketDetails(reader, ticket),
-    suggestions: await getSuggestions(reader, ticket.customerId),
-  };
-}
-
 export function TicketEditorScreen({ navigation, route }: StackScreenProps<'TicketEditor'>) {
   const query = useLocalQuery(loadEditorData, route.params);
   const writeLocally = useLocalWrite();
+  const { ticketId } = route.params;
   useEffect(
-    () => navigation.addListener('beforeRemove', () => void writeLocally(deleteEmptyDrafts)),
-    [navigation, writeLocally],
+    () => navigation.addListener('beforeRemove', () => {
+ void writeLocally((transaction) => deleteDraftIfEmpty(transaction, ticketId));
+ }),
+    [navigation, ticketId, writeLocally],
   );
   return (
     <QueryScreen title="Ticket" query={query}>

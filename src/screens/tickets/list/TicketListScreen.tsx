@@ -40,6 +40,10 @@ export function TicketListScreen({ navigation }: TabScreenProps<'Tickets'>) {
   const filterChips = listFilterChips(filters, today);
   const isFiltered = Boolean(filters.searchText || filters.status || filterChips.length);
 
+  // The counts cover all tickets, so they would contradict a list that the sheet has filtered.
+  const formatChipLabel = (name: string, count: number) =>
+    filterChips.length > 0 ? name : `${name} ${formatInteger(count)}`;
+
   const changeFilters = useCallback(
     (changes: Partial<ListFilters>) => setFilters((current) => ({ ...current, ...changes })),
     [],
@@ -94,14 +98,14 @@ export function TicketListScreen({ navigation }: TabScreenProps<'Tickets'>) {
                   />
                 ))}
                 <Chip
-                  label={`All ${formatInteger(totalCount)}`}
+                  label={formatChipLabel('All', totalCount)}
                   isSelected={!filters.status}
                   onPress={() => changeFilters({ status: null })}
                 />
                 {STATUSES.map((status) => (
                   <Chip
                     key={status}
-                    label={`${capitalizeText(status)} ${formatInteger(counts[status])}`}
+                    label={formatChipLabel(capitalizeText(status), counts[status])}
                     isSelected={status === filters.status}
                     onPress={() => changeFilters({ status })}
                   />
