@@ -31,6 +31,8 @@ export interface Suggestions {
 const SUGGESTION_COUNT = 12;
 /** Best sellers come from this many of the latest sales, which bounds the query's cost. */
 const BEST_SELLER_TICKET_COUNT = 200;
+/** Stock is summed only for this many of the best sellers. */
+const BEST_SELLER_CANDIDATE_COUNT = 60;
 
 const isCompleted = eq(tickets.status, 'completed');
 const soldQuantity = sql<number>`sum(${ticketLines.quantity})`;
@@ -63,14 +65,20 @@ async function listBestSellers(reader: Reader, limit: number): Promise<StockedPr
     .where(isCompleted)
     .orderBy(desc(tickets.saleDate), desc(tickets.createdAt))
     .limit(BEST_SELLER_TICKET_COUNT);
-  const bestSellers = await db
-    .select(stockedProductFields)
+  const ranking = db
+    .select({ sku: ticketLines.sku, soldQuantity: soldQuantity.as('sold_quantity') })
     .from(ticketLines)
-    .innerJoin(products, eq(products.sku, ticketLines.sku))
     .where(inArray(ticketLines.ticketId, recentTicketIds))
     .groupBy(ticketLines.sku)
-    .having(gt(stockedProductFields.onHand, 0))
-    .orderBy(desc(soldQuantity), products.name)
+    .orderBy(desc(soldQuantity))
+    .limit(BEST_SELLER_CANDIDATE_COUNT)
+    .as('ranking');
+  const bestSellers = await db
+    .select(stockedProductFields)
+    .from(ranking)
+    .innerJoin(products, eq(products.sku, ranking.sku))
+    .where(gt(stockedProductFields.onHand, 0))
+    .orderBy(desc(ranking.soldQuantity), products.name)
     .limit(limit);
   if (bestSellers.length === limit) return bestSellers;
 
