@@ -1,10 +1,4 @@
-import {
-  addCustomer,
-  addSale,
-  addStock,
-  BALM_SKU,
-  LIPSTICK_SKU,
-} from '../dev/testing/factories';
+import { addCustomer, addSale, addStock, BALM_SKU, LIPSTICK_SKU } from '../dev/testing/factories';
 import { createSyncedDevice, disposeTestDevices, type TestDevice } from '../dev/testing/testDevice';
 import { updateProfile } from '../src/storage/profileRepository';
 import { queryPostgres } from './support/database';

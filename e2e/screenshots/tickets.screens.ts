@@ -42,7 +42,10 @@ test('a sale', async ({ installApp }) => {
   await phone.tapButton('Void ticket');
   await captureScreen(phone, 'ticket-void');
   await phone.tapButton('Void');
-  await phone.getText(/^Voided .+/).first().scrollIntoViewIfNeeded();
+  await phone
+    .getText(/^Voided .+/)
+    .first()
+    .scrollIntoViewIfNeeded();
   await captureScreen(phone, 'ticket-voided');
 });
 

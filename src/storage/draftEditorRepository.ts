@@ -9,7 +9,10 @@ export interface EditorData {
 }
 
 /** Returns everything that the ticket editor shows, or null when the ticket is deleted. */
-export async function loadEditorData(reader: Reader, target: DraftTarget): Promise<EditorData | null> {
+export async function loadEditorData(
+  reader: Reader,
+  target: DraftTarget,
+): Promise<EditorData | null> {
   const ticket = await getTicketOrBlankDraft(reader, target);
   if (!ticket) return null;
   return {

@@ -101,7 +101,10 @@ export async function deleteDraft(transaction: Transaction, ticketId: string): P
   await deleteRecords(transaction, 'ticket', [ticketId]);
 }
 
-export async function deleteDraftIfEmpty(transaction: Transaction, ticketId: string): Promise<void> {
+export async function deleteDraftIfEmpty(
+  transaction: Transaction,
+  ticketId: string,
+): Promise<void> {
   const ticket = await getRecord(transaction, 'ticket', ticketId);
   if (ticket?.lines.length === 0) await deleteDraft(transaction, ticketId);
 }

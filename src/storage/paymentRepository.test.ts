@@ -15,7 +15,12 @@ beforeEach(async () => {
 });
 
 function payCash(device: TestDevice, amountCents: number): Promise<void> {
-  return device.write(recordPayment, { ticketId: sale.id, amountCents, method: 'cash', note: null });
+  return device.write(recordPayment, {
+    ticketId: sale.id,
+    amountCents,
+    method: 'cash',
+    note: null,
+  });
 }
 
 it('reduces the balance by a partial payment', async () => {

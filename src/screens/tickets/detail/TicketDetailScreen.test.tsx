@@ -1,11 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import {
-  addSale,
-  addStock,
-  BALM_SKU,
-  getOnHand,
-} from '../../../../dev/testing/factories';
+import { addSale, addStock, BALM_SKU, getOnHand } from '../../../../dev/testing/factories';
 import { listRecords } from '../../../../dev/testing/inspection';
 import { fillField, openTab, pressButton, renderApp } from '../../../../dev/testing/renderApp';
 import { createSyncedDevice, type TestDevice } from '../../../../dev/testing/testDevice';

@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: SIZES.touchTarget,
     flexDirection: 'row',
-    alignItems: 'center', gap: SPACING.sm,
+    alignItems: 'center',
+    gap: SPACING.sm,
   },
 });

@@ -15,9 +15,7 @@ import { isPrepaidWebOrder } from '../../../domain/ticketBalance';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
 import { useLocalWrite } from '../../../hooks/useLocalWrite';
 import type { StackScreenProps } from '../../../navigation/routes';
-import {
-  deleteDraftIfEmpty,
-} from '../../../storage/draftRepository';
+import { deleteDraftIfEmpty } from '../../../storage/draftRepository';
 import { type EditorData, loadEditorData } from '../../../storage/draftEditorRepository';
 import { CheckoutBar } from './CheckoutBar';
 import { DraftContent } from './DraftContent';
@@ -31,9 +29,10 @@ export function TicketEditorScreen({ navigation, route }: StackScreenProps<'Tick
   const writeLocally = useLocalWrite();
   const { ticketId } = route.params;
   useEffect(
-    () => navigation.addListener('beforeRemove', () => {
- void writeLocally((transaction) => deleteDraftIfEmpty(transaction, ticketId));
- }),
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        void writeLocally((transaction) => deleteDraftIfEmpty(transaction, ticketId));
+      }),
     [navigation, ticketId, writeLocally],
   );
   return (
