@@ -4,7 +4,8 @@ import { formatCount } from '../domain/text';
 import { useSyncStatus } from '../hooks/appContext';
 import { Banner } from './Banner';
 
-export function OfflineBanner() {
+/** `message` replaces the count of unsent changes. */
+export function OfflineBanner({ message }: { message?: string }) {
   const isOffline = useSyncStatus((status) => status.outcome === 'offline');
   const unsentCount = useSyncStatus((status) => status.unsentCount);
   if (!isOffline) return null;
@@ -12,5 +13,5 @@ export function OfflineBanner() {
     unsentCount === 0
       ? 'You can keep working.'
       : `${formatCount(unsentCount, 'change is', 'changes are')} saved on this phone.`;
-  return <Banner icon={CloudOff} message={`Offline. ${detail}`} />;
+  return <Banner icon={CloudOff} message={`Offline. ${message ?? detail}`} />;
 }

@@ -83,6 +83,18 @@ export const addressField = z.pipe(
   z.transform((address): Address | null => (Object.values(address).some(Boolean) ? address : null)),
 );
 
+/** `possessive` says in the error messages whose address it is. */
+export function createCompleteAddressField(possessive: 'her' | 'your') {
+  const createPartField = (maxLength: number, partName: string) =>
+    createRequiredTextField(maxLength, `Enter ${possessive} ${partName}`);
+  return z.object({
+    street: createPartField(limits.MAX_SHORT_TEXT_LENGTH, 'street address'),
+    city: createPartField(limits.MAX_NAME_LENGTH, 'city'),
+    region: createPartField(limits.MAX_NAME_LENGTH, 'state'),
+    postalCode: createPartField(limits.MAX_NAME_LENGTH, 'ZIP code'),
+  });
+}
+
 export type AddressInput = z.input<typeof addressField>;
 
 export function toAddressInput(address: Address | null): AddressInput {

@@ -16,6 +16,7 @@ export type Payment = Schemas['Payment'];
 export type Product = Schemas['Product'];
 export type Profile = Schemas['Profile'];
 export type Reminder = Schemas['Reminder'];
+export type SendCheck = Schemas['CheckResponse'];
 export type Shipment = Schemas['Shipment'];
 export type SixThingsList = Schemas['SixThingsList'];
 export type Tag = Schemas['Tag'];

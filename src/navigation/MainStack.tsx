@@ -12,6 +12,11 @@ import { AddInventoryItemScreen } from '../screens/inventory/AddInventoryItemScr
 import { CountStockScreen } from '../screens/inventory/count/CountStockScreen';
 import { InventoryItemScreen } from '../screens/inventory/item/InventoryItemScreen';
 import { InvoiceScreen } from '../screens/invoices/InvoiceScreen';
+import { MessageComposeScreen } from '../screens/messages/compose/MessageComposeScreen';
+import { MessageRecipientsScreen } from '../screens/messages/compose/MessageRecipientsScreen';
+import { MessageListScreen } from '../screens/messages/MessageListScreen';
+import { MessageResultsScreen } from '../screens/messages/results/MessageResultsScreen';
+import { MessageReviewScreen } from '../screens/messages/review/MessageReviewScreen';
 import { ProfileFormScreen } from '../screens/more/profile/ProfileFormScreen';
 import { SyncStatusScreen } from '../screens/more/syncStatus/SyncStatusScreen';
 import { NotificationSettingsScreen } from '../screens/notifications/NotificationSettingsScreen';
@@ -79,6 +84,12 @@ export function MainStack() {
       <Stack.Screen name="ProductPicker" component={ProductPickerScreen} options={FADE} />
       <Stack.Screen name="SaleComplete" component={SaleCompleteScreen} options={FADE} />
       <Stack.Screen name="TicketDetail" component={TicketDetailScreen} />
+
+      <Stack.Screen name="MessageList" component={MessageListScreen} />
+      <Stack.Screen name="MessageCompose" component={MessageComposeScreen} />
+      <Stack.Screen name="MessageRecipients" component={MessageRecipientsScreen} />
+      <Stack.Screen name="MessageReview" component={MessageReviewScreen} />
+      <Stack.Screen name="MessageResults" component={MessageResultsScreen} />
 
       <Stack.Screen name="Invoice" component={InvoiceScreen} />
       <Stack.Screen name="DeliveryOrder" component={DeliveryOrderScreen} />

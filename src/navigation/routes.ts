@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { CustomerFilter } from '../domain/customerFilter';
 import type { DateRange } from '../domain/dateRange';
 import type { Ticket } from '../domain/records';
 import type { DraftTarget } from '../storage/draftRepository';
@@ -46,6 +47,13 @@ export type StackRoutes = {
   SaleComplete: { ticketId: string };
   /** Opens the editor instead when the ticket is a draft. */
   TicketDetail: { ticketId: string };
+
+  MessageList: undefined;
+  /** The choice of recipients opens with `filter` applied. */
+  MessageCompose: { filter: CustomerFilter } | undefined;
+  MessageRecipients: { filter: CustomerFilter } | undefined;
+  MessageReview: undefined;
+  MessageResults: { sendId: string };
 
   Invoice: { ticketId: string };
   /** `payment` is the editor's choice, which applies when the order completes a draft. */

@@ -1,5 +1,6 @@
 import BookUser from 'lucide-react-native/icons/book-user';
 import Plus from 'lucide-react-native/icons/plus';
+import Send from 'lucide-react-native/icons/send';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useCallback, useState } from 'react';
 
@@ -51,6 +52,13 @@ export function CustomerListScreen({ navigation }: TabScreenProps<'Customers'>) 
           <TabHeader title="Customers" subtitle={isBookEmpty ? 'Your book starts here' : countText}>
             {!isBookEmpty && (
               <IconButton icon={BookUser} label="Import" isLabelVisible onPress={importCustomers} />
+            )}
+            {!isBookEmpty && (
+              <IconButton
+                icon={Send}
+                label="Group message"
+                onPress={() => navigation.navigate('MessageCompose', { filter })}
+              />
             )}
           </TabHeader>
           <OfflineBanner />

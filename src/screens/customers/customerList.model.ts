@@ -1,7 +1,7 @@
 import { formatRelativeDate } from '../../domain/dates';
 import type { CustomerSummary } from '../../storage/customerRepository';
 
-export function getSectionLetter({ sortKey }: CustomerSummary): string {
+export function getSectionLetter({ sortKey }: Pick<CustomerSummary, 'sortKey'>): string {
   const firstLetter = (Array.from(sortKey)[0] ?? '').toUpperCase();
   return /\p{L}/u.test(firstLetter) ? firstLetter : '#';
 }

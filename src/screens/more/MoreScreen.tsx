@@ -7,6 +7,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Landmark from 'lucide-react-native/icons/landmark';
 import LogOut from 'lucide-react-native/icons/log-out';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Send from 'lucide-react-native/icons/send';
 import Share from 'lucide-react-native/icons/share';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useState } from 'react';
@@ -78,6 +79,11 @@ function Menu({ profile, navigation }: MenuProps) {
           icon={CalendarClock}
           title="Reminders"
           onPress={() => navigation.navigate('ReminderList')}
+        />
+        <MenuRow
+          icon={Send}
+          title="Group messages"
+          onPress={() => navigation.navigate('MessageList')}
         />
         <MenuRow
           icon={ChartColumn}

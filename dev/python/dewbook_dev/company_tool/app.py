@@ -15,6 +15,7 @@ from dewbook_dev.company_tool.pages import (
     customers,
     delivery_orders,
     inventory,
+    mail,
     shipments,
     tickets,
     web_orders,
@@ -28,6 +29,7 @@ SECTIONS = [
     ("Web order", "web-order", web_orders.router),
     ("Shipments", "shipments", shipments.router),
     ("Delivery orders", "delivery-orders", delivery_orders.router),
+    ("Mail and texts", "mail", mail.router),
 ]
 
 FONT_DIRECTORY = Path(__file__).parents[4] / "node_modules/@expo-google-fonts"

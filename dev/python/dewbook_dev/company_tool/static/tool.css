@@ -412,3 +412,35 @@ button:disabled {
     padding: 20px 16px;
   }
 }
+
+.message {
+  padding: 0 16px;
+}
+.message + .message {
+  border-top: 1px solid var(--border);
+}
+.message[open] {
+  padding-bottom: 16px;
+}
+.message summary {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 12px;
+  padding: 14px 0;
+  cursor: pointer;
+}
+.message summary > :last-child {
+  margin-left: auto;
+}
+.message iframe {
+  width: 100%;
+  height: 340px;
+  margin-top: 12px;
+  border: 0;
+  border-radius: 12px;
+}
+.message pre {
+  font: inherit;
+  white-space: pre-wrap;
+}

@@ -1,0 +1,34 @@
+import { memo } from 'react';
+
+import { Avatar } from '../../../components/Avatar';
+import { Badge } from '../../../components/Badge';
+import { Card } from '../../../components/Card';
+import { Row } from '../../../components/Row';
+import { formatFullName } from '../../../domain/personName';
+import type { SendRecipient } from '../../../storage/messageSendRepository';
+import { type Channel, describeErrorCode, STATUS_STYLES } from '../message.model';
+
+interface RecipientResultRowProps {
+  recipient: SendRecipient;
+  channel: Channel;
+  onPress(customerId: string): void;
+}
+
+export const RecipientResultRow = memo(function RecipientResultRow({
+  recipient: { customer, status, errorCode },
+  channel,
+  onPress,
+}: RecipientResultRowProps) {
+  const name = customer ? formatFullName(customer) : 'Deleted customer';
+  return (
+    <Card>
+      <Row
+        leading={<Avatar name={name} />}
+        title={name}
+        subtitle={errorCode && describeErrorCode(errorCode, channel)}
+        trailing={<Badge {...STATUS_STYLES[status]} />}
+        onPress={customer ? () => onPress(customer.id) : undefined}
+      />
+    </Card>
+  );
+});
