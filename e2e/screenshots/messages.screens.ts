@@ -24,7 +24,6 @@ test('a group email', async ({ installApp }) => {
   await phone.signIn();
   await phone.openTab('More');
   await phone.tapButton('Group messages');
-  await captureScreen(phone, 'messages-empty');
   await phone.tapButton('New message');
   await captureScreen(phone, 'message-compose-empty');
   await phone.fillField('Message', 'Hi {name}');
@@ -74,7 +73,10 @@ test('a first email to more than the limit', async ({ installApp }) => {
     })),
   );
   await phone.signIn();
-  await openCompose(phone);
+  await phone.openTab('More');
+  await phone.tapButton('Group messages');
+  await captureScreen(phone, 'messages-empty');
+  await phone.tapButton('New message');
   await phone.tapButton('Thank you');
   await chooseEveryone(phone);
   await phone.tapButton('Review');

@@ -18,7 +18,7 @@ interface QueryListProps<Item> {
   getKey(item: Item): string;
   /** Return a memoized component, so that unchanged rows do not render again. */
   renderItem(item: Item): ReactElement;
-  getSectionTitle?(item: Item): string;
+  getSectionTitle?(item: NoInfer<Item>): string;
   emptyView: ReactNode;
   /** Set while a search or filter is active. */
   onClearFilters?(): void;

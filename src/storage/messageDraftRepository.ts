@@ -5,6 +5,7 @@ import type { Customer, MessageSend } from '../domain/records';
 import { type CustomerCriteria, type CustomerQuery, matchCustomers } from './customerRepository';
 import type { Reader, Transaction } from './database';
 import { defineLocalValue, getLocalValue, setLocalValue } from './localValues';
+import { getProfile } from './profileRepository';
 import { customers } from './schema/customers';
 import { matchAnyValue } from './sqlHelpers';
 
@@ -20,6 +21,7 @@ export interface MessageDraft {
   text: MessageText;
   /** In the order of the customer list, without deleted customers. */
   recipients: DraftRecipient[];
+  senderName: string;
 }
 
 export interface RecipientOption
@@ -57,7 +59,8 @@ export async function getMessageDraft(reader: Reader): Promise<MessageDraft> {
     .from(customers)
     .where(await matchSelection(reader))
     .orderBy(customers.sortKey);
-  return { text: await getMessageText(reader), recipients };
+  const { displayName } = await getProfile(reader);
+  return { text: await getMessageText(reader), recipients, senderName: displayName };
 }
 
 export async function listRecipientOptions(
@@ -88,7 +91,13 @@ export async function countRecipientOptions(
   };
 }
 
-export async function selectRecipients(
+/** Inverts the stored state, because the screen can still show the state before the last tap. */
+export async function toggleRecipient(transaction: Transaction, customerId: string): Promise<void> {
+  const isSelected = !(await getLocalValue(transaction, RECIPIENT_IDS)).includes(customerId);
+  await selectRecipients(transaction, { customerIds: [customerId], isSelected });
+}
+
+async function selectRecipients(
   transaction: Transaction,
   { customerIds, isSelected }: { customerIds: readonly string[]; isSelected: boolean },
 ): Promise<void> {

@@ -1,18 +1,12 @@
 import * as z from 'zod/mini';
 
 import type { BadgeProps } from '../../components/Badge';
-import { createRequiredTextField } from '../../domain/formFields';
-import { MAX_NAME_LENGTH, MAX_SHORT_TEXT_LENGTH } from '../../domain/limits.generated';
+import { createCompleteAddressField } from '../../domain/formFields';
 import type { Ticket } from '../../domain/records';
 import { formatCount } from '../../domain/text';
 
 export const deliveryFormSchema = z.object({
-  address: z.object({
-    street: createRequiredTextField(MAX_SHORT_TEXT_LENGTH, 'Enter her street address'),
-    city: createRequiredTextField(MAX_NAME_LENGTH, 'Enter her city'),
-    region: createRequiredTextField(MAX_NAME_LENGTH, 'Enter her state'),
-    postalCode: createRequiredTextField(MAX_NAME_LENGTH, 'Enter her ZIP code'),
-  }),
+  address: createCompleteAddressField('her'),
 });
 
 type OrderStatus = Exclude<Ticket['deliveryOrderStatus'], 'none'>;

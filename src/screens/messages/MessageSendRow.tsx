@@ -5,6 +5,7 @@ import { memo } from 'react';
 import { Badge, type BadgeProps } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { IconTile, Row } from '../../components/Row';
+import { Stack } from '../../components/Stack';
 import type { MessageSend } from '../../domain/records';
 import { joinDetails } from '../../domain/text';
 import { CHANNEL_LABELS, countStatuses, getMessageTitle, summarizeSend } from './message.model';
@@ -16,7 +17,7 @@ interface MessageSendRowProps {
 
 function getBadge(send: MessageSend): BadgeProps | null {
   const { queued, failed } = countStatuses(send);
-  if (queued === 0) return failed > 0 ? { label: 'Needs a look', tone: 'error' } : null;
+  if (queued === 0) return failed > 0 ? { label: 'Some failed', tone: 'error' } : null;
   return send.deliveryMethod === 'device'
     ? { label: 'Unfinished', tone: 'warning' }
     : { label: 'Sending', tone: 'info' };
@@ -30,9 +31,15 @@ export const MessageSendRow = memo(function MessageSendRow({ send, onPress }: Me
         leading={<IconTile icon={send.channel === 'email' ? Mail : MessageCircle} />}
         title={getMessageTitle(send)}
         subtitle={joinDetails(CHANNEL_LABELS[send.channel], summarizeSend(send))}
-        trailing={badge && <Badge {...badge} />}
+        hasChevron
         onPress={() => onPress(send.id)}
-      />
+      >
+        {badge && (
+          <Stack direction="row">
+            <Badge {...badge} />
+          </Stack>
+        )}
+      </Row>
     </Card>
   );
 });

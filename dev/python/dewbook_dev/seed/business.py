@@ -8,6 +8,7 @@ from dewbook_dev.seed.context import DATASET_SIZES, DatasetName, SeedContext
 from dewbook_dev.seed.customers import seed_customers
 from dewbook_dev.seed.incoming_shipment import seed_incoming_shipment
 from dewbook_dev.seed.inventory import seed_inventory
+from dewbook_dev.seed.messages import seed_messages
 from dewbook_dev.seed.planning import seed_planning
 from dewbook_dev.seed.tickets import TAX_RATE_PPM, seed_tickets
 
@@ -24,6 +25,7 @@ def seed_business(unit: UnitOfWork, dataset: DatasetName, seed: int) -> None:
     seed_inventory(context, products, tickets)
     seed_planning(context, customers, tickets)
     seed_incoming_shipment(unit, products)
+    seed_messages(context, customers)
 
 
 def _seed_profile(unit: UnitOfWork) -> None:

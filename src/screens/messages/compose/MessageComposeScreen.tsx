@@ -30,13 +30,13 @@ import {
   getMessageDraft,
   type MessageDraft,
 } from '../../../storage/messageDraftRepository';
-import { getProfile } from '../../../storage/profileRepository';
 import { CHANNEL_LABELS } from '../message.model';
 import { describeSegments, summarizeRecipients } from './compose.model';
 import { STARTER_TEXTS, type StarterText } from './starterTexts';
 import { useMessageForm } from './useMessageForm';
 
 const TITLE = 'Group message';
+const BODY_LINE_COUNT = 7;
 const CHANNEL_OPTIONS = (['email', 'sms'] as const).map((value) => ({
   value,
   label: CHANNEL_LABELS[value],
@@ -53,10 +53,9 @@ export function MessageComposeScreen(props: ComposeProps) {
 }
 
 function ComposeForm({ draft, navigation, route }: ComposeProps & { draft: MessageDraft }) {
-  const { recipients } = draft;
+  const { recipients, senderName } = draft;
   const confirmAction = useConfirmation();
   const writeLocally = useLocalWrite();
-  const { data: profile } = useLocalQuery(getProfile);
   const { form, saveText, replaceText, trackCursor, insertFirstName } = useMessageForm(draft.text);
   const { control, formState } = form;
   const [channel, subject, body] = useWatch({ control, name: ['channel', 'subject', 'body'] });
@@ -91,7 +90,7 @@ function ComposeForm({ draft, navigation, route }: ComposeProps & { draft: Messa
   }
 
   function signText(starter: StarterText): string {
-    return profile ? `${starter.body}\n\n${profile.displayName}` : starter.body;
+    return `${starter.body}\n\n${senderName}`;
   }
 
   async function discardDraft(): Promise<void> {
@@ -108,7 +107,7 @@ function ComposeForm({ draft, navigation, route }: ComposeProps & { draft: Messa
   return (
     <FormScreen
       header={
-        <StackHeader title={TITLE} subtitle="Each customer gets her own copy">
+        <StackHeader title={TITLE} subtitle="One private copy each">
           {(hasText || hasRecipients) && (
             <IconButton icon={Trash} label="Discard draft" onPress={discardDraft} />
           )}
@@ -157,6 +156,7 @@ function ComposeForm({ draft, navigation, route }: ComposeProps & { draft: Messa
           label="Message"
           placeholder="Hi {firstName}, …"
           multiline
+          numberOfLines={BODY_LINE_COUNT}
           hint={channel === 'sms' ? describeSegments(body, longestNames) : undefined}
           {...trackCursor('body')}
         />

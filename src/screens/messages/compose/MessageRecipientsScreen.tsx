@@ -23,7 +23,7 @@ import {
   listRecipientOptions,
   type RecipientOption,
   selectMatchingRecipients,
-  selectRecipients,
+  toggleRecipient,
 } from '../../../storage/messageDraftRepository';
 import { getSectionLetter } from '../../customers/customerList.model';
 import { CustomerSearchBar } from '../../customers/filter/CustomerSearchBar';
@@ -43,11 +43,8 @@ export function MessageRecipientsScreen({
   const channel = useLocalQuery(getMessageText).data?.channel ?? 'email';
   const selectedCount = counts?.selectedCount ?? 0;
 
-  const selectCustomer = useCallback(
-    (customerId: string, isSelected: boolean) =>
-      writeLocally((transaction) =>
-        selectRecipients(transaction, { customerIds: [customerId], isSelected }),
-      ),
+  const toggleCustomer = useCallback(
+    (customerId: string) => writeLocally((transaction) => toggleRecipient(transaction, customerId)),
     [writeLocally],
   );
 
@@ -103,7 +100,7 @@ export function MessageRecipientsScreen({
           )
         }
         renderItem={(option) => (
-          <RecipientOptionRow option={option} channel={channel} onChange={selectCustomer} />
+          <RecipientOptionRow option={option} channel={channel} onToggle={toggleCustomer} />
         )}
         onClearFilters={searchText || isFilterActive(filter) ? showEveryone : undefined}
         emptyView={
@@ -129,13 +126,13 @@ function describeContact(option: RecipientOption, channel: Channel): string {
 interface RecipientOptionRowProps {
   option: RecipientOption;
   channel: Channel;
-  onChange(customerId: string, isSelected: boolean): void;
+  onToggle(customerId: string): void;
 }
 
 const RecipientOptionRow = memo(function RecipientOptionRow({
   option,
   channel,
-  onChange,
+  onToggle,
 }: RecipientOptionRowProps) {
   const name = formatFullName(option);
   return (
@@ -145,7 +142,7 @@ const RecipientOptionRow = memo(function RecipientOptionRow({
         title={name}
         subtitle={describeContact(option, channel)}
         value={option.isSelected}
-        onChange={(isSelected) => onChange(option.id, isSelected)}
+        onChange={() => onToggle(option.id)}
       />
     </Card>
   );

@@ -12,7 +12,7 @@ import { countMaxSegments, isGsmText } from '../../../domain/smsSegments';
 import { formatCount, formatInteger } from '../../../domain/text';
 import type { DraftRecipient } from '../../../storage/messageDraftRepository';
 
-const LISTED_NAME_COUNT = 3;
+const LISTED_NAME_COUNT = 2;
 
 export interface TextSelection {
   start: number;
@@ -55,7 +55,7 @@ export function describeSegments(body: string, firstNames: readonly string[]): s
     : `${countText} An emoji or curly quote makes each text hold less.`;
 }
 
-/** Returns "Maria, Priya, Tessa and 9 more". */
+/** Returns "Maria, Priya and 9 more". */
 export function summarizeRecipients(recipients: readonly DraftRecipient[]): string {
   const names = recipients.slice(0, LISTED_NAME_COUNT).map(({ firstName }) => firstName);
   const otherCount = recipients.length - names.length;

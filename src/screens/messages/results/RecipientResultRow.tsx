@@ -4,6 +4,7 @@ import { Avatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Row';
+import { Text } from '../../../components/Text';
 import { formatFullName } from '../../../domain/personName';
 import type { SendRecipient } from '../../../storage/messageSendRepository';
 import { type Channel, describeErrorCode, STATUS_STYLES } from '../message.model';
@@ -25,10 +26,15 @@ export const RecipientResultRow = memo(function RecipientResultRow({
       <Row
         leading={<Avatar name={name} />}
         title={name}
-        subtitle={errorCode && describeErrorCode(errorCode, channel)}
         trailing={<Badge {...STATUS_STYLES[status]} />}
         onPress={customer ? () => onPress(customer.id) : undefined}
-      />
+      >
+        {errorCode && (
+          <Text variant="caption" color="textMuted">
+            {describeErrorCode(errorCode, channel)}
+          </Text>
+        )}
+      </Row>
     </Card>
   );
 });

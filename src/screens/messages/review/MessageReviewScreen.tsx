@@ -51,7 +51,10 @@ export function MessageReviewScreen({ navigation }: StackScreenProps<'MessageRev
       return CommonActions.reset({
         ...state,
         index: routes.length,
-        routes: [...routes, { key: `MessageResults-${sendId}`, name: 'MessageResults', params: { sendId } }],
+        routes: [
+          ...routes,
+          { key: `MessageResults-${sendId}`, name: 'MessageResults', params: { sendId } },
+        ],
       });
     });
   }

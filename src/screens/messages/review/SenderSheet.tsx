@@ -26,7 +26,7 @@ export function SenderSheet({ profile, onClose }: { profile: Profile; onClose():
   return (
     <Sheet
       title="Your address"
-      subtitle="It goes at the bottom of group emails. A PO box is fine."
+      subtitle="Shown in your emails. A PO box is fine."
       onClose={onClose}
       footer={<Button label="Save" onPress={saveSender} />}
     >
