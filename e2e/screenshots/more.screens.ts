@@ -7,6 +7,7 @@ test('More and its settings', async ({ installApp }) => {
   const phone = await installApp(await createTestAccount({ dataset: 'demo' }));
   await phone.signIn();
   await phone.openTab('More');
+  await expect(phone.getControl('button', /^Your profile/)).toBeVisible();
   await captureScreen(phone, 'more');
   for (const [title, name] of [
     ['Sales tax', 'more-tax'],

@@ -10,7 +10,7 @@ import {
   discardProblem,
   listSyncProblems,
   reopenRejectedSale,
-  retryProblem,
+  retryRejectedChanges,
   type SyncProblem,
 } from './syncProblemRepository';
 
@@ -34,7 +34,7 @@ it('queues a rejected change again on retry', async () => {
   const phone = await createSyncedDevice();
   await addCustomer(phone, { email: 'invalid' });
   await phone.sync();
-  await phone.write(retryProblem, await getFirstProblem(phone));
+  await phone.write(retryRejectedChanges, await getFirstProblem(phone));
   expect(await phone.read(countChanges)).toEqual({ unsentCount: 1, problemCount: 0 });
 });
 

@@ -43,12 +43,15 @@ export async function listSyncProblems(
   return rows.map(({ change, serverRecord }) => ({ ...change, serverRecord }));
 }
 
-/** Queues the record's rejected changes again. */
-export async function retryProblem({ db }: Transaction, problem: SyncProblem): Promise<void> {
+/** Queues the rejected changes of `problem`'s record again, or those of every record. */
+export async function retryRejectedChanges(
+  { db }: Transaction,
+  problem?: SyncProblem,
+): Promise<void> {
   await db
     .update(pendingChanges)
     .set({ status: 'pending', errorCode: null, errorField: null })
-    .where(matchChanges(problem, 'rejected'));
+    .where(problem ? matchChanges(problem, 'rejected') : eq(pendingChanges.status, 'rejected'));
 }
 
 /** Restores the server's version after a rejection. A conflict only stops being listed. */

@@ -1,5 +1,5 @@
-import { createDeviceFakes } from '../../dev/fakes/deviceFakes';
-import type { FakeBackgroundTask } from '../../dev/fakes/fakeBackgroundTask';
+import { FakeBackgroundTask } from '../../dev/fakes/fakeBackgroundTask';
+import { FakeNotifications } from '../../dev/fakes/fakeNotifications';
 import { placeWebOrder, pullCompanyRecords } from '../../dev/testing/companyApi';
 import { addCustomer } from '../../dev/testing/factories';
 import { listRecords } from '../../dev/testing/inspection';
@@ -11,12 +11,10 @@ import { setUpBackgroundSync } from './backgroundSync';
 async function launchInBackground(phone: TestDevice): Promise<FakeBackgroundTask> {
   await phone.close();
   phone.accountManager = new AccountManager(phone.services);
-  const fakes = createDeviceFakes();
-  setUpBackgroundSync(
-    { ...phone.services, ...fakes, DatePicker: () => null, DocumentView: () => null },
-    phone.accountManager,
-  );
-  return fakes.backgroundTask;
+  const backgroundTask = new FakeBackgroundTask();
+  const services = { ...phone.services, backgroundTask, notifications: new FakeNotifications() };
+  setUpBackgroundSync(services, phone.accountManager);
+  return backgroundTask;
 }
 
 it('pushes unsent changes while the app is closed', async () => {

@@ -1,11 +1,13 @@
 import type { AccountManager } from '../account/accountManager';
-import type { DeviceServices } from '../device/deviceServices';
+import type { CoreServices, DeviceServices } from '../device/deviceServices';
 import { sendLowStockAlert } from '../notifications/lowStockAlert';
 import { refreshNotifications } from '../notifications/refreshNotifications';
 
+type BackgroundServices = CoreServices & Pick<DeviceServices, 'backgroundTask' | 'notifications'>;
+
 /** Defines the background task, and keeps it scheduled while an account is signed in. */
 export function setUpBackgroundSync(
-  services: DeviceServices,
+  services: BackgroundServices,
   accountManager: AccountManager,
 ): void {
   const { backgroundTask } = services;
@@ -19,7 +21,7 @@ export function setUpBackgroundSync(
 
 /** The system may have launched the app only for this task, so it opens the account itself. */
 async function runBackgroundSync(
-  services: DeviceServices,
+  services: BackgroundServices,
   accountManager: AccountManager,
 ): Promise<boolean> {
   await accountManager.restoreSession();

@@ -1,7 +1,7 @@
 """Finds the customer who placed a web order: by `remoteId`, then email, then phone."""
 
 from sqlalchemy import ColumnElement, Text
-from sqlmodel import Session, col, func, or_, select
+from sqlmodel import Session, cast, col, func, or_, select
 
 from dewbook.company.web_order_schemas import WebOrderCustomer
 from dewbook.core.phone_numbers import normalize_phone_number
@@ -35,7 +35,7 @@ def find_matching_customer_id(
     buyer_phone = normalize_phone_number(buyer.phone, phone_region) if buyer.phone else None
     if buyer_phone is None:
         return None
-    stored_digits = func.regexp_replace(col(CustomerRow.phones).cast(Text), r"\D", "", "g")
+    stored_digits = func.regexp_replace(cast(CustomerRow.phones, Text), r"\D", "", "g")
     candidates = query.where(stored_digits.contains(buyer_phone[-PHONE_SUFFIX_LENGTH:]))
     for customer_id, phones in session.exec(candidates):
         if any(normalize_phone_number(phone, phone_region) == buyer_phone for phone in phones):

@@ -74,7 +74,10 @@ class ServiceUnavailableError(ApiError):
 def convert_validation_errors(errors: Sequence[Mapping[str, Any]]) -> InvalidInputError:
     """Describe the first of Pydantic's `errors` without repeating the input value."""
     field = ".".join(str(part) for part in errors[0]["loc"])
-    return InvalidInputError(errors[0]["msg"], field=field or None)
+    # Pydantic's message for a pattern is the regular expression itself.
+    is_pattern_error = errors[0]["type"] == "string_pattern_mismatch"
+    message = "The value has an invalid format" if is_pattern_error else errors[0]["msg"]
+    return InvalidInputError(message, field=field or None)
 
 
 def create_error_response(error: ApiError) -> JSONResponse:

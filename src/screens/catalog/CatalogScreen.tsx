@@ -4,6 +4,7 @@ import { useCallback, useState } from 'react';
 import { Chip, ScrollRow } from '../../components/Chip';
 import { StackHeader } from '../../components/Headers';
 import { MessageView } from '../../components/MessageView';
+import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
@@ -58,6 +59,7 @@ export function CatalogScreen({ navigation, route }: StackScreenProps<'Catalog'>
               />
             ))}
           </ScrollRow>
+          <OfflineBanner />
         </>
       }
     >

@@ -6,6 +6,7 @@ import { useCallback } from 'react';
 import { Button } from '../../components/Button';
 import { StackHeader } from '../../components/Headers';
 import { MessageView } from '../../components/MessageView';
+import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { formatRelativeDate, toLocalDate } from '../../domain/dates';
@@ -35,7 +36,12 @@ export function MessageListScreen({ navigation }: StackScreenProps<'MessageList'
 
   return (
     <Screen
-      header={<StackHeader title="Group messages" />}
+      header={
+        <>
+          <StackHeader title="Group messages" />
+          <OfflineBanner />
+        </>
+      }
       footer={sends.query.data?.length === 0 ? null : composeButton}
     >
       <QueryList

@@ -90,18 +90,6 @@ function Menu({ profile, navigation }: MenuProps) {
           title="Reports"
           onPress={() => navigation.navigate('Reports')}
         />
-        <MenuRow
-          icon={Landmark}
-          title="Sales tax"
-          value={defaultTaxRatePpm === null ? 'Not set' : formatPercent(defaultTaxRatePpm)}
-          onPress={() => setOpenSheet('taxRate')}
-        />
-        <MenuRow
-          icon={BadgePercent}
-          title="Wholesale discount"
-          value={formatPercent(wholesaleDiscountPpm)}
-          onPress={() => setOpenSheet('wholesaleDiscount')}
-        />
       </RowGroup>
 
       <SectionTitle title="Spreadsheets" />
@@ -121,6 +109,18 @@ function Menu({ profile, navigation }: MenuProps) {
 
       <SectionTitle title="Settings" />
       <RowGroup>
+        <MenuRow
+          icon={Landmark}
+          title="Sales tax"
+          value={defaultTaxRatePpm === null ? 'Not set' : formatPercent(defaultTaxRatePpm)}
+          onPress={() => setOpenSheet('taxRate')}
+        />
+        <MenuRow
+          icon={BadgePercent}
+          title="Wholesale discount"
+          value={formatPercent(wholesaleDiscountPpm)}
+          onPress={() => setOpenSheet('wholesaleDiscount')}
+        />
         <MenuRow
           icon={Bell}
           title="Notifications"

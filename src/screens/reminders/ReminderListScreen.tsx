@@ -11,6 +11,7 @@ import { Chip, ScrollRow } from '../../components/Chip';
 import { StackHeader } from '../../components/Headers';
 import { IconButton } from '../../components/IconButton';
 import { MessageView } from '../../components/MessageView';
+import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryList } from '../../components/QueryList';
 import { IconTile, Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
@@ -104,6 +105,7 @@ export function ReminderListScreen({ navigation }: StackScreenProps<'ReminderLis
               />
             ))}
           </ScrollRow>
+          <OfflineBanner />
         </>
       }
     >

@@ -64,7 +64,7 @@ class ConsultantPage:
 
     def render_page(self, template_name: str, **values: object) -> HTMLResponse:
         """The template extends `consultant.html`."""
-        return render_template(template_name, page=self, **values)
+        return render_template(template_name, status_code=HTTPStatus.OK, page=self, **values)
 
     def redirect_to(self, path: str, *, notice: str, **query: str) -> RedirectResponse:
         """`path` is relative to the consultant's pages, such as `/customers`."""

@@ -73,6 +73,20 @@ it('removes a customer that the server never accepted after Discard', async () =
   expect(await listRecords(phone, 'customer')).toEqual([]);
 });
 
+it('delivers a change with Sync now once the server accepts it', async () => {
+  const phone = await createSyncedDevice();
+  await addCustomer(phone);
+  phone.network.interceptOnce('/sync/push', async () =>
+    Response.json({ results: [{ status: 'rejected', code: 'unknown_entity' }] }),
+  );
+  await phone.sync();
+  await openSyncStatus(phone);
+  await screen.findByText('1 change needs a look');
+  await pressButton('Sync now');
+  await screen.findByText('Sync finished');
+  expect((await pullCompanyRecords(phone.testAccount)).customer).toHaveLength(1);
+});
+
 it('reopens a rejected sale in the editor', async () => {
   const phone = await createSyncedDevice();
   await addRejectedSale(phone);

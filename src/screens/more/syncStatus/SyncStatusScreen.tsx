@@ -9,7 +9,8 @@ import { Text } from '../../../components/Text';
 import { useAccount } from '../../../hooks/appContext';
 import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
 import { usePagedQuery } from '../../../hooks/useLocalQuery';
-import { listSyncProblems } from '../../../storage/syncProblemRepository';
+import { useLocalWrite } from '../../../hooks/useLocalWrite';
+import { listSyncProblems, retryRejectedChanges } from '../../../storage/syncProblemRepository';
 import type { SyncOutcome } from '../../../sync/syncScheduler';
 import { ProblemCard } from './ProblemCard';
 import { SyncSummaryCard } from './SyncSummaryCard';
@@ -23,10 +24,17 @@ const OUTCOME_MESSAGES: Record<SyncOutcome, string> = {
 export function SyncStatusScreen() {
   const { sync } = useAccount();
   const showSnackbar = useSnackbar();
+  const writeLocally = useLocalWrite();
   const problems = usePagedQuery(listSyncProblems, {});
-  const [syncNow, isSyncing] = useExclusiveAction(async () =>
-    showSnackbar(OUTCOME_MESSAGES[await sync.syncNow()]),
-  );
+  const [syncNow, isSyncing] = useExclusiveAction(async () => {
+    let outcome = await sync.syncNow();
+    // The cause of a rejection may have been on the server, and be gone by now.
+    if (outcome === 'synced' && sync.status.getState().problemCount > 0) {
+      await writeLocally(retryRejectedChanges);
+      outcome = await sync.syncNow();
+    }
+    showSnackbar(OUTCOME_MESSAGES[outcome]);
+  });
   return (
     <Screen
       header={<StackHeader title="Sync status" />}

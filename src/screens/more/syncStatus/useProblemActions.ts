@@ -6,7 +6,7 @@ import {
   discardProblem,
   isRejectedSale,
   reopenRejectedSale,
-  retryProblem,
+  retryRejectedChanges,
   type SyncProblem,
 } from '../../../storage/syncProblemRepository';
 
@@ -83,7 +83,8 @@ export function useProblemActions(problem: SyncProblem): [ProblemAction, Problem
     ];
   }
   const openEditor = selectEditor();
-  const retryChange = () => writeLocally((transaction) => retryProblem(transaction, problem));
+  const retryChange = () =>
+    writeLocally((transaction) => retryRejectedChanges(transaction, problem));
   return [
     openEditor
       ? { label: 'Fix', onPress: openEditor }

@@ -6,6 +6,7 @@ import { Card } from '../../../components/Card';
 import { StackHeader } from '../../../components/Headers';
 import { IconButton } from '../../../components/IconButton';
 import { MessageView } from '../../../components/MessageView';
+import { OfflineBanner } from '../../../components/OfflineBanner';
 import { QueryList } from '../../../components/QueryList';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
@@ -74,7 +75,12 @@ export function BalanceListScreen({ navigation }: StackScreenProps<'BalanceList'
 
   return (
     <Screen
-      header={<StackHeader title="Owed to you" subtitle={summarizeBalances(query.data ?? [])} />}
+      header={
+        <>
+          <StackHeader title="Owed to you" subtitle={summarizeBalances(query.data ?? [])} />
+          <OfflineBanner />
+        </>
+      }
     >
       <QueryList
         source={{ query }}

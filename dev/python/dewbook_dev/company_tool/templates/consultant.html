@@ -1,9 +1,9 @@
 {% extends "base.html" %}
 
 {% block navigation %}
-<a class="person" href="{{ tool_path }}/" id="consultant" data-cursor="{{ page.consultant.cursor }}" data-cursor-url="{{ page.base_url }}/cursor">
+<a class="person" href="{{ tool_path }}/" title="Switch consultant" id="consultant" data-cursor="{{ page.consultant.cursor }}" data-cursor-url="{{ page.base_url }}/cursor">
   <span class="avatar" aria-hidden="true">{{ page.consultant.displayName | format_initials }}</span>
-  <span><strong>{{ page.consultant.displayName }}</strong><small>{{ page.consultant.companyAccountId }} · Switch</small></span>
+  <span><strong>{{ page.consultant.displayName }}</strong><small>{{ page.consultant.companyAccountId }}</small></span>
 </a>
 <nav aria-label="Sections">
   {% for label, segment in page.request.app.state.sections %}
