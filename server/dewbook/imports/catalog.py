@@ -1,5 +1,6 @@
 """Reads a spreadsheet of the company's products, and stores them."""
 
+import unicodedata
 from collections.abc import Callable
 from dataclasses import dataclass
 
@@ -72,9 +73,13 @@ def read_catalog(content: bytes) -> CatalogSpreadsheet:
             )
 
     products_by_sku: dict[str, Product] = {}
+    categories_by_key: dict[str, str] = {}
 
     def add_product(record: Record) -> None:
         product = _parse_product(record)
+        # "Lips", "LIPS" and "Lips." are one category, spelled as in its first row.
+        category_key = unicodedata.normalize("NFKC", product.category).casefold().rstrip(".")
+        product.category = categories_by_key.setdefault(category_key, product.category)
         if products_by_sku.setdefault(product.sku, product) != product:
             raise CellError("conflicting_row", "sku", product.sku)
 

@@ -12,7 +12,7 @@ TRUE_WORDS = {"yes", "y", "true", "t", "1", "x", "on", "✓", "active"}
 FALSE_WORDS = {"no", "n", "false", "f", "0", "off", "inactive", "discontinued"}
 
 SCIENTIFIC_NUMBER = re.compile(r"(\d)(?:[.,](\d+))?e\+?(\d\d?)", re.IGNORECASE)
-WHOLE_NUMBER = re.compile(r"(\d+|[1-9]\d{0,2}(?:,\d{3})+)(?:[.,]0{1,2})?")
+WHOLE_NUMBER = re.compile(r"(\d+|[1-9]\d{0,2}(?:[,\xa0\u202f]\d{3})+)(?:[.,]0{1,2})?")
 NUMBER_UNITS = re.compile(r"^(?:us\$|\$|usd)|(?:\$|usd|pcs?|pieces?|units?|ea|each)\.?$|[\s']")
 AMBIGUOUS_NUMBER = re.compile(r"[1-9]\d{0,2}\.\d{3}")
 DECIMAL_POINT_NUMBER = re.compile(r"(?:\d+|[1-9]\d{0,2}(?:,\d{3})+)(?:\.\d*)?|\.\d+")
@@ -31,10 +31,8 @@ def check_length(text: str, max_length: int) -> str:
 
 
 def parse_line(text: str, max_length: int = limits.MAX_NAME_LENGTH) -> str:
-    """Replace the line breaks and tabs of a single-line value with spaces."""
-    return check_length(
-        " ".join(filter(None, map(str.strip, re.split(r"[\n\t]", text)))), max_length
-    )
+    """Replace the line breaks, tabs and no-break spaces of a single-line value with spaces."""
+    return check_length(re.sub(r"[\n\t\xa0\u202f]+", " ", text), max_length)
 
 
 def parse_short_text(text: str) -> str:
@@ -49,7 +47,7 @@ def restore_digits(text: str) -> str:
             raise CellError("rounded_number")
         return digits
     whole = WHOLE_NUMBER.fullmatch(text)
-    return unicodedata.normalize("NFKC", whole[1]).replace(",", "") if whole else text
+    return re.sub(r"\D", "", unicodedata.normalize("NFKC", whole[1])) if whole else text
 
 
 def parse_sku(text: str) -> str | None:
@@ -85,7 +83,9 @@ def _parse_scaled_number(text: str, *, scale: int, maximum: int) -> int | None:
     number_text = NUMBER_UNITS.sub("", unicodedata.normalize("NFKC", text).lower())
     if AMBIGUOUS_NUMBER.fullmatch(number_text):
         raise CellError("ambiguous_number")
-    if DECIMAL_POINT_NUMBER.fullmatch(number_text):
+    if SCIENTIFIC_NUMBER.fullmatch(number_text):
+        value = Decimal(number_text.replace(",", ".")) * scale
+    elif DECIMAL_POINT_NUMBER.fullmatch(number_text):
         value = Decimal(number_text.replace(",", "")) * scale
     elif DECIMAL_COMMA_NUMBER.fullmatch(number_text):
         value = Decimal(number_text.replace(".", "").replace(",", ".")) * scale

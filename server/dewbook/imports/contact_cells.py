@@ -85,7 +85,7 @@ def parse_notes(text: str) -> list[ImportedNote]:
 
 
 def _parse_phone(text: str) -> str:
-    phone = restore_digits(unicodedata.normalize("NFKC", parse_line(text, limits.MAX_PHONE_LENGTH)))
+    phone = parse_line(unicodedata.normalize("NFKC", restore_digits(text)), limits.MAX_PHONE_LENGTH)
     if not any(map(str.isdigit, phone)):
         raise CellError("invalid_value")
     # A spreadsheet drops the "+" of an international number that it stores as a number.

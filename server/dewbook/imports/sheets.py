@@ -9,6 +9,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from functools import partial
 from io import BytesIO, StringIO
+from itertools import islice
 from typing import Any
 from zipfile import ZipFile
 
@@ -63,7 +64,8 @@ def open_sheets(content: bytes) -> list[Sheet]:
         )
     if content.startswith(ZIP_SIGNATURE):
         return _open_worksheets(content)
-    match = from_bytes(content, cp_isolation=ENCODINGS).best()
+    # The default `threshold` rejects valid text with much punctuation, as a table has.
+    match = from_bytes(content, cp_isolation=ENCODINGS, threshold=1.0).best()
     if match is None:
         raise SpreadsheetError("The file is neither an .xlsx workbook nor CSV text")
     return [
@@ -131,8 +133,6 @@ def _iterate_worksheet_rows(worksheet: Any) -> Iterator[Row]:
         ):
             if any(cell.value is not None for cell in cells):
                 yield _build_row(row_number, map(_format_cell, cells))
-    except SpreadsheetError:
-        raise
     except Exception as error:
         raise SpreadsheetError(f"The sheet {worksheet.title!r} is damaged") from error
 
@@ -153,13 +153,13 @@ def _format_cell(cell: Any) -> str:
 
 
 def _build_row(row_number: int, texts: Iterable[str]) -> Row:
-    cells = [_clean_text(text) if text else "" for text in texts]
-    if any(cells[MAX_IMPORT_COLUMN_COUNT:]):
-        raise SpreadsheetError(
-            f"Row {row_number} exceeds the limit of {MAX_IMPORT_COLUMN_COUNT} columns",
-            code="too_many_columns",
-        )
-    return Row(row_number, cells[:MAX_IMPORT_COLUMN_COUNT])
+    """Past the column limit only the first value is kept, which is enough to refuse the file."""
+    remaining_texts = iter(texts)
+    cells = [
+        *islice(remaining_texts, MAX_IMPORT_COLUMN_COUNT),
+        *islice(filter(None, remaining_texts), 1),
+    ]
+    return Row(row_number, [text and _clean_text(text) for text in cells])
 
 
 def _clean_text(text: str) -> str:

@@ -6,13 +6,14 @@ from contextlib import suppress
 from dataclasses import dataclass
 from itertools import islice
 
-from dewbook.core.limits import MAX_IMPORT_ROW_COUNT
+from dewbook.core.limits import MAX_IMPORT_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT
 from dewbook.imports.errors import SpreadsheetError
 from dewbook.imports.headers import HeaderVocabulary
 from dewbook.imports.sheets import Row, Sheet, open_sheets
 
 MAX_HEADER_ROW_INDEX = 30
 TOTAL_LABEL = re.compile(r"(grand |sub ?)?totals?:?", re.IGNORECASE)
+AMOUNT = re.compile(r"[-$\d.,\s]+(?: [a-z]+)?")
 DATA_CHARACTERS = re.compile(r"@|\d{2}")
 WORD_CHARACTER = re.compile(r"[^\W_]")
 
@@ -26,13 +27,6 @@ class Table:
 
 def read_table(content: bytes, vocabulary: HeaderVocabulary) -> Table:
     """The header is the row, among the first of each sheet, that names the most known fields."""
-
-    def score_header(candidate: tuple[Sheet, Row]) -> tuple[int, int]:
-        cells = candidate[1].cells
-        match_count = vocabulary.count_matches(cells)
-        # Equal matches prefer the earlier row, since data can contain a header's word.
-        return match_count, min(sum(map(bool, cells)), 2)
-
     sheets = open_sheets(content)
     candidates = [(sheet, row) for sheet in sheets for row in _read_first_rows(sheet)]
     if not candidates:
@@ -40,7 +34,7 @@ def read_table(content: bytes, vocabulary: HeaderVocabulary) -> Table:
         for sheet in sheets:
             next(sheet.iterate_rows(), None)
         raise _create_empty_file_error()
-    sheet, first_row = max(candidates, key=score_header)
+    sheet, first_row = max(candidates, key=lambda candidate: _score_header(candidate[1], vocabulary))
     has_header = vocabulary.count_matches(first_row.cells) > 0 or not any(
         DATA_CHARACTERS.search(cell) for cell in first_row.cells
     )
@@ -51,12 +45,25 @@ def read_table(content: bytes, vocabulary: HeaderVocabulary) -> Table:
         raise SpreadsheetError(
             f"The file exceeds the limit of {MAX_IMPORT_ROW_COUNT:,} rows", code="too_many_rows"
         )
+    if any(len(row.cells) > MAX_IMPORT_COLUMN_COUNT for row in [first_row, *rows]):
+        raise SpreadsheetError(
+            f"The file exceeds the limit of {MAX_IMPORT_COLUMN_COUNT} columns", code="too_many_columns"
+        )
 
     headers = first_row.cells if has_header else []
     # In delimited text, cells beyond the header mean that a value contains the delimiter.
     if not (has_header and sheet.is_delimited):
         headers = headers + [""] * (max(len(row.cells) for row in rows) - len(headers))
     return Table(sheet.name, headers, rows)
+
+
+def _score_header(row: Row, vocabulary: HeaderVocabulary) -> tuple[int, bool]:
+    """Without known headers, the first row with several values outranks a title."""
+    value_count = sum(map(bool, row.cells))
+    match_count = vocabulary.count_matches(row.cells)
+    # One known word among other values can be data, such as the tag "Customer".
+    is_coincidence = match_count == 1 and value_count > 1
+    return 0 if is_coincidence else match_count, value_count > 1
 
 
 def _read_first_rows(sheet: Sheet) -> list[Row]:
@@ -71,9 +78,13 @@ def _read_first_rows(sheet: Sheet) -> list[Row]:
 def _iterate_data_rows(sheet: Sheet, first_row: Row, has_header: bool) -> Iterator[Row]:
     for row in filter(_has_content, sheet.iterate_rows()):
         is_header = has_header and row.cells == first_row.cells
-        is_total = TOTAL_LABEL.fullmatch(next(filter(None, row.cells)))
-        if row.number >= first_row.number and not is_header and not is_total:
+        if row.number >= first_row.number and not is_header and not _is_total(row):
             yield row
+
+
+def _is_total(row: Row) -> bool:
+    label, *values = filter(None, row.cells)
+    return bool(TOTAL_LABEL.fullmatch(label)) and all(map(AMOUNT.fullmatch, values))
 
 
 def _has_content(row: Row) -> bool:

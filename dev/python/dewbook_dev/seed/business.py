@@ -10,6 +10,7 @@ from dewbook_dev.seed.incoming_shipment import seed_incoming_shipment
 from dewbook_dev.seed.inventory import seed_inventory
 from dewbook_dev.seed.messages import seed_messages
 from dewbook_dev.seed.planning import seed_planning
+from dewbook_dev.seed.stock_use import seed_stock_use
 from dewbook_dev.seed.tickets import TAX_RATE_PPM, seed_tickets
 
 
@@ -24,6 +25,7 @@ def seed_business(unit: UnitOfWork, dataset: DatasetName, seed: int) -> None:
     tickets = seed_tickets(context, customers, products)
     seed_inventory(context, products, tickets)
     seed_planning(context, customers, tickets)
+    seed_stock_use(context, products)
     seed_incoming_shipment(unit, products)
     seed_messages(context, customers)
 

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Package from 'lucide-react-native/icons/package';
 import { useState } from 'react';
 
 import { Button } from '../../../components/Button';
 import { TextField } from '../../../components/form/TextField';
 import { StackHeader } from '../../../components/Headers';
+import { IconButton } from '../../../components/IconButton';
 import { MessageView } from '../../../components/MessageView';
 import { QueryList } from '../../../components/QueryList';
 import { QueryScreen } from '../../../components/QueryScreen';
@@ -75,6 +77,7 @@ function CountView({ initialScope }: { initialScope: InventoryScope }) {
       header={
         <>
           <StackHeader title="Count stock" subtitle={subtitle}>
+            <IconButton icon={FileSpreadsheet} label="Import from a spreadsheet" onPress={() => navigation.navigate('SpreadsheetImport', { kind: 'stock' })} />
             <Button label="Done" variant="tonal" isCompact onPress={finishCount} />
           </StackHeader>
           <SearchField

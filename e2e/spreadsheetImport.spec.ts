@@ -1,0 +1,17 @@
+import { generateCustomerCsv } from '../dev/testing/spreadsheets';
+import { createTestAccount } from '../dev/testing/testAccount';
+import { expect, test } from './support/phone';
+import { chooseCsvFile } from './support/spreadsheet';
+
+test('a 5,000-row import shows its progress', async ({ installApp }) => {
+  const phone = await installApp(await createTestAccount());
+  await phone.signIn();
+  await phone.openTab('More');
+  await phone.tapButton(/^Import customers/);
+  await chooseCsvFile(phone, generateCustomerCsv(5000));
+  await phone.tapButton('Continue');
+  await phone.tapButton('Import 5,000 customers');
+
+  await phone.page.waitForFunction(() => /[1-9][\d,]+ of 5,000 customers/.test(document.body.innerText));
+  await expect(phone.getText('5,000 customers imported')).toBeVisible({ timeout: 60_000 });
+});
