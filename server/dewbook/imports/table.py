@@ -34,7 +34,9 @@ def read_table(content: bytes, vocabulary: HeaderVocabulary) -> Table:
         for sheet in sheets:
             next(sheet.iterate_rows(), None)
         raise _create_empty_file_error()
-    sheet, first_row = max(candidates, key=lambda candidate: _score_header(candidate[1], vocabulary))
+    sheet, first_row = max(
+        candidates, key=lambda candidate: _score_header(candidate[1], vocabulary)
+    )
     has_header = vocabulary.count_matches(first_row.cells) > 0 or not any(
         DATA_CHARACTERS.search(cell) for cell in first_row.cells
     )
@@ -47,7 +49,8 @@ def read_table(content: bytes, vocabulary: HeaderVocabulary) -> Table:
         )
     if any(len(row.cells) > MAX_IMPORT_COLUMN_COUNT for row in [first_row, *rows]):
         raise SpreadsheetError(
-            f"The file exceeds the limit of {MAX_IMPORT_COLUMN_COUNT} columns", code="too_many_columns"
+            f"The file exceeds the limit of {MAX_IMPORT_COLUMN_COUNT} columns",
+            code="too_many_columns",
         )
 
     headers = first_row.cells if has_header else []

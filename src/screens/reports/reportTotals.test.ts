@@ -46,7 +46,7 @@ const ticketArbitrary = fc.record({
 async function createDeviceWithTickets(): Promise<TestDevice> {
   const device = await createSyncedDevice();
   const customerIds = await Promise.all(Array.from({ length: 5 }, () => addCustomer(device)));
-  for (const plan of fc.sample(ticketArbitrary, { seed: SEED, numRuns: 150 })) {
+  for (const plan of await fc.sample(ticketArbitrary, { seed: SEED, numRuns: 150 })) {
     device.setClock(new Date(parseLocalDate(plan.saleDate).setHours(plan.hour, 30)));
     const customerId = customerIds[plan.customerIndex];
     const { id: ticketId } = await addDraft(device, { customerId, ...plan.options });
