@@ -12,6 +12,8 @@ test('a 5,000-row import shows its progress', async ({ installApp }) => {
   await phone.tapButton('Continue');
   await phone.tapButton('Import 5,000 customers');
 
-  await phone.page.waitForFunction(() => /[1-9][\d,]+ of 5,000 customers/.test(document.body.innerText));
+  await phone.page.waitForFunction(() =>
+    /[1-9][\d,]+ of 5,000 customers/.test(document.body.innerText),
+  );
   await expect(phone.getText('5,000 customers imported')).toBeVisible({ timeout: 60_000 });
 });

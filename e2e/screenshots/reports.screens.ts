@@ -25,7 +25,10 @@ test('reports and export', async ({ installApp }) => {
   await captureScreen(phone, 'reports-stock-use');
   await phone.tapButton('Back');
   await phone.tapControl('radio', 'Year');
-  await phone.getControl('button', /^20\d\d: /).last().click();
+  await phone
+    .getControl('button', /^20\d\d: /)
+    .last()
+    .click();
   await captureScreen(phone, 'reports-year');
   await phone.tapButton('See all');
   await captureScreen(phone, 'reports-best-sellers');
@@ -76,4 +79,15 @@ test('a stock import, and an import offline', async ({ installApp }) => {
   await chooseCsvFile(phone, 'Item #,Qty,Min\n10100,4,2\n10127,12,\n777,1,', 'Stock.csv');
   await phone.tapButton('Continue');
   await captureScreen(phone, 'import-stock');
+});
+
+test('an import in progress', async ({ installApp }) => {
+  const phone = await installApp(await createTestAccount());
+  await phone.signIn();
+  await phone.openTab('More');
+  await phone.tapButton(/^Import customers/);
+  await chooseCsvFile(phone, generateCustomerCsv(20_000));
+  await phone.tapButton('Continue');
+  await phone.tapButton('Import 20,000 customers');
+  await captureScreen(phone, 'import-progress');
 });

@@ -16,7 +16,7 @@ PHONE_SEPARATOR = re.compile(r"[;\n]|:::| or |(?<=\d{4})[,/] ?(?=[(+]|\d{3}\D?\d
 MAX_NATIONAL_PHONE_LENGTH = 10
 EMAIL = re.compile(limits.EMAIL_PATTERN)
 NAMED_EMAIL = re.compile(r"[^<>]*<([^<>]+)>")
-TAG = re.compile(r'\s*"((?:[^"]|"")+)"|([^,;\n]+)')
+TAG = re.compile(r' ?"((?:[^"]|"")+)"|([^,;\n]+)')
 # The export starts each note with its timestamp, and indents a note's own lines of that form.
 NOTE_START = re.compile(r"^\[(\d{4}-\d\d-\d\dT[\d:.]+Z)\] ", re.MULTILINE)
 NOTE_START_ESCAPE = re.compile(r"(?<=\n) (?= *\[\d{4}-)")

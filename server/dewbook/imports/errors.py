@@ -1,4 +1,5 @@
 from dewbook.core.errors import InvalidInputError
+from dewbook.core.limits import MAX_IMPORT_ROW_COUNT
 from dewbook.imports.schemas import ProblemCode
 
 
@@ -6,6 +7,13 @@ class SpreadsheetError(InvalidInputError):
     """The file as a whole cannot be read."""
 
     code = "unreadable_file"
+
+
+class RowLimitError(SpreadsheetError):
+    code = "too_many_rows"
+
+    def __init__(self) -> None:
+        super().__init__(f"The file exceeds the limit of {MAX_IMPORT_ROW_COUNT:,} rows")
 
 
 class CellError(ValueError):

@@ -17,7 +17,7 @@ from charset_normalizer import from_bytes
 from openpyxl import load_workbook
 
 from dewbook.core.limits import MAX_IMPORT_BYTES, MAX_IMPORT_COLUMN_COUNT
-from dewbook.imports.errors import SpreadsheetError
+from dewbook.imports.errors import RowLimitError, SpreadsheetError
 
 ZIP_SIGNATURE = b"PK\x03\x04"
 # An .xls file, or an encrypted .xlsx file.
@@ -89,6 +89,8 @@ def _iterate_text_rows(text: str, delimiter: str) -> Iterator[Row]:
     row_number = 0
     try:
         for row_number, cells in enumerate(reader, start=1):
+            if row_number > MAX_WORKSHEET_ROW_NUMBER:
+                raise RowLimitError
             if any(cells):
                 yield _build_row(row_number, cells)
     except csv.Error as error:

@@ -7,11 +7,13 @@ from dataclasses import dataclass
 from itertools import islice
 
 from dewbook.core.limits import MAX_IMPORT_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT
-from dewbook.imports.errors import SpreadsheetError
+from dewbook.imports.errors import RowLimitError, SpreadsheetError
 from dewbook.imports.headers import HeaderVocabulary
 from dewbook.imports.sheets import Row, Sheet, open_sheets
 
 MAX_HEADER_ROW_INDEX = 30
+# Skipped rows count here, so that a file of nothing else is also refused quickly.
+MAX_SCANNED_ROW_COUNT = 3 * MAX_IMPORT_ROW_COUNT
 TOTAL_LABEL = re.compile(r"(grand |sub ?)?totals?:?", re.IGNORECASE)
 AMOUNT = re.compile(r"[-$\d.,\s]+(?: [a-z]+)?")
 DATA_CHARACTERS = re.compile(r"@|\d{2}")
@@ -44,9 +46,7 @@ def read_table(content: bytes, vocabulary: HeaderVocabulary) -> Table:
     if not rows:
         raise _create_empty_file_error()
     if len(rows) > MAX_IMPORT_ROW_COUNT:
-        raise SpreadsheetError(
-            f"The file exceeds the limit of {MAX_IMPORT_ROW_COUNT:,} rows", code="too_many_rows"
-        )
+        raise RowLimitError
     if any(len(row.cells) > MAX_IMPORT_COLUMN_COUNT for row in [first_row, *rows]):
         raise SpreadsheetError(
             f"The file exceeds the limit of {MAX_IMPORT_COLUMN_COUNT} columns",
@@ -73,15 +73,18 @@ def _read_first_rows(sheet: Sheet) -> list[Row]:
     """Stop at an error, which is expected when `sheet` uses the wrong delimiter."""
     rows = []
     with suppress(SpreadsheetError):
-        for row in islice(filter(_has_content, sheet.iterate_rows()), MAX_HEADER_ROW_INDEX):
+        for row in filter(_has_content, islice(sheet.iterate_rows(), MAX_HEADER_ROW_INDEX)):
             rows.append(row)
     return rows
 
 
 def _iterate_data_rows(sheet: Sheet, first_row: Row, has_header: bool) -> Iterator[Row]:
-    for row in filter(_has_content, sheet.iterate_rows()):
+    for row_index, row in enumerate(sheet.iterate_rows()):
+        if row_index > MAX_SCANNED_ROW_COUNT:
+            raise RowLimitError
         is_header = has_header and row.cells == first_row.cells
-        if row.number >= first_row.number and not is_header and not _is_total(row):
+        is_data = _has_content(row) and not is_header and not _is_total(row)
+        if is_data and row.number >= first_row.number:
             yield row
 
 

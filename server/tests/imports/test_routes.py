@@ -74,6 +74,7 @@ def test_workbook_that_expands_past_the_limit_is_refused(device):
 @pytest.mark.parametrize(
     ("content", "expected_code"),
     [
+        pytest.param(b"Name\nAna\n" + b"-\n" * 70_000, "too_many_rows", id="rulers"),
         pytest.param(b"", "empty_file", id="empty"),
         pytest.param(b"Name,Phone\n", "empty_file", id="header_only"),
         pytest.param(b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1", "unsupported_format", id="xls"),

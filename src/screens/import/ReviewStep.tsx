@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Columns3 from 'lucide-react-native/icons/columns-3';
@@ -60,6 +60,8 @@ export function ReviewStep<Row, Value>({
     outcomes?.filter((outcome) => outcome.status === rowStatus).length ?? 0;
   const newCount = countRows('new');
   const invalidCount = countRows('invalid');
+  // Back returns to the previous step, which keeps her column choices.
+  usePreventRemove(newCount > 0, onChangeColumns);
 
   const header = (
     <>

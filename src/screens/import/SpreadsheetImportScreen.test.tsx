@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import type { DeviceFakes } from '../../../dev/fakes/deviceFakes';
 import { listRecords } from '../../../dev/testing/inspection';
 import {
   openTab,
@@ -10,7 +11,6 @@ import {
 } from '../../../dev/testing/renderApp';
 import { encodeText } from '../../../dev/testing/spreadsheets';
 import { createSyncedDevice, type TestDevice } from '../../../dev/testing/testDevice';
-import type { DeviceFakes } from '../../../dev/fakes/deviceFakes';
 
 let phone: TestDevice;
 let fakes: DeviceFakes;
@@ -58,6 +58,16 @@ it('shows an invalid row with its number and reason', async () => {
   await pressControl('radio', '1 invalid');
   expect(await screen.findByText('Email “maria@” is not valid')).toBeOnTheScreen();
   expect(screen.getByText('Row 2')).toBeOnTheScreen();
+});
+
+it('returns from the review to her column choices', async () => {
+  await chooseFile('Name,Scent\nMaria,Rose');
+  await pressButton('Scent: Leave out');
+  await pressControl('checkbox', 'Notes');
+  await pressButton('Continue');
+  await screen.findByRole('button', { name: 'Import 1 customer' });
+  await pressButton('Back');
+  expect(await screen.findByRole('button', { name: 'Scent: Notes' })).toBeOnTheScreen();
 });
 
 it('says that importing needs a connection', async () => {

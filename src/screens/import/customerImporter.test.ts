@@ -84,7 +84,9 @@ it('runs as many statements for 400 rows as for 4', async () => {
     const csv = generateCustomerCsv(rowCount);
     return (await recordStatements(device, () => importCsv(device, CUSTOMER_IMPORTER, csv))).length;
   };
-  expect(await countStatements(await createSyncedDevice(), 400)).toBe(await countStatements(phone, 4));
+  expect(await countStatements(await createSyncedDevice(), 400)).toBe(
+    await countStatements(phone, 4),
+  );
 });
 
 it('imports the export of a whole book without loss', async () => {

@@ -69,8 +69,6 @@ export async function importRows<Row, Value>(
   const values = (await importer.planRows(transaction, rows)).flatMap(({ value }) => value ?? []);
   for (let savedCount = 0; savedCount < values.length; savedCount += BATCH_SIZE) {
     onProgress?.({ savedCount, totalCount: values.length });
-    // A timer lets React draw the progress between batches.
-    await new Promise((resolve) => setTimeout(resolve));
     await importer.saveValues(transaction, values.slice(savedCount, savedCount + BATCH_SIZE));
   }
   return values.length;

@@ -101,7 +101,8 @@ it('equals the sums over the completed tickets', async () => {
     );
     const lines = sales.flatMap((ticket) => ticket.lines);
     const discountCents = sumValues(sales, (ticket) => ticket.discountCents);
-    const salesCents = sumValues(lines, (line) => line.quantity * line.unitPriceCents) - discountCents;
+    const salesCents =
+      sumValues(lines, (line) => line.quantity * line.unitPriceCents) - discountCents;
     expect((await loadRangeReport(range)).totals).toMatchObject({
       ticketCount: sales.length,
       salesCents,

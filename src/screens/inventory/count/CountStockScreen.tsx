@@ -77,7 +77,11 @@ function CountView({ initialScope }: { initialScope: InventoryScope }) {
       header={
         <>
           <StackHeader title="Count stock" subtitle={subtitle}>
-            <IconButton icon={FileSpreadsheet} label="Import from a spreadsheet" onPress={() => navigation.navigate('SpreadsheetImport', { kind: 'stock' })} />
+            <IconButton
+              icon={FileSpreadsheet}
+              label="Import from a spreadsheet"
+              onPress={() => navigation.navigate('SpreadsheetImport', { kind: 'stock' })}
+            />
             <Button label="Done" variant="tonal" isCompact onPress={finishCount} />
           </StackHeader>
           <SearchField
