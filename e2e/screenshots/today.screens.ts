@@ -1,4 +1,7 @@
+import { addRejectedDelivery } from '../../dev/testing/deliveryOrders';
 import { createTestAccount } from '../../dev/testing/testAccount';
+import { createSyncedDevice, disposeTestDevices } from '../../dev/testing/testDevice';
+import { createReminder } from '../../src/storage/reminderRepository';
 import { expect, type Phone, test } from '../support/phone';
 import { captureScreen } from '../support/screenshot';
 
@@ -46,6 +49,7 @@ test('Today with a full day', async ({ installApp }) => {
   for (const name of [/^Call Maria/, /^Confirm Friday/, /^Book two/, /^Place my/]) {
     await phone.tapControl('checkbox', name);
   }
+  await expect(phone.getText(/^You finished today's list/)).toBeVisible({ timeout: 60_000 });
   await captureScreen(phone, 'celebration');
   await phone.tapButton('Back to Today');
   await captureScreen(phone, 'today-finished');
@@ -61,7 +65,7 @@ test('Today on a new account', async ({ installApp }) => {
   await captureScreen(phone, 'reminders-empty');
   await phone.tapButton('Back');
 
-  await phone.tapButton('Add your six most important things');
+  await phone.tapButton("Start today's list");
   await phone.tapButton('Save list');
   await captureScreen(phone, 'six-things-editor-error');
   for (let itemCount = 1; itemCount <= SHORT_TEXTS.length; itemCount += 1) {
@@ -73,6 +77,22 @@ test('Today on a new account', async ({ installApp }) => {
   await phone.tapControl('checkbox', /^Confirm Friday/);
   await scrollTo(phone, 'Six most important things');
   await captureScreen(phone, 'six-things-long');
+});
+
+test('Today with a rejected delivery and an overdue reminder', async ({ installApp }) => {
+  const device = await createSyncedDevice();
+  const dueAt = new Date(Date.now() - 3 * 86_400_000).toISOString();
+  await device.write(createReminder, { title: 'Order more gift bags', dueAt });
+  await addRejectedDelivery(device, 'The carrier could not find this address.');
+  await disposeTestDevices();
+  const phone = await installApp(device.testAccount);
+  await phone.signIn();
+  await phone.tapButton('Hide');
+  await expect(phone.getText('First steps')).toBeHidden();
+  await captureScreen(phone, 'today-attention');
+  await phone.tapButton('All reminders');
+  await expect(phone.getText('Overdue 1')).toBeVisible();
+  await captureScreen(phone, 'reminders-overdue');
 });
 
 test('notification settings', async ({ installApp }) => {

@@ -1,6 +1,4 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-
-import { addLocalDays, parseLocalDate } from './dates';
+import { millisecondsInDay } from 'date-fns/constants';
 
 /** Only purchases this recent count, so the cost does not grow with her history. */
 export const REORDER_HISTORY_DAYS = 365;
@@ -23,7 +21,7 @@ export interface ReorderSuggestion {
   intervalDays: number;
   lastPurchaseDate: string;
   purchaseCount: number;
-  dueDate: string;
+  overdueDays: number;
   dismissedOn: string | null;
 }
 
@@ -37,13 +35,10 @@ export function pickReorderSuggestions(
 ): ReorderSuggestion[] {
   const candidates = histories
     .flatMap((history) => buildSuggestion(history, today) ?? [])
-    .filter(
-      ({ dismissedOn, dueDate }) => !dismissedOn || dismissedOn >= today || dismissedOn < dueDate,
-    )
+    .filter((suggestion) => !wasDismissedEarlier(suggestion, today))
     .sort(
       (left, right) =>
-        right.purchaseCount - left.purchaseCount ||
-        Date.parse(right.dueDate) - Date.parse(left.dueDate),
+        right.purchaseCount - left.purchaseCount || left.overdueDays - right.overdueDays,
     );
   const picks = new Map<string, ReorderSuggestion>();
   for (const candidate of candidates) {
@@ -51,6 +46,18 @@ export function pickReorderSuggestions(
     if (!picks.has(candidate.customerId)) picks.set(candidate.customerId, candidate);
   }
   return [...picks.values()].filter(({ dismissedOn }) => !dismissedOn || dismissedOn < today);
+}
+
+/** True when it was already due at a dismissal before today. */
+function wasDismissedEarlier(
+  { dismissedOn, overdueDays }: ReorderSuggestion,
+  today: string,
+): boolean {
+  return (
+    dismissedOn !== null &&
+    dismissedOn < today &&
+    countDaysBetween(dismissedOn, today) <= overdueDays
+  );
 }
 
 /** A product is due from one median interval after its last purchase until two have passed. */
@@ -67,12 +74,13 @@ function buildSuggestion(
   const elapsedDays = countDaysBetween(lastPurchaseDate, today);
   const isDue = elapsedDays >= intervalDays && elapsedDays <= 2 * intervalDays;
   if (intervalDays < MIN_INTERVAL_DAYS || !isDue) return null;
-  const dueDate = addLocalDays(lastPurchaseDate, intervalDays);
-  return { ...history, intervalDays, lastPurchaseDate, purchaseCount: dates.length, dueDate };
+  const overdueDays = elapsedDays - intervalDays;
+  return { ...history, intervalDays, lastPurchaseDate, purchaseCount: dates.length, overdueDays };
 }
 
+/** `Date.parse` reads a date as UTC, where all days are equally long. It is faster than date-fns. */
 function countDaysBetween(startDate: string, endDate: string): number {
-  return differenceInCalendarDays(parseLocalDate(endDate), parseLocalDate(startDate));
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
 function getMedian(values: number[]): number {

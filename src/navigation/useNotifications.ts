@@ -1,9 +1,9 @@
 import { type NavigationContainerRef, StackActions } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
+import { AppState } from 'react-native';
 
 import type { NotificationTarget } from '../device/notifications';
 import { useAccount, useAccountManager, useServices } from '../hooks/appContext';
-import { useForeground } from '../hooks/useForeground';
 import { useToday } from '../hooks/useToday';
 import { NotificationWatcher } from '../notifications/notificationWatcher';
 import { WEB_ORDER_LIST } from '../screens/today/today.model';
@@ -18,7 +18,10 @@ export function useNotificationSchedule(): void {
   const { database } = useAccount();
   const services = useServices();
   const accountManager = useAccountManager();
-  const watcher = useMemo(() => new NotificationWatcher(database, services), [database, services]);
+  const watcher = useMemo(
+    () => new NotificationWatcher(database, services, () => AppState.currentState !== 'background'),
+    [database, services],
+  );
 
   useEffect(() => {
     watcher.start();
@@ -34,8 +37,14 @@ export function useNotificationSchedule(): void {
 
   const today = useToday();
   useEffect(() => watcher.refresh(), [watcher, today]);
-  // The time zone and the permission change outside the app.
-  useForeground(() => watcher.refresh());
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      // The time zone and the permission change while the app is not active.
+      if (state === 'active') watcher.refresh();
+      else watcher.flush();
+    });
+    return () => subscription.remove();
+  }, [watcher]);
 }
 
 /** Opens the target of each tapped notification. `navigation` is null until it is ready. */

@@ -1,4 +1,5 @@
 import { getTableName } from 'drizzle-orm';
+import debounce from 'lodash.debounce';
 
 import { TaskQueue } from '../domain/taskQueue';
 import type { Database } from '../storage/database';
@@ -6,51 +7,74 @@ import { customers } from '../storage/schema/customers';
 import { reminders } from '../storage/schema/planning';
 import { profiles } from '../storage/schema/profile';
 import { tickets } from '../storage/schema/tickets';
-import { type NotificationServices, refreshNotifications } from './refreshNotifications';
+import {
+  announceWebOrders,
+  type NotificationServices,
+  refreshNotifications,
+  updateSchedule,
+} from './refreshNotifications';
 
-/** Collects the pages of a pull, or a burst of edits, into one refresh. */
+/** Collects the pages of a pull, or a burst of edits, into one update. */
 const COMMIT_DELAY_MS = 1_000;
-const SOURCE_TABLE_NAMES = [customers, profiles, reminders, tickets].map(getTableName);
+const SCHEDULE_TABLE_NAMES = [customers, profiles, reminders].map(getTableName);
 
 /** Keeps notifications current while the app is open. Its operations run one at a time. */
 export class NotificationWatcher {
   private readonly queue = new TaskQueue();
-  private timer: ReturnType<typeof setTimeout> | undefined;
+  private readonly announceAfterDelay = debounce(
+    () => this.runUpdate(announceWebOrders),
+    COMMIT_DELAY_MS,
+  );
+  private readonly rescheduleAfterDelay = debounce(
+    () => this.runUpdate(updateSchedule),
+    COMMIT_DELAY_MS,
+  );
   private unsubscribe: (() => void) | null = null;
 
   constructor(
     private readonly database: Database,
     private readonly services: NotificationServices,
+    private readonly isInForeground: () => boolean,
   ) {}
 
   start(): void {
     this.unsubscribe = this.database.subscribe((tableNames) => {
-      if (!SOURCE_TABLE_NAMES.some((name) => tableNames.has(name))) return;
-      clearTimeout(this.timer);
-      this.timer = setTimeout(() => this.refresh(), COMMIT_DELAY_MS);
+      if (tableNames.has(getTableName(tickets))) this.announceAfterDelay();
+      if (SCHEDULE_TABLE_NAMES.some((name) => tableNames.has(name))) this.rescheduleAfterDelay();
     });
   }
 
   stop(): void {
-    clearTimeout(this.timer);
+    this.announceAfterDelay.cancel();
+    this.rescheduleAfterDelay.cancel();
     this.unsubscribe?.();
     this.unsubscribe = null;
   }
 
   refresh(): void {
-    this.enqueue(async () => {
-      if (!this.unsubscribe) return;
-      await refreshNotifications(this.database, this.services, { canPrompt: true });
+    this.runUpdate(refreshNotifications);
+  }
+
+  /** The system suspends timers in the background, so delayed work must start before that. */
+  flush(): void {
+    this.announceAfterDelay.flush();
+    this.rescheduleAfterDelay.flush();
+  }
+
+  /** Waits for an update in progress, so that nothing is scheduled afterwards. */
+  stopAndCancelAll(): void {
+    this.stop();
+    this.enqueueTask(() => this.services.notifications.cancelAll());
+  }
+
+  private runUpdate(update: typeof updateSchedule): void {
+    this.enqueueTask(async () => {
+      if (this.unsubscribe)
+        await update(this.database, this.services, { canPrompt: this.isInForeground() });
     });
   }
 
-  /** Waits for a refresh in progress, so that nothing is scheduled afterwards. */
-  stopAndCancelAll(): void {
-    this.stop();
-    this.enqueue(() => this.services.notifications.cancelAll());
-  }
-
-  private enqueue(task: () => Promise<void>): void {
+  private enqueueTask(task: () => Promise<void>): void {
     // A failure leaves the previous schedule; the next commit or foreground repeats the work.
     this.queue.enqueue(task).catch(() => undefined);
   }

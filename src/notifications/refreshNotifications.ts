@@ -22,27 +22,52 @@ export interface NotificationServices {
   getCurrentTime(): Date;
 }
 
-/**
- * Announces new web orders and makes the pending notifications match the database. Call it only
- * after the first sync. With `canPrompt`, it asks for the permission once there is something to show.
- */
+export interface RefreshOptions {
+  /** Set it in the foreground, to ask for the permission once there is something to show. */
+  canPrompt?: boolean;
+}
+
+/** Call this and its two parts only after the first sync. */
 export async function refreshNotifications(
   database: Database,
-  { notifications, getCurrentTime }: NotificationServices,
-  { canPrompt = false } = {},
+  services: NotificationServices,
+  options: RefreshOptions = {},
+): Promise<void> {
+  await announceWebOrders(database, services, options);
+  await updateSchedule(database, services, options);
+}
+
+export async function announceWebOrders(
+  database: Database,
+  { notifications }: NotificationServices,
+  { canPrompt = false }: RefreshOptions,
 ): Promise<void> {
   const alerts = await database.write(claimWebOrderAlerts);
-  const plan = await database.read((reader) => planSchedule(reader, getCurrentTime()));
-
-  let permission = await notifications.getPermission();
-  const needsPrompt = permission === 'requestable' && alerts.length + plan.length > 0;
-  if (needsPrompt && canPrompt && (await database.write(claimPermissionPrompt))) {
-    permission = await notifications.requestPermission();
-  }
-  if (permission !== 'granted') return;
-
+  if (alerts.length === 0 || !(await obtainPermission(database, notifications, canPrompt))) return;
   for (const alert of alerts) await notifications.showNotification(alert);
-  await reconcileSchedule(notifications, plan, getCurrentTime().getTime());
+}
+
+/** Makes the pending notifications match the database. */
+export async function updateSchedule(
+  database: Database,
+  { notifications, getCurrentTime }: NotificationServices,
+  { canPrompt = false }: RefreshOptions,
+): Promise<void> {
+  const plan = await database.read((reader) => planSchedule(reader, getCurrentTime()));
+  const isGranted = await obtainPermission(database, notifications, canPrompt && plan.length > 0);
+  await reconcileSchedule(notifications, isGranted ? plan : [], getCurrentTime().getTime());
+}
+
+/** Returns whether the permission is granted. */
+async function obtainPermission(
+  database: Database,
+  notifications: Notifications,
+  canPrompt: boolean,
+): Promise<boolean> {
+  const permission = await notifications.getPermission();
+  const shouldPrompt =
+    canPrompt && permission === 'requestable' && (await database.write(claimPermissionPrompt));
+  return (shouldPrompt ? await notifications.requestPermission() : permission) === 'granted';
 }
 
 async function claimWebOrderAlerts(transaction: Transaction): Promise<LocalNotification[]> {

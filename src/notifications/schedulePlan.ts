@@ -30,7 +30,9 @@ export async function planSchedule(reader: Reader, now: Date): Promise<Scheduled
   };
   const groups: OccasionGroup[] = [];
   for (const occasion of OCCASIONS.filter((name) => isOccasionEnabled[name])) {
-    groups.push(...(await listOccasionGroups(reader, occasion)));
+    // One more than the limit, because the groups of Feb 28 and Feb 29 can share a date.
+    const query = { occasion, startDate: firstMorningDate, limit: MAX_SCHEDULED_COUNT + 1 };
+    groups.push(...(await listOccasionGroups(reader, query)));
   }
   const groupsByDate = groupByDate(groups, (group) => getNextOccurrence(group, firstMorningDate));
   const plan = groupsByDate.map(buildOccasionDigest);

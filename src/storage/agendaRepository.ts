@@ -101,11 +101,11 @@ export async function listDueReminders(reader: Reader, today: string): Promise<A
 
 /** Lists the birthdays, then the anniversaries, that occur on `date`. */
 export async function listOccasions({ db }: Reader, date: string): Promise<CustomerOccasion[]> {
-  const [, month, day] = date.split('-').map(Number);
+  const [, month, day = 0] = date.split('-').map(Number);
   // The next day is a candidate too, because Feb 29 can occur on Feb 28.
   const isCandidate = OCCASIONS.map(
     (occasion) =>
-      sql`(${customers[occasion]} ->> 'month' = ${month} and ${customers[occasion]} ->> 'day' - ${day} in (0, 1))`,
+      sql`(${customers[occasion]} ->> 'month' = ${month} and ${customers[occasion]} ->> 'day' in (${day}, ${day + 1}))`,
   );
   const rows = await db
     .select({

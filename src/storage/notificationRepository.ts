@@ -33,11 +33,12 @@ export type WebOrder = Pick<Ticket, 'id' | 'number' | 'customerName' | 'totalCen
 
 const fullName = sql<string>`${customers.firstName} || coalesce(' ' || ${customers.lastName}, '')`;
 
-/** Returns at most 366 groups, however many customers she has. */
+/** Lists the first `limit` groups from `startDate` on, continuing into the next year. */
 export async function listOccasionGroups(
   { db }: Reader,
-  occasion: Occasion,
+  { occasion, startDate, limit }: { occasion: Occasion; startDate: string; limit: number },
 ): Promise<OccasionGroup[]> {
+  const [, startMonth, startDay] = startDate.split('-').map(Number);
   const month = sql<number>`${customers[occasion]} ->> 'month'`;
   const day = sql<number>`${customers[occasion]} ->> 'day'`;
   const groups = await db
@@ -51,7 +52,9 @@ export async function listOccasionGroups(
     })
     .from(customers)
     .where(isNotNull(customers[occasion]))
-    .groupBy(month, day);
+    .groupBy(month, day)
+    .orderBy(sql`(${month}, ${day}) < (${startMonth}, ${startDay})`, month, day)
+    .limit(limit);
   return groups.map((group) => ({ ...group, occasion }));
 }
 

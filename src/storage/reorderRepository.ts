@@ -53,7 +53,7 @@ export async function listReorderSuggestions(
     )
     // By name, so that another shade of the same product counts as a reorder.
     .groupBy(customers.id, ticketLines.name)
-    .having(sql`count(distinct ${tickets.saleDate}) > 1`)
+    .having(sql`min(${tickets.saleDate}) < max(${tickets.saleDate})`)
     .orderBy(customers.id, ticketLines.name);
 
   const suggestions = pickReorderSuggestions(histories, today);

@@ -33,7 +33,7 @@ const ALERT_SETTINGS = [
     field: 'isWebOrderAlertEnabled',
     icon: Globe,
     title: 'Web orders',
-    subtitle: 'When a new one arrives',
+    subtitle: 'When one arrives',
   },
   { field: 'isBirthdayAlertEnabled', icon: Cake, title: 'Birthdays', subtitle: 'At 9:00 AM' },
   {
@@ -74,7 +74,11 @@ export function NotificationSettingsScreen() {
                   title="Notifications are off for Dewbook."
                   message="Allow them in your phone's Settings. Today still shows everything."
                 />
-                <Button label="Open Settings" variant="tonal" onPress={links.openSettings} />
+                <Button
+                  label="Open Settings"
+                  variant="tonal"
+                  onPress={() => links.openSettings()}
+                />
               </>
             )}
             {permission === 'requestable' && (

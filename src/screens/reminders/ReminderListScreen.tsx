@@ -4,7 +4,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState } from 'react';
 
-import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Chip, ScrollRow } from '../../components/Chip';
@@ -13,12 +12,10 @@ import { IconButton } from '../../components/IconButton';
 import { MessageView } from '../../components/MessageView';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryList } from '../../components/QueryList';
-import { IconTile, Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { toLocalDate } from '../../domain/dates';
-import { formatFullName } from '../../domain/personName';
 import { formatDueTime } from '../../domain/reminderTime';
-import { formatInteger, joinDetails } from '../../domain/text';
+import { formatInteger } from '../../domain/text';
 import { useLocalQuery, usePagedQuery } from '../../hooks/useLocalQuery';
 import { useToday } from '../../hooks/useToday';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -28,6 +25,7 @@ import {
   listReminders,
   type ReminderView,
 } from '../../storage/agendaRepository';
+import { ReminderRow } from './ReminderRow';
 import { ReminderSheet } from './ReminderSheet';
 import { useReminderActions } from './useReminderActions';
 
@@ -61,14 +59,13 @@ export function ReminderListScreen({ navigation }: StackScreenProps<'ReminderLis
   }
 
   function renderReminder(reminder: AgendaReminder) {
-    const { title, isDone, dueAt, customer } = reminder;
-    const name = customer && formatFullName(customer);
+    const { title, isDone, dueAt } = reminder;
     return (
       <Card>
-        <Row
-          leading={name ? <Avatar name={name} /> : <IconTile icon={BellRing} />}
-          title={title}
-          subtitle={joinDetails(name, formatDueTime(dueAt, today))}
+        <ReminderRow
+          reminder={reminder}
+          today={today}
+          dueText={formatDueTime(dueAt, today)}
           onPress={() => setSelectedReminder(reminder)}
           control={
             <IconButton

@@ -29,7 +29,7 @@ export function FirstSteps({ progress }: { progress: SetupProgress }) {
       isDone: progress.hasCustomers,
       icon: UsersRound,
       title: 'Import your customers',
-      subtitle: "Pick them from your phone's contacts",
+      subtitle: 'From your contacts',
       onPress: () => navigation.navigate('ContactImport'),
     },
     {

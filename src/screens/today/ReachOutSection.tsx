@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import BellRing from 'lucide-react-native/icons/bell-ring';
 import Cake from 'lucide-react-native/icons/cake';
 import Check from 'lucide-react-native/icons/check';
 import Heart from 'lucide-react-native/icons/heart';
@@ -15,12 +14,12 @@ import { IconButton } from '../../components/IconButton';
 import { IconTile, Row } from '../../components/Row';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
-import { toLocalDate } from '../../domain/dates';
 import { formatFullName } from '../../domain/personName';
 import { capitalizeText } from '../../domain/text';
 import { useContactActions } from '../../hooks/useContactActions';
 import type { AgendaReminder, Contact, CustomerOccasion } from '../../storage/agendaRepository';
 import type { CustomerReorder } from '../../storage/reorderRepository';
+import { ReminderRow } from '../reminders/ReminderRow';
 import { ReminderSheet } from '../reminders/ReminderSheet';
 import { useReminderActions } from '../reminders/useReminderActions';
 import { ReorderSheet } from './ReorderSheet';
@@ -41,7 +40,8 @@ interface ReachOutSectionProps {
   senderName: string;
   occasions: CustomerOccasion[];
   reminders: AgendaReminder[];
-  reorders: CustomerReorder[];
+  /** Undefined while they load. */
+  reorders: CustomerReorder[] | undefined;
 }
 
 export function ReachOutSection({
@@ -56,6 +56,8 @@ export function ReachOutSection({
   const { toggleDone } = useReminderActions();
   const [selectedReminder, setSelectedReminder] = useState<AgendaReminder | null>(null);
   const [selectedReorder, setSelectedReorder] = useState<CustomerReorder | null>(null);
+  // A customer with a due reminder needs no second row that suggests reaching her.
+  const remindedIds = new Set(reminders.map(({ customerId }) => customerId));
 
   /** A prefilled text; a call when there is no message or she takes no texts. */
   function renderContactButton(
@@ -93,16 +95,14 @@ export function ReachOutSection({
   }
 
   function renderReminder(reminder: AgendaReminder) {
-    const { id, title, customer, ticketId, dueAt } = reminder;
-    const name = customer && formatFullName(customer);
-    const dueText = describeDueTime(reminder, today);
+    const { id, title, customer, ticketId } = reminder;
     const buildMessage = (names: MessageNames) => buildFollowUpMessage(reminder, names);
     return (
-      <Row
+      <ReminderRow
         key={id}
-        leading={name ? <Avatar name={name} /> : <IconTile icon={BellRing} />}
-        title={name ?? title}
-        subtitle={name && title}
+        reminder={reminder}
+        today={today}
+        dueText={describeDueTime(reminder, today)}
         onPress={() => setSelectedReminder(reminder)}
         control={
           renderContactButton(customer, ticketId ? buildMessage : undefined) ?? (
@@ -114,13 +114,7 @@ export function ReachOutSection({
             />
           )
         }
-      >
-        {dueText && (
-          <Text variant="caption" color={toLocalDate(dueAt) < today ? 'error' : 'textMuted'}>
-            {dueText}
-          </Text>
-        )}
-      </Row>
+      />
     );
   }
 
@@ -137,7 +131,7 @@ export function ReachOutSection({
         control={renderContactButton(customer, (names) => buildReorderMessage(productName, names))}
       >
         <Text variant="caption" color="textMuted">
-          {describeReorderReason(reorder, today)}
+          {describeReorderReason(reorder)}
         </Text>
       </Row>
     );
@@ -152,12 +146,12 @@ export function ReachOutSection({
       <RowGroup>
         {occasions.map(renderOccasion)}
         {reminders.map(renderReminder)}
-        {reorders.map(renderReorder)}
-        {occasions.length + reminders.length + reorders.length === 0 && (
+        {reorders?.filter(({ customerId }) => !remindedIds.has(customerId)).map(renderReorder)}
+        {occasions.length + reminders.length === 0 && reorders?.length === 0 && (
           <Row
             leading={<IconTile icon={Sparkles} tone="success" />}
             title="You're all caught up"
-            subtitle="Reminders, birthdays and check-ins appear here."
+            subtitle="No reminders or birthdays today"
           />
         )}
       </RowGroup>

@@ -35,7 +35,7 @@ export function ReorderSheet({ reorder, today, onClose }: ReorderSheetProps) {
   return (
     <Sheet
       title={`Due to reorder ${productName}`}
-      subtitle={describeReorderReason(reorder, today)}
+      subtitle={describeReorderReason(reorder)}
       onClose={onClose}
       footer={<Button label="Dismiss suggestion" variant="tonal" onPress={dismissSuggestion} />}
     >

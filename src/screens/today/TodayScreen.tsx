@@ -8,6 +8,7 @@ import { SyncBadge } from '../../components/SyncBadge';
 import { formatLocalDate } from '../../domain/dates';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useToday } from '../../hooks/useToday';
+import { listReorderSuggestions } from '../../storage/reorderRepository';
 import { listSixThings } from '../../storage/sixThingsRepository';
 import { getSetupProgress } from '../../storage/todayRepository';
 import { useStartTicket } from '../tickets/useStartTicket';
@@ -25,8 +26,10 @@ export function TodayScreen() {
   const lists = useLocalQuery(listSixThings, today);
   const agenda = useLocalQuery(loadAgenda, today);
   const setup = useLocalQuery(getSetupProgress);
-  const summary = useLocalQuery(loadBusinessSummary, today);
-  const failedQueries = [lists, agenda, setup, summary].filter(({ isError }) => isError);
+  const summary = useLocalQuery(loadBusinessSummary);
+  // The slowest read comes last, and the screen does not wait for it.
+  const reorders = useLocalQuery(listReorderSuggestions, today);
+  const failedQueries = [lists, agenda, setup, summary, reorders].filter(({ isError }) => isError);
 
   function renderContent() {
     if (failedQueries.length > 0) {
@@ -46,7 +49,7 @@ export function TodayScreen() {
           senderName={agenda.data.firstName}
           occasions={agenda.data.occasions}
           reminders={agenda.data.reminders}
-          reorders={summary.data.reorders}
+          reorders={reorders.data}
         />
       </ScrollContent>
     );

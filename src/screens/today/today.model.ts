@@ -1,4 +1,4 @@
-import { formatRelativeDate, toLocalDate } from '../../domain/dates';
+import { formatLocalDate, formatRelativeDate, toLocalDate } from '../../domain/dates';
 import { getFollowUpStage } from '../../domain/followUps';
 import { formatDueTime } from '../../domain/reminderTime';
 import type { ReorderSuggestion } from '../../domain/reorderSuggestions';
@@ -42,7 +42,7 @@ export function describeDueTime({ dueAt, ticketId }: AgendaReminder, today: stri
 }
 
 /** Returns "Buys every 6 weeks · last Jan 4". */
-export function describeReorderReason(suggestion: ReorderSuggestion, today: string): string {
+export function describeReorderReason(suggestion: ReorderSuggestion): string {
   const { intervalDays, lastPurchaseDate } = suggestion;
   const interval =
     intervalDays < 75
@@ -50,7 +50,7 @@ export function describeReorderReason(suggestion: ReorderSuggestion, today: stri
       : formatCount(Math.round(intervalDays / 30), 'month');
   return joinDetails(
     `Buys every ${interval}`,
-    `last ${formatRelativeDate(lastPurchaseDate, today)}`,
+    `last ${formatLocalDate(lastPurchaseDate, 'MMM d')}`,
   );
 }
 

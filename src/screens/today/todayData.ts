@@ -5,7 +5,6 @@ import { getBalanceDueCents } from '../../storage/balanceRepository';
 import type { Reader } from '../../storage/database';
 import { summarizeInventory } from '../../storage/inventoryRepository';
 import { getProfile } from '../../storage/profileRepository';
-import { listReorderSuggestions } from '../../storage/reorderRepository';
 import { countTickets } from '../../storage/ticketRepository';
 import { listRejectedDeliveries } from '../../storage/todayRepository';
 import { WEB_ORDER_LIST } from './today.model';
@@ -18,7 +17,7 @@ export async function loadAgenda(reader: Reader, today: string) {
   };
 }
 
-export async function loadBusinessSummary(reader: Reader, today: string) {
+export async function loadBusinessSummary(reader: Reader) {
   return {
     metrics: {
       webOrderCount: await countTickets(reader, WEB_ORDER_LIST.query),
@@ -26,6 +25,5 @@ export async function loadBusinessSummary(reader: Reader, today: string) {
       balanceDueCents: await getBalanceDueCents(reader),
     },
     rejectedDeliveries: await listRejectedDeliveries(reader),
-    reorders: await listReorderSuggestions(reader, today),
   };
 }

@@ -27,6 +27,8 @@ CREATE TABLE `customers` (
 );
 --> statement-breakpoint
 CREATE INDEX `customers_by_sort_key` ON `customers` (`sort_key`,`search_key`);--> statement-breakpoint
+CREATE INDEX `customers_by_birthday` ON `customers` (birthday ->> 'month',birthday ->> 'day');--> statement-breakpoint
+CREATE INDEX `customers_by_anniversary` ON `customers` (anniversary ->> 'month',anniversary ->> 'day');--> statement-breakpoint
 CREATE TABLE `notes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`customer_id` text NOT NULL,
@@ -125,6 +127,7 @@ CREATE TABLE `reorder_dismissals` (
 	`updated_at` text NOT NULL
 );
 --> statement-breakpoint
+CREATE INDEX `reorder_dismissals_by_customer` ON `reorder_dismissals` (`customer_id`);--> statement-breakpoint
 CREATE TABLE `six_things_lists` (
 	`id` text PRIMARY KEY NOT NULL,
 	`date` text NOT NULL,

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Address, AnnualDate } from '../../domain/records';
@@ -22,7 +23,11 @@ export const customers = sqliteTable(
     searchKey: text().notNull(),
     sortKey: text().notNull(),
   },
-  (table) => [index('customers_by_sort_key').on(table.sortKey, table.searchKey)],
+  (table) => [
+    index('customers_by_sort_key').on(table.sortKey, table.searchKey),
+    index('customers_by_birthday').on(sql`birthday ->> 'month'`, sql`birthday ->> 'day'`),
+    index('customers_by_anniversary').on(sql`anniversary ->> 'month'`, sql`anniversary ->> 'day'`),
+  ],
 );
 
 export const tags = sqliteTable('tags', {

@@ -34,9 +34,13 @@ export const sixThingsLists = sqliteTable(
   (table) => [index('six_things_lists_by_date').on(table.date, table.createdAt)],
 );
 
-export const reorderDismissals = sqliteTable('reorder_dismissals', {
-  id: text().primaryKey(),
-  customerId: text().notNull(),
-  dismissedOn: text(),
-  updatedAt: text().notNull(),
-});
+export const reorderDismissals = sqliteTable(
+  'reorder_dismissals',
+  {
+    id: text().primaryKey(),
+    customerId: text().notNull(),
+    dismissedOn: text(),
+    updatedAt: text().notNull(),
+  },
+  (table) => [index('reorder_dismissals_by_customer').on(table.customerId)],
+);

@@ -31,12 +31,13 @@ export function BubbleCluster({ list }: { list: SixThingsList }) {
     Math.min(window.fontScale, MAX_FONT_SCALE),
   );
 
-  async function setItemDone(index: number, isDone: boolean): Promise<void> {
+  async function setItemDone(index: number, isDone: boolean): Promise<boolean> {
     haptics.playEffect(isDone ? 'impact' : 'selection');
     const result = await writeLocally((transaction) =>
       setSixThingsItemDone(transaction, { listId: list.id, index, isDone }),
     );
     if (result.isSaved && result.value) navigation.navigate('Celebration', { date: list.date });
+    return result.isSaved;
   }
 
   function editItem(focusIndex: number): void {
@@ -56,11 +57,11 @@ export function BubbleCluster({ list }: { list: SixThingsList }) {
             <TaskBubble
               key={`${list.id}:${index}`}
               text={text}
-              isDone={isDone}
+              isStoredDone={isDone}
               color={BUBBLE_COLORS[index] ?? pink}
               frame={frame}
               driftPeriodMs={9_000 + 1_300 * index}
-              onToggle={() => void setItemDone(index, !isDone)}
+              onChange={(value) => setItemDone(index, value)}
               onEdit={() => editItem(index)}
             />
           )

@@ -10,6 +10,7 @@ import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import type { SixThingsList } from '../../../domain/records';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { createStylesHook } from '../../../theme/themeContext';
 import { BUBBLE_COLORS, BubbleCluster } from './BubbleCluster';
 import { getCurrentList } from './sixThings.model';
@@ -28,34 +29,24 @@ export function SixThingsCard({ lists }: { lists: SixThingsList[] }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const list = getCurrentList(lists);
-  const startList = () => navigation.navigate('SixThingsEditor');
+  const isNarrow = useIsNarrow();
 
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <Text role="heading" variant="heading" style={styles.title}>
-          Six most important things
+        <Text role="heading" variant={isNarrow ? 'label' : 'heading'} style={styles.title}>
+          {list ? 'Six most important things' : 'Add your six most important things'}
         </Text>
         {list && <ProgressButton list={list} />}
       </View>
       {list ? <BubbleCluster list={list} /> : <EmptyArtwork />}
-      {!list && (
+      {(!list || list.completedAt) && (
         <Button
-          label="Add your six most important things"
+          label={list ? 'Start another list' : "Start today's list"}
           variant="tonal"
           icon={Plus}
           isCompact
-          onPress={startList}
-          style={styles.button}
-        />
-      )}
-      {list?.completedAt && (
-        <Button
-          label="Start another list"
-          variant="tonal"
-          icon={Plus}
-          isCompact
-          onPress={startList}
+          onPress={() => navigation.navigate('SixThingsEditor')}
           style={styles.button}
         />
       )}
@@ -97,7 +88,7 @@ const useStyles = createStylesHook(({ sizes, spacing }) => ({
     minHeight: sizes.touchTarget + spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.xs,
     paddingHorizontal: 2,
   },
   title: { flex: 1, paddingVertical: spacing.sm },

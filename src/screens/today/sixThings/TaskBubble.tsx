@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, useLongPressGesture } from 'react-native-gesture-handler';
 import Animated, {
@@ -28,28 +28,30 @@ const DROPLET_ANGLES = [10, 55, 100, 145, 190, 235, 280, 325];
 
 interface TaskBubbleProps {
   text: string;
-  isDone: boolean;
+  isStoredDone: boolean;
   color: string;
   frame: BubbleFrame;
   /** Differs between neighbors, so that they do not move in step. */
   driftPeriodMs: number;
-  onToggle(): void;
+  /** Resolves to whether the state was saved. */
+  onChange(isDone: boolean): Promise<boolean>;
   onEdit(): void;
 }
 
 /** With reduced motion, Reanimated skips each of these animations. */
 export function TaskBubble({
   text,
-  isDone,
+  isStoredDone,
   color,
   frame,
   driftPeriodMs,
-  onToggle,
+  onChange,
   onEdit,
 }: TaskBubbleProps) {
   const styles = useStyles();
   const { left, top, diameter, fontSize, textWidth } = frame;
   const size = { width: diameter, height: diameter };
+  const [isDone, toggleDone] = useOptimisticToggle(isStoredDone, onChange);
   const longPress = useLongPressGesture({
     testID: text,
     runOnJS: true,
@@ -78,7 +80,7 @@ export function TaskBubble({
           aria-checked={isDone}
           accessibilityActions={[{ name: 'edit', label: 'Edit' }]}
           onAccessibilityAction={onEdit}
-          onPress={onToggle}
+          onPress={toggleDone}
           style={[styles.target, size]}
         >
           <Animated.View style={[styles.content, size, driftStyle]}>
@@ -113,6 +115,21 @@ export function TaskBubble({
       </GestureDetector>
     </View>
   );
+}
+
+/** Flips at the tap instead of after the commit, and flips back when the write fails. */
+function useOptimisticToggle(
+  storedValue: boolean,
+  saveValue: (value: boolean) => Promise<boolean>,
+): [value: boolean, toggleValue: () => Promise<void>] {
+  const [state, setState] = useState({ storedValue, value: storedValue });
+  if (state.storedValue !== storedValue) setState({ storedValue, value: storedValue });
+
+  async function toggleValue(): Promise<void> {
+    setState({ storedValue, value: !state.value });
+    if (!(await saveValue(!state.value))) setState({ storedValue, value: storedValue });
+  }
+  return [state.value, toggleValue];
 }
 
 /** Moves the content along a small figure eight while the screen is visible. */

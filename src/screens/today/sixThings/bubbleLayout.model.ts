@@ -18,11 +18,12 @@ type TextBox = Pick<BubbleFrame, 'fontSize' | 'textWidth'>;
 
 export const LINE_HEIGHT_RATIO = 1.24;
 
-const FONT_SIZES = [17, 15, 13, 12];
+const PREFERRED_FONT_SIZE = 13;
 const MIN_FONT_SIZE = 12;
+const FONT_SIZES = [17, 15, PREFERRED_FONT_SIZE, MIN_FONT_SIZE];
 /** Larger type than this share of the diameter looks crowded. */
-const MAX_FONT_RATIO = 0.125;
-const TEXT_WIDTH_RATIOS = [0.66, 0.74, 0.82];
+const MAX_FONT_RATIO = 0.115;
+const TEXT_WIDTH_RATIOS = [0.8, 0.73, 0.66];
 const MAX_CLUSTER_WIDTH = 380;
 const GAP = 6;
 
@@ -31,7 +32,7 @@ const GAP = 6;
 const CLUSTERS: Circle[][] = [
   [[0.5, 0.28, 0.56]],
   [[0.255, 0.25, 0.5], [0.765, 0.33, 0.46]],
-  [[0.215, 0.21, 0.42], [0.52, 0.52, 0.41], [0.8, 0.2, 0.39]],
+  [[0.215, 0.21, 0.42], [0.8, 0.2, 0.39], [0.52, 0.52, 0.41]],
   [[0.22, 0.2, 0.4], [0.65, 0.19, 0.37], [0.37, 0.59, 0.38], [0.79, 0.57, 0.4]],
   [[0.17, 0.19, 0.34], [0.505, 0.155, 0.31], [0.835, 0.2, 0.33], [0.32, 0.51, 0.34], [0.68, 0.51, 0.34]],
   [[0.17, 0.2, 0.34], [0.503, 0.15, 0.3], [0.833, 0.205, 0.334], [0.155, 0.54, 0.3], [0.497, 0.495, 0.35], [0.843, 0.548, 0.31]],
@@ -82,7 +83,7 @@ function growToFit(text: string, width: number, fontScale: number): TextBox & { 
   // Only a word that no bubble can hold is split across lines.
   const canSplitWords = !fitText(text, 0.7 * width, fontScale, { canSplitWords: false });
   for (let diameter = 0.44 * Math.min(width, MAX_CLUSTER_WIDTH); diameter < width; diameter += 4) {
-    const textBox = fitText(text, diameter, fontScale, { canSplitWords });
+    const textBox = fitText(text, diameter - 2 * GAP, fontScale, { canSplitWords });
     if (textBox) return { diameter, ...textBox };
   }
   return { diameter: width, fontSize: MIN_FONT_SIZE, textWidth: 0.82 * width };
@@ -95,7 +96,7 @@ function fitText(
   { canSplitWords }: { canSplitWords: boolean },
 ): TextBox | null {
   const wordWidths = text.split(/\s+/).map(estimateWidth);
-  const maxFontSize = Math.max(MIN_FONT_SIZE, diameter * MAX_FONT_RATIO);
+  const maxFontSize = Math.max(PREFERRED_FONT_SIZE, diameter * MAX_FONT_RATIO);
   for (const fontSize of FONT_SIZES.filter((size) => size <= maxFontSize)) {
     const emSize = fontSize * fontScale;
     for (const textWidth of TEXT_WIDTH_RATIOS.map((ratio) => ratio * diameter)) {

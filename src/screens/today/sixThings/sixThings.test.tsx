@@ -18,7 +18,8 @@ beforeEach(async () => {
 
 it('acceptance 10: finishing a list celebrates, and another list starts empty on the same date', async () => {
   await renderApp(phone);
-  await pressButton('Add your six most important things');
+  await screen.findByText('Add your six most important things');
+  await pressButton("Start today's list");
   for (const [index, text] of TEXTS.entries()) await fillField(`Thing ${index + 1}`, text);
   await pressButton('Save list');
   for (const text of TEXTS) await pressControl('checkbox', text);
@@ -46,6 +47,17 @@ it('pops a bubble with haptic feedback and restores it on a second tap', async (
   expect(haptics.playedEffects).toEqual(['impact', 'selection']);
 });
 
+it('restores a bubble whose pop could not be saved', async () => {
+  await phone.write(createSixThings, TEXTS);
+  await renderApp(phone);
+  phone.sqlite.onStatement = ({ sql }) => {
+    if (sql.includes('into "six_things_lists"')) throw new Error('database or disk is full');
+  };
+  await pressControl('checkbox', 'Call Maria');
+  await screen.findByText(/Your phone is out of storage/);
+  expect(await screen.findByRole('checkbox', { name: 'Call Maria', checked: false })).toBeVisible();
+});
+
 it('opens the editor on a long press, with that item focused', async () => {
   await phone.write(createSixThings, TEXTS);
   await renderApp(phone);
@@ -57,7 +69,7 @@ it('opens the editor on a long press, with that item focused', async () => {
 
 it('refuses a list of blank fields', async () => {
   await renderApp(phone);
-  await pressButton('Add your six most important things');
+  await pressButton("Start today's list");
   await fillField('Thing 3', '   ');
   await pressButton('Save list');
   expect(await screen.findByText('Add at least one thing')).toBeOnTheScreen();
@@ -71,7 +83,7 @@ it("offers yesterday's unfinished items and today's follow-ups", async () => {
   await phone.write(createSixThings, ['Mail samples']);
   phone.setClock(new Date(2027, 2, 9, 8));
   await renderApp(phone);
-  await pressButton('Add your six most important things');
+  await pressButton("Start today's list");
   await pressButton('Add: Mail samples');
   await pressButton('Add: Check in with Maria Alvarez');
   expect(screen.getByLabelText('Thing 1')).toHaveDisplayValue('Mail samples');
