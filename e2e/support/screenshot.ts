@@ -1,4 +1,5 @@
-import type { Phone } from './phone';
+import { findAccessibilityProblems } from './accessibility';
+import { expect, type Phone } from './phone';
 
 const VIEWPORTS = [
   { width: 320, height: 568 },
@@ -6,7 +7,7 @@ const VIEWPORTS = [
 ];
 const TRANSITION_MS = 350;
 
-/** Saves the current screen in both color schemes and both sizes, under screenshots/. */
+/** Saves the current screen in both color schemes and sizes, and audits it at the smaller size. */
 export async function captureScreen({ page }: Phone, name: string): Promise<void> {
   await page.mouse.move(0, 0);
   for (const viewport of VIEWPORTS) {
@@ -15,6 +16,10 @@ export async function captureScreen({ page }: Phone, name: string): Promise<void
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(TRANSITION_MS);
       await page.screenshot({ path: `screenshots/${name}-${viewport.width}-${colorScheme}.png` });
+      if (viewport !== VIEWPORTS[0]) continue;
+      expect
+        .soft(await findAccessibilityProblems(page), `accessibility of ${name}, ${colorScheme}`)
+        .toEqual([]);
     }
   }
 }
