@@ -94,9 +94,9 @@ export function SaleCompleteScreen({ navigation, route }: StackScreenProps<'Sale
                 />
               ))}
             <RowGroup>
-              {followUps.length > 0 && <FollowUpsRow followUps={followUps} />}
               <EmailInvoiceRow ticketId={ticketId} />
               <PreviewInvoiceRow ticketId={ticketId} />
+              {followUps.length > 0 && <FollowUpsRow followUps={followUps} />}
               <Row
                 leading={<IconTile icon={ReceiptText} />}
                 title="View ticket"
