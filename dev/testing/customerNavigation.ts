@@ -8,7 +8,7 @@ import type { TestDevice } from './testDevice';
 export async function openCustomerDetail(device: TestDevice): Promise<DeviceFakes> {
   const fakes = await renderApp(device);
   await openTab('Customers');
-  await pressButton(/^Maria Alvarez/);
+  await pressButton(/Maria Alvarez/);
   await screen.findByText('Total spent');
   return fakes;
 }

@@ -5,14 +5,12 @@ import { RowGroup } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { SectionTitle } from '../../../components/SectionTitle';
-import { useSnackbar } from '../../../components/SnackbarProvider';
 import { toLocalDate } from '../../../domain/dates';
 import type { Reminder } from '../../../domain/records';
 import { formatDueTime } from '../../../domain/reminderTime';
 import { joinDetails } from '../../../domain/text';
-import { useLocalWrite } from '../../../hooks/useLocalWrite';
 import { useToday } from '../../../hooks/useToday';
-import { updateReminder } from '../../../storage/reminderRepository';
+import { useReminderActions } from '../../reminders/useReminderActions';
 import { EmptySectionCard } from './EmptySectionCard';
 
 interface RemindersSectionProps {
@@ -22,19 +20,9 @@ interface RemindersSectionProps {
 
 export function RemindersSection({ customerId, reminders }: RemindersSectionProps) {
   const navigation = useNavigation();
-  const writeLocally = useLocalWrite();
-  const showSnackbar = useSnackbar();
+  const { toggleDone } = useReminderActions();
   const today = useToday();
   const addReminder = () => navigation.navigate('ReminderForm', { customerId });
-
-  async function completeReminder(reminderId: string): Promise<void> {
-    const setDone = (isDone: boolean) =>
-      writeLocally((transaction) =>
-        updateReminder(transaction, { reminderId, changes: { isDone } }),
-      );
-    if ((await setDone(true)).isSaved)
-      showSnackbar('Reminder done', { label: 'Undo', onPress: () => setDone(false) });
-  }
 
   return (
     <>
@@ -43,21 +31,21 @@ export function RemindersSection({ customerId, reminders }: RemindersSectionProp
         <EmptySectionCard message="Nothing planned. Add a reminder to follow up with her." />
       ) : (
         <RowGroup>
-          {reminders.map(({ id, title, dueAt }) => (
+          {reminders.map((reminder) => (
             <Row
-              key={id}
-              title={title}
+              key={reminder.id}
+              title={reminder.title}
               subtitle={joinDetails(
-                toLocalDate(dueAt) < today && 'Overdue',
-                formatDueTime(dueAt, today),
+                toLocalDate(reminder.dueAt) < today && 'Overdue',
+                formatDueTime(reminder.dueAt, today),
               )}
-              onPress={() => navigation.navigate('ReminderForm', { reminderId: id })}
+              onPress={() => navigation.navigate('ReminderForm', { reminderId: reminder.id })}
               control={
                 <IconButton
                   icon={Check}
-                  label={`Mark done: ${title}`}
+                  label={`Mark done: ${reminder.title}`}
                   variant="tonal"
-                  onPress={() => completeReminder(id)}
+                  onPress={() => toggleDone(reminder)}
                 />
               }
             />

@@ -58,7 +58,7 @@ describe('a new reminder', () => {
   it('can be moved to another customer', async () => {
     const otherCustomerId = await addCustomer(phone, { firstName: 'Noor', lastName: 'Bakshi' });
     await pressButton('Customer: Maria Alvarez');
-    await pressButton(/^Noor Bakshi/);
+    await pressButton(/Noor Bakshi/);
     expect(await saveReminder()).toMatchObject([{ customerId: otherCustomerId }]);
   });
 });
