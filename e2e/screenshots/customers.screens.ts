@@ -58,9 +58,9 @@ test('customer page', async ({ installApp }) => {
   await phone.tapButton('Save');
   await expect(phone.getText('Reminder saved')).toBeVisible();
   await expect(phone.getText('Reminder saved')).toBeHidden();
-  await phone.getControl('heading', 'Maria Alvarez').evaluate((heading) =>
-    heading.scrollIntoView({ block: 'center' }),
-  );
+  await phone
+    .getControl('heading', 'Maria Alvarez')
+    .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
   await captureScreen(phone, 'customer-detail');
   await phone.getControl('heading', 'Details').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'customer-detail-scrolled');
