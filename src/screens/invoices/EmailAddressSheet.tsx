@@ -11,22 +11,33 @@ const requiredEmailField = z
 
 export interface EmailAddressSheetProps {
   firstName: string;
+  /** The address to which the last email failed, or null when she has none. */
+  failedEmail: string | null;
   onSave(email: string): Promise<boolean>;
   onClose(): void;
 }
 
-export function EmailAddressSheet({ firstName, onSave, onClose }: EmailAddressSheetProps) {
+export function EmailAddressSheet({
+  firstName,
+  failedEmail,
+  onSave,
+  onClose,
+}: EmailAddressSheetProps) {
   return (
     <ValueSheet
       title="Email invoice"
-      initialText=""
+      initialText={failedEmail ?? ''}
       schema={requiredEmailField}
       field={{ label: 'Email address', ...INPUT_KINDS.email }}
       saveLabel="Save and send"
       onSave={onSave}
       onClose={onClose}
     >
-      <Text color="textMuted">{`${firstName} has no email address yet. It will be saved with her details.`}</Text>
+      <Text color="textMuted">
+        {failedEmail
+          ? `The last email to ${firstName} didn't go through. Correct her address, or send it again as it is.`
+          : `${firstName} has no email address yet. It will be saved with her details.`}
+      </Text>
     </ValueSheet>
   );
 }

@@ -133,6 +133,19 @@ it('shows a refused address as failed', async () => {
   expect(await screen.findByText(/Check her email address/)).toBeOnTheScreen();
 });
 
+it('lets her correct the address after a failure', async () => {
+  const email = createUniqueEmail('maria');
+  const phone = await createPhoneWithSale('maria@refused.example.com');
+  await openInvoice(phone);
+  await pressButton('Email');
+  await syncUntilEmailStatus(phone, 'failed');
+  await screen.findByText(/Check her email address/);
+  await pressButton('Email');
+  await fillField('Email address', email);
+  await pressButton('Save and send');
+  expect((await waitForCapturedMessage(email)).recipients).toEqual([email]);
+});
+
 it('sends nothing while a change of the customer is rejected', async () => {
   const phone = await createPhoneWithSale('not an address');
   await openInvoice(phone);

@@ -103,8 +103,8 @@ function renderLine(line: TicketLine): Markup {
   const quantity = formatInteger(line.quantity);
   const price = formatMoney(line.unitPriceCents);
   const backorderText =
-    line.backorderedQuantity > 0 && `${formatInteger(line.backorderedQuantity)} to follow`;
-  const details = joinDetails(line.shade, backorderText);
+    line.backorderedQuantity > 0 && `(${formatInteger(line.backorderedQuantity)} to follow)`;
+  const details = [line.shade, backorderText].filter(Boolean).join(' ');
   return html`<tr>
     <td>
       <b>${line.name}</b> ${details && html`<span class="muted">${details}</span>`}

@@ -15,7 +15,7 @@ import { isSellerAddressMissing } from './invoice.model';
 import { createInvoicePdf } from './invoicePdf';
 
 interface InvoiceEmail {
-  /** Asks for the customer's address first when she has none. */
+  /** Asks for the customer's address first when she has none or the last email failed. */
   startEmail(): void;
   isUploading: boolean;
   /** Set while the address is being asked for. */
@@ -61,7 +61,7 @@ export function useInvoiceEmail(invoice: Invoice): InvoiceEmail {
     startEmail() {
       if (isUploading) return;
       if (!customer) showSnackbar('This customer was deleted. You can still share the PDF.');
-      else if (customer.email) void confirmAndUpload();
+      else if (customer.email && ticket.invoiceEmailStatus !== 'failed') void confirmAndUpload();
       else setIsAskingForAddress(true);
     },
     isUploading,
@@ -69,6 +69,7 @@ export function useInvoiceEmail(invoice: Invoice): InvoiceEmail {
       isAskingForAddress && customer
         ? {
             firstName: customer.firstName,
+            failedEmail: customer.email,
             onSave: saveAddress,
             onClose: () => setIsAskingForAddress(false),
           }

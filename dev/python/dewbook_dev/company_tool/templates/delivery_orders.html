@@ -5,7 +5,7 @@
 {% block content %}
 <div class="card">
   <table>
-    <thead><tr><th>Ticket</th><th>Deliver to</th><th>Products</th><th>Decision</th></tr></thead>
+    <thead><tr><th>Ticket</th><th>Deliver to</th><th>Products</th><th class="number">Decision</th></tr></thead>
     <tbody>
       {% for order in orders[:max_row_count] %}
       {% set address = order.recipient.address %}
@@ -20,7 +20,7 @@
           <small>{{ address.street }}, {{ address.city }}, {{ address.region }} {{ address.postalCode }}</small>
         </td>
         <td>{% for line in order.lines %}<p>{{ line.quantity }} × {{ line | format_product_name }}</p>{% endfor %}</td>
-        <td>
+        <td class="number">
           {% if order.status == "submitted" %}
           <div class="inline">
             <form method="post" action="{{ decision_url }}"><button name="status" value="accepted">Accept</button></form>
