@@ -17,6 +17,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: './e2e', testMatch: '*.spec.ts' },
+    { name: 'bench', testDir: './bench', testMatch: '*.bench.ts', timeout: 600_000 },
     {
       name: 'screenshots',
       testDir: './e2e/screenshots',
