@@ -1,16 +1,20 @@
-import { WebView } from 'react-native-webview';
+import { WebView, type WebViewProps } from 'react-native-webview';
 
 import type { DocumentViewProps } from '../printing';
+
+// The library requires this list for static HTML.
+const ANY_ORIGIN = ['*'];
+// A constant, because the library warns when this prop changes identity.
+const NO_DATA_DETECTORS: WebViewProps['dataDetectorTypes'] = ['none'];
 
 export function NativeDocumentView({ html, label }: DocumentViewProps) {
   return (
     <WebView
       aria-label={label}
       source={{ html }}
-      // Static HTML has no origin, and the default list would open it in the browser.
-      originWhitelist={['*']}
+      originWhitelist={ANY_ORIGIN}
       javaScriptEnabled={false}
-      dataDetectorTypes={['none']}
+      dataDetectorTypes={NO_DATA_DETECTORS}
     />
   );
 }
