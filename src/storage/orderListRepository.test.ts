@@ -1,8 +1,8 @@
-import { addSale, addStock, BALM_SKU, getOnHand } from '../../dev/testing/factories';
+import { addSale, addStock, BALM_SKU, getOnHand, LIPSTICK_SKU } from '../../dev/testing/factories';
 import { addTrackedItem, buildShipment, getOrderQuantity } from '../../dev/testing/stockFactories';
 import { createSyncedDevice, syncDevices, type TestDevice } from '../../dev/testing/testDevice';
 import { summarizeInventory } from './inventoryRepository';
-import { setOrderQuantity, stepOrderQuantity } from './orderListRepository';
+import { listOrderItems, setOrderQuantity, stepOrderQuantity } from './orderListRepository';
 import { voidTicket } from './saleRepository';
 import { applyShipment } from './shipmentRepository';
 import { updateInventoryItems } from './stockRepository';
@@ -44,6 +44,13 @@ it('leaves 2 to order when 3 arrive for 2 owed and 3 added by hand', async () =>
   await phone.write(stepOrderQuantity, { sku: BALM_SKU, delta: 3 });
   await phone.write(applyShipment, buildShipment({ quantities: { [BALM_SKU]: 3 } }));
   expect(await getStock(phone)).toEqual({ onHand: 3, toOrder: 2 });
+});
+
+it('lists an owed item before a manual addition', async () => {
+  await phone.write(setOrderQuantity, { sku: BALM_SKU, quantity: 1 });
+  await addSale(phone, { quantities: { [LIPSTICK_SKU]: 1 } });
+  const items = await phone.read(listOrderItems, [BALM_SKU, LIPSTICK_SKU]);
+  expect(items.map(({ sku }) => sku)).toEqual([LIPSTICK_SKU, BALM_SKU]);
 });
 
 it('suggests enough of a low item to rise above its threshold', async () => {

@@ -1,9 +1,22 @@
 import { MAX_QUANTITY } from '../domain/limits.generated';
 import { RuleError } from '../domain/ruleError';
 import { calculateOrderQuantity, calculateShortage, reduceManualOrder } from '../domain/stock';
-import type { Transaction } from './database';
+import type { Reader, Transaction } from './database';
+import { type InventoryDetails, listInventoryDetails } from './inventoryRepository';
 import { getInventoryEntries, type InventoryEntry } from './stockLevelRepository';
 import { editInventoryItems } from './stockRepository';
+
+/** Returns the items of `skus` that have a shortage, then the others, each in catalog order. */
+export async function listOrderItems(
+  reader: Reader,
+  skus: readonly string[],
+): Promise<InventoryDetails[]> {
+  const items = await listInventoryDetails(reader, skus);
+  return [
+    ...items.filter((item) => calculateShortage(item) > 0),
+    ...items.filter((item) => calculateShortage(item) === 0),
+  ];
+}
 
 /** Sets the total to order. The part above the shortage is stored as the manual quantity. */
 export async function setOrderQuantity(

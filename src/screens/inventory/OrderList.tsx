@@ -19,19 +19,21 @@ import {
 } from '../../domain/stock';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useLocalWrite } from '../../hooks/useLocalWrite';
-import { type InventoryDetails, listInventoryDetails } from '../../storage/inventoryRepository';
-import { stepOrderQuantity } from '../../storage/orderListRepository';
+import type { InventoryDetails } from '../../storage/inventoryRepository';
+import { listOrderItems, stepOrderQuantity } from '../../storage/orderListRepository';
 import { describeOrderReasons } from './inventory.model';
 
 export function OrderList({ skus }: { skus: string[] }) {
   const navigation = useNavigation();
-  const query = useLocalQuery(listInventoryDetails, skus);
+  const query = useLocalQuery(listOrderItems, skus);
   return (
     <QueryList
       source={{ query }}
       hasFloatingButton
       getKey={({ sku }) => sku}
-      getSectionTitle={({ category }) => category}
+      getSectionTitle={(item) =>
+        calculateShortage(item) > 0 ? 'Owed to customers' : item.category
+      }
       renderItem={(item) => <OrderRow item={item} />}
       emptyView={
         <MessageView

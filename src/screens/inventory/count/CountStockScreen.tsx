@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Package from 'lucide-react-native/icons/package';
-import { useState } from 'react';
+import { type ComponentRef, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { TextField } from '../../../components/form/TextField';
@@ -54,13 +55,21 @@ function CountView({ initialScope }: { initialScope: InventoryScope }) {
   const source = usePagedQuery(listInventory, { scope, searchText });
   const products = source.query.data ?? [];
   const { product, input, countedSkus, changeText, saveCount } = useStockCount(products);
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const releaseGuard = useDiscardGuard(input !== null);
+
+  async function saveAndSelect(sku: string | undefined): Promise<boolean> {
+    const isSaved = await saveCount(sku);
+    // Scrolling the list closes the number pad.
+    inputRef.current?.focus();
+    return isSaved;
+  }
 
   async function saveAndAdvance(): Promise<void> {
     const nextIndex = products.findIndex(({ sku }) => sku === product?.sku) + 1;
     if (nextIndex + PREFETCH_ROW_COUNT > products.length) source.loadNextPage();
     const nextProduct = products[nextIndex];
-    const isSaved = await saveCount((nextProduct ?? product)?.sku);
+    const isSaved = await saveAndSelect((nextProduct ?? product)?.sku);
     if (isSaved && !nextProduct) showSnackbar('That was the last product in this list');
   }
 
@@ -94,13 +103,14 @@ function CountView({ initialScope }: { initialScope: InventoryScope }) {
       footer={
         product && (
           <TextField
+            ref={inputRef}
             label={`How many ${formatProductName(product)}?`}
             placeholder={`${formatOnHand(product.onHand)} now`}
             value={input?.text ?? ''}
             error={input?.error}
             onChangeText={changeText}
             inputMode="numeric"
-            submitBehavior="submit"
+            blurOnSubmit={false}
             onSubmitEditing={saveAndAdvance}
             control={<Button label="Next" isCompact onPress={saveAndAdvance} />}
           />
@@ -125,7 +135,7 @@ function CountView({ initialScope }: { initialScope: InventoryScope }) {
             product={item}
             isSelected={item.sku === product?.sku}
             isCounted={countedSkus.has(item.sku)}
-            onSelect={saveCount}
+            onSelect={saveAndSelect}
           />
         )}
         onClearFilters={searchText ? () => setSearchText('') : undefined}
