@@ -23,7 +23,7 @@ it('exports movements in local time, with the number of their ticket', async () 
   await addStock(phone, 3);
   const { number } = await addSale(phone);
   expect(parseCsv(await phone.read(buildMovementsCsv))).toMatchObject([
-    { Date: '2026-03-31 23:58', Change: '3', Reason: 'Adjustment' },
-    { Change: '-1', Reason: 'Sale', 'Ticket or shipment': number },
+    { Date: '2026-03-31 23:58', Change: '3', Reason: 'Added by hand' },
+    { Change: '-1', Reason: 'Sold', 'Ticket or shipment': number },
   ]);
 });

@@ -1,25 +1,11 @@
 /** The stock and movement files. */
 import { formatCsv } from '../../domain/csv';
-import type { Movement } from '../../domain/records';
 import { calculateUnitCostCents } from '../../domain/ticketDraft';
 import type { Reader } from '../../storage/database';
 import { listExportMovements, listExportStock } from '../../storage/exportRepository';
 import { getProfile } from '../../storage/profileRepository';
-import { STOCK_USE_LABELS } from '../reports/report.model';
+import { getMovementTitle } from '../inventory/item/item.model';
 import { defineMoneyColumn, formatLocalTime, PRODUCT_COLUMNS } from './exportColumns';
-
-const REASON_LABELS: Record<
-  Movement['reason'] | NonNullable<Movement['adjustmentReason']>,
-  string
-> = {
-  ...STOCK_USE_LABELS,
-  recount: 'Count',
-  sale: 'Sale',
-  shipment: 'Shipment',
-  manual: 'Adjustment',
-  ticketVoid: 'Voided ticket',
-  deliveryOrder: 'Delivery order',
-};
 
 export async function buildStockCsv(reader: Reader): Promise<string> {
   const { wholesaleDiscountPpm } = await getProfile(reader);
@@ -48,7 +34,7 @@ export async function buildMovementsCsv(reader: Reader): Promise<string> {
       ['Date', ({ occurredAt }) => formatLocalTime(occurredAt)],
       ...PRODUCT_COLUMNS,
       ['Change', ({ delta }) => delta],
-      ['Reason', ({ reason, adjustmentReason }) => REASON_LABELS[adjustmentReason ?? reason]],
+      ['Reason', getMovementTitle],
       ['Ticket or shipment', ({ reference }) => reference],
     ],
     movements,

@@ -50,7 +50,11 @@ export function toAdjustment(
   return { sku, adjustmentReason, delta: mode === 'add' ? quantity : -quantity };
 }
 
-export function getMovementTitle({ reason, adjustmentReason, delta }: Movement): string {
+export function getMovementTitle({
+  reason,
+  adjustmentReason,
+  delta,
+}: Pick<Movement, 'reason' | 'adjustmentReason' | 'delta'>): string {
   if (reason !== 'manual') return MOVEMENT_REASON_LABELS[reason];
   if (adjustmentReason) return ADJUSTMENT_REASON_LABELS[adjustmentReason];
   return delta > 0 ? 'Added by hand' : 'Removed by hand';
