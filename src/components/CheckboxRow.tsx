@@ -1,8 +1,9 @@
 import { Checkbox } from 'expo-checkbox';
 import { View } from 'react-native';
 
-import { createStylesHook, useCurrentTheme } from '../theme/themeContext';
 import { LIGHT_COLORS } from '../theme/colors';
+import { SPACING } from '../theme/theme';
+import { createStylesHook, useCurrentTheme } from '../theme/themeContext';
 import { Row, type RowProps } from './Row';
 
 interface CheckboxRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'leading'> {
@@ -10,7 +11,7 @@ interface CheckboxRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'leadin
   onChange(value: boolean): void;
 }
 
-/** The whole row is the checkbox, so that it is one large target with one label. */
+/** The whole row toggles the value, and a screen reader finds one checkbox with one label. */
 export function CheckboxRow({ value, onChange, ...rowProps }: CheckboxRowProps) {
   const styles = useStyles();
   const { colors } = useCurrentTheme();
@@ -22,9 +23,15 @@ export function CheckboxRow({ value, onChange, ...rowProps }: CheckboxRowProps) 
       role="checkbox"
       aria-checked={value}
       onPress={() => onChange(!value)}
-      trailing={
-        <View aria-hidden style={styles.passive}>
-          <Checkbox value={value} color={color} style={styles.checkbox} />
+      control={
+        <View aria-hidden style={styles.target}>
+          <Checkbox
+            value={value}
+            color={color}
+            hitSlop={SPACING.md}
+            onValueChange={onChange}
+            style={styles.checkbox}
+          />
         </View>
       }
     />
@@ -32,6 +39,6 @@ export function CheckboxRow({ value, onChange, ...rowProps }: CheckboxRowProps) 
 }
 
 const useStyles = createStylesHook(({ spacing }) => ({
-  passive: { pointerEvents: 'none' },
+  target: { padding: spacing.md, marginRight: -spacing.md },
   checkbox: { width: spacing.xl, height: spacing.xl, borderRadius: spacing.sm - 2 },
 }));

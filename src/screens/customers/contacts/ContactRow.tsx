@@ -1,12 +1,10 @@
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import { memo } from 'react';
-import { View } from 'react-native';
 
 import { Avatar } from '../../../components/Avatar';
 import { Card } from '../../../components/Card';
 import { CheckboxRow } from '../../../components/CheckboxRow';
-import { Icon } from '../../../components/Icon';
-import { Row } from '../../../components/Row';
+import { IconTile, Row } from '../../../components/Row';
 import { formatFullName } from '../../../domain/personName';
 import { createStylesHook } from '../../../theme/themeContext';
 import type { ImportCandidate } from './contactImport.model';
@@ -28,14 +26,9 @@ export const ContactRow = memo(function ContactRow({
     return (
       <Card accessible style={[styles.card, styles.addedCard]}>
         <Row
-          leading={
-            <View style={styles.addedAvatar}>
-              <Avatar name={name} />
-            </View>
-          }
+          leading={<IconTile icon={UserRoundCheck} tone="neutral" />}
           title={name}
           subtitle="Already added"
-          trailing={<Icon glyph={UserRoundCheck} color="textMuted" />}
         />
       </Card>
     );
@@ -56,5 +49,4 @@ export const ContactRow = memo(function ContactRow({
 const useStyles = createStylesHook(({ colors, spacing }) => ({
   card: { marginBottom: spacing.sm },
   addedCard: { backgroundColor: colors.neutralTint },
-  addedAvatar: { opacity: 0.4 },
 }));
