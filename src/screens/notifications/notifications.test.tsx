@@ -66,12 +66,7 @@ it('explains a denied permission and links to Settings', async () => {
 });
 
 it('opens a web order from the notification that launched the app', async () => {
-  const services = {
-    ...phone.services,
-    ...fakes,
-    DatePicker: () => null,
-    DocumentView: () => null,
-  };
+  const services = { ...phone.services, ...fakes };
   await refreshNotifications(phone.account.database, services);
   setUpBackgroundSync(services, phone.accountManager);
   await placeWebOrder(phone.testAccount, { orderNumber: '2090' });
