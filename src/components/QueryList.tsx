@@ -24,7 +24,7 @@ interface QueryListProps<Item> {
   onClearFilters?(): void;
   listHeader?: ReactElement;
   hasFloatingButton?: boolean;
-  /** The list scrolls to this item whenever the key changes. */
+  /** The list scrolls to this item whenever the key changes, and leaves the keyboard open. */
   visibleKey?: string;
 }
 
@@ -88,7 +88,7 @@ export function QueryList<Item>({
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={loadNextPage}
       onEndReachedThreshold={2}
-      keyboardDismissMode="on-drag"
+      keyboardDismissMode={visibleKey === undefined ? 'on-drag' : 'none'}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom }}
       refreshControl={

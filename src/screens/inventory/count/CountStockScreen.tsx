@@ -60,7 +60,7 @@ function CountView({ initialScope }: { initialScope: InventoryScope }) {
 
   async function saveAndSelect(sku: string | undefined): Promise<boolean> {
     const isSaved = await saveCount(sku);
-    // Scrolling the list closes the number pad.
+    // The focus may be in the search field, or nowhere yet.
     inputRef.current?.focus();
     return isSaved;
   }
