@@ -14,6 +14,7 @@ import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { EMPTY_CUSTOMER_FILTER, isFilterActive } from '../../domain/customerFilter';
 import { formatInteger } from '../../domain/text';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useLocalQuery, usePagedQuery } from '../../hooks/useLocalQuery';
 import { useToday } from '../../hooks/useToday';
 import type { TabScreenProps } from '../../navigation/routes';
@@ -24,6 +25,7 @@ import { CustomerSearchBar } from './filter/CustomerSearchBar';
 
 export function CustomerListScreen({ navigation }: TabScreenProps<'Customers'>) {
   const today = useToday();
+  const isNarrow = useIsNarrow();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState(EMPTY_CUSTOMER_FILTER);
   const customers = usePagedQuery(listCustomers, { searchText, filter });
@@ -51,7 +53,12 @@ export function CustomerListScreen({ navigation }: TabScreenProps<'Customers'>) 
         <>
           <TabHeader title="Customers" subtitle={isBookEmpty ? 'Your book starts here' : countText}>
             {!isBookEmpty && (
-              <IconButton icon={BookUser} label="Import" isLabelVisible onPress={importCustomers} />
+              <IconButton
+                icon={BookUser}
+                label="Import"
+                isLabelVisible={!isNarrow}
+                onPress={importCustomers}
+              />
             )}
             {!isBookEmpty && (
               <IconButton
