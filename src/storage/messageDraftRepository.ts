@@ -1,6 +1,7 @@
 /** The group message that she is writing. It stays on this phone and does not sync. */
 import { and, type SQL } from 'drizzle-orm';
 
+import { MAX_RECIPIENT_COUNT } from '../domain/limits.generated';
 import type { Customer, MessageSend } from '../domain/records';
 import { type CustomerCriteria, type CustomerQuery, matchCustomers } from './customerRepository';
 import type { Reader, Transaction } from './database';
@@ -19,8 +20,10 @@ export type DraftRecipient = Pick<Customer, 'id' | 'firstName' | 'lastName'>;
 
 export interface MessageDraft {
   text: MessageText;
-  /** In the order of the customer list, without deleted customers. */
+  /** Those of the next send: the first ones in the order of the customer list. */
   recipients: DraftRecipient[];
+  /** Includes the recipients beyond the limit of one send. */
+  recipientCount: number;
   senderName: string;
 }
 
@@ -54,13 +57,16 @@ export function saveMessageText(transaction: Transaction, text: MessageText): Pr
 }
 
 export async function getMessageDraft(reader: Reader): Promise<MessageDraft> {
+  const isSelected = await matchSelection(reader);
   const recipients = await reader.db
     .select(nameFields)
     .from(customers)
-    .where(await matchSelection(reader))
-    .orderBy(customers.sortKey);
+    .where(isSelected)
+    .orderBy(customers.sortKey)
+    .limit(MAX_RECIPIENT_COUNT);
+  const recipientCount = await reader.db.$count(customers, isSelected);
   const { displayName } = await getProfile(reader);
-  return { text: await getMessageText(reader), recipients, senderName: displayName };
+  return { text: await getMessageText(reader), recipients, recipientCount, senderName: displayName };
 }
 
 export async function listRecipientOptions(

@@ -1,6 +1,5 @@
 /** The requests of a group send. Each syncs first, because the server resolves the addresses. */
 import type { Account } from '../account/account';
-import { MAX_RECIPIENT_COUNT } from '../domain/limits.generated';
 import type { MessageSend, SendCheck } from '../domain/records';
 import { RuleError } from '../domain/ruleError';
 import {
@@ -45,18 +44,17 @@ export async function checkMessageDraft({ api, database, sync }: Account): Promi
     return { type: 'alreadySent', sendId };
   }
 
-  const { text, recipients } = await database.read(getMessageDraft);
-  const batch = recipients.slice(0, MAX_RECIPIENT_COUNT);
-  if (batch.length === 0) throw new RuleError('Go back and choose who gets this message.');
-  const body = { channel: text.channel, customerIds: batch.map(({ id }) => id) };
+  const { text, recipients, recipientCount } = await database.read(getMessageDraft);
+  if (recipients.length === 0) throw new RuleError('Go back and choose who gets this message.');
+  const body = { channel: text.channel, customerIds: recipients.map(({ id }) => id) };
   const check = await runOnlineRequest(sync, MESSAGES_BY_CODE, () =>
     api.sendRequest((client, options) => client.POST('/messages/check', { ...options, body })),
   );
-  const checkedRecipients = batch.flatMap((recipient, index) => {
+  const checkedRecipients = recipients.flatMap((recipient, index) => {
     const result = check.recipients[index];
     return result ? [{ ...recipient, ...result }] : [];
   });
-  const remainingCount = recipients.length - batch.length;
+  const remainingCount = recipientCount - recipients.length;
   return {
     type: 'checked',
     draft: { ...check, sendId, text, recipients: checkedRecipients, remainingCount },

@@ -179,3 +179,12 @@ def test_unknown_token_shows_an_error_page(client, token):
     response = client.post(f"/unsubscribe/{token}")
 
     assert (response.status_code, "This link is not valid" in response.text) == (404, True)
+
+
+def test_company_tool_shows_a_captured_text(client, account, device):
+    customer = add_recipient(device, firstName="<Ann>", phones=["(202) 555-0174"])
+    deliver_send(device, build_text_send(customer))
+
+    page = client.get(f"/tool/{account['companyAccountId']}/mail", params={"search": "5550174"})
+
+    assert "Hi &lt;Ann&gt;!" in page.text

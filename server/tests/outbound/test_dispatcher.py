@@ -1,5 +1,6 @@
 """The outbox and the dispatcher, stepped by hand against a real SMTP server."""
 
+import asyncio
 from base64 import b64decode
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import replace
@@ -8,6 +9,7 @@ import pytest
 from fastapi import BackgroundTasks
 from sqlmodel import delete, select
 
+from dewbook.core.celery_app import create_celery_app
 from dewbook.core.database import begin_transaction
 from dewbook.outbound.dispatcher import MAX_ATTEMPT_COUNT, Dispatcher
 from dewbook.outbound.kinds import MessageKind
@@ -44,11 +46,13 @@ class Harness:
         self.resources = replace(self.resources, settings=settings)
 
     def queue_messages(self, *messages):
-        outbox = Outbox(self.resources.settings, False, None, BackgroundTasks())
+        settings = self.resources.settings
+        outbox = Outbox(settings, False, create_celery_app(settings), BackgroundTasks())
         with begin_transaction(self.resources.engine) as session:
             outbox.queue_messages(
                 session, self.kind, consultant_id=self.consultant_id, messages=messages
             )
+        return outbox.background_tasks
 
     def process_messages(self):
         dispatcher = Dispatcher(self.resources, None, [self.kind])
@@ -158,6 +162,15 @@ def test_messages_beyond_the_quota_are_refused(harness):
 
     with pytest.raises(QuotaExceededError):
         harness.queue_messages(build_message(), build_message())
+
+
+def test_unreachable_redis_does_not_fail_the_request(harness):
+    harness.change_settings(redis_url=f"redis://127.0.0.1:{find_free_port()}/0")
+
+    background_tasks = harness.queue_messages(build_message())
+    asyncio.run(background_tasks())
+
+    assert harness.get_row().status == "queued"
 
 
 def test_email_is_refused_without_an_smtp_host(harness):

@@ -53,7 +53,7 @@ export function MessageComposeScreen(props: ComposeProps) {
 }
 
 function ComposeForm({ draft, navigation, route }: ComposeProps & { draft: MessageDraft }) {
-  const { recipients, senderName } = draft;
+  const { recipients, recipientCount, senderName } = draft;
   const confirmAction = useConfirmation();
   const writeLocally = useLocalWrite();
   const { form, saveText, replaceText, trackCursor, insertFirstName } = useMessageForm(draft.text);
@@ -132,9 +132,9 @@ function ComposeForm({ draft, navigation, route }: ComposeProps & { draft: Messa
         <Card>
           <Row
             leading={<IconTile icon={UsersRound} />}
-            title={hasRecipients ? formatCount(recipients.length, 'customer') : 'Choose recipients'}
+            title={hasRecipients ? formatCount(recipientCount, 'customer') : 'Choose recipients'}
             subtitle={
-              hasRecipients ? summarizeRecipients(recipients) : 'By tag, by date or by name'
+              hasRecipients ? summarizeRecipients(draft) : 'By tag, by date or by name'
             }
             hasChevron
             onPress={chooseRecipients}

@@ -10,7 +10,7 @@ import { createRequiredTextField } from '../../../domain/formFields';
 import { findUnknownPlaceholder, personalizeText } from '../../../domain/messageTemplate';
 import { countMaxSegments, isGsmText } from '../../../domain/smsSegments';
 import { formatCount, formatInteger } from '../../../domain/text';
-import type { DraftRecipient } from '../../../storage/messageDraftRepository';
+import type { MessageDraft } from '../../../storage/messageDraftRepository';
 
 const LISTED_NAME_COUNT = 2;
 
@@ -56,8 +56,8 @@ export function describeSegments(body: string, firstNames: readonly string[]): s
 }
 
 /** Returns "Maria, Priya and 9 more". */
-export function summarizeRecipients(recipients: readonly DraftRecipient[]): string {
+export function summarizeRecipients({ recipients, recipientCount }: MessageDraft): string {
   const names = recipients.slice(0, LISTED_NAME_COUNT).map(({ firstName }) => firstName);
-  const otherCount = recipients.length - names.length;
+  const otherCount = recipientCount - names.length;
   return names.join(', ') + (otherCount > 0 ? ` and ${formatInteger(otherCount)} more` : '');
 }
