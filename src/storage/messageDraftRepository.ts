@@ -66,7 +66,12 @@ export async function getMessageDraft(reader: Reader): Promise<MessageDraft> {
     .limit(MAX_RECIPIENT_COUNT);
   const recipientCount = await reader.db.$count(customers, isSelected);
   const { displayName } = await getProfile(reader);
-  return { text: await getMessageText(reader), recipients, recipientCount, senderName: displayName };
+  return {
+    text: await getMessageText(reader),
+    recipients,
+    recipientCount,
+    senderName: displayName,
+  };
 }
 
 export async function listRecipientOptions(

@@ -101,7 +101,11 @@ class Outbox:
 
     def _wake_worker(self) -> None:
         try:
-            self.celery_app.send_task(DELIVERY_TASK_NAME, retry=False)
+            # Without the limit, each request holds a thread for seconds while Redis is down.
+            with self.celery_app.connection_for_write(
+                transport_options={"max_retries": 0}
+            ) as connection:
+                self.celery_app.send_task(DELIVERY_TASK_NAME, connection=connection, retry=False)
         except (BrokerError, RedisError):
             logger.warning("Redis is unavailable; the periodic task will deliver queued messages")
 

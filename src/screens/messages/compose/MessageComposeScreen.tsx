@@ -133,9 +133,7 @@ function ComposeForm({ draft, navigation, route }: ComposeProps & { draft: Messa
           <Row
             leading={<IconTile icon={UsersRound} />}
             title={hasRecipients ? formatCount(recipientCount, 'customer') : 'Choose recipients'}
-            subtitle={
-              hasRecipients ? summarizeRecipients(draft) : 'By tag, by date or by name'
-            }
+            subtitle={hasRecipients ? summarizeRecipients(draft) : 'By tag, by date or by name'}
             hasChevron
             onPress={chooseRecipients}
           />
