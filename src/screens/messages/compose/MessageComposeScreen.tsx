@@ -21,6 +21,7 @@ import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Stack } from '../../../components/Stack';
 import { selectLongestNames } from '../../../domain/smsSegments';
 import { formatCount } from '../../../domain/text';
+import { useAccount } from '../../../hooks/appContext';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
 import { useLocalWrite } from '../../../hooks/useLocalWrite';
 import type { StackScreenProps } from '../../../navigation/routes';
@@ -54,6 +55,7 @@ export function MessageComposeScreen(props: ComposeProps) {
 
 function ComposeForm({ draft, navigation, route }: ComposeProps & { draft: MessageDraft }) {
   const { recipients, recipientCount, senderName } = draft;
+  const { database } = useAccount();
   const confirmAction = useConfirmation();
   const writeLocally = useLocalWrite();
   const { form, saveText, replaceText, trackCursor, insertFirstName } = useMessageForm(draft.text);
@@ -68,7 +70,10 @@ function ComposeForm({ draft, navigation, route }: ComposeProps & { draft: Messa
 
   const openReview = form.handleSubmit(async () => {
     Keyboard.dismiss();
-    if (hasRecipients && (await saveText())) navigation.navigate('MessageReview');
+    if (!(await saveText())) return;
+    // Just after she returns from choosing recipients, `draft` can still be the earlier result.
+    const storedDraft = await database.read(getMessageDraft);
+    if (storedDraft.recipientCount > 0) navigation.navigate('MessageReview');
   });
 
   async function chooseRecipients(): Promise<void> {
