@@ -1,5 +1,5 @@
 import type { AuthenticatedApi } from '../api/authenticatedApi';
-import { ApiError, hasErrorCode, NetworkError } from '../api/errors';
+import { hasErrorCode } from '../api/errors';
 import type { components } from '../api/schema.generated';
 import { MAX_PULL_PAGE_SIZE } from '../domain/limits.generated';
 import {
@@ -16,6 +16,7 @@ import {
   applyRetainedRecords,
   enqueueAllRecords,
 } from '../storage/serverRecords';
+import { RequestSize } from './requestSize';
 import { getCursor, LAST_SYNC_AT, setClockOffset, setCursor } from './syncState';
 
 type PullResponse = components['schemas']['PullResponse'];
@@ -25,8 +26,8 @@ export const PULL_PAGE_SIZE = MAX_PULL_PAGE_SIZE / 2;
 
 /** Performs one sync: pushes the queue, then pulls. `SyncScheduler` decides when. */
 export class SyncEngine {
-  private batchSize = PUSH_BATCH_SIZE;
-  private pageSize = PULL_PAGE_SIZE;
+  private readonly batchSize = new RequestSize(PUSH_BATCH_SIZE);
+  private readonly pageSize = new RequestSize(PULL_PAGE_SIZE);
 
   constructor(
     private readonly database: Database,
@@ -60,7 +61,7 @@ export class SyncEngine {
   }
 
   private readBatch(): Promise<PendingChange[]> {
-    return this.database.read((reader) => listUnsentChanges(reader, this.batchSize));
+    return this.database.read((reader) => listUnsentChanges(reader, this.batchSize.getRecordCount()));
   }
 
   private async pushBatch(batch: PendingChange[]): Promise<void> {
@@ -73,32 +74,36 @@ export class SyncEngine {
       payload,
       changedFields,
     }));
+    const sentAt = this.getCurrentTime();
     try {
       const { results } = await this.api.sendRequest((client, options) =>
         client.POST('/sync/push', { ...options, body: { changes } }),
       );
+      this.batchSize.recordSuccess(this.getCurrentTime().getTime() - sentAt.getTime());
       await this.database.write((transaction) =>
         recordPushResults(transaction, changeIds, results),
       );
     } catch (error) {
-      if (isTooLarge(error)) this.batchSize = Math.ceil(batch.length / 2);
+      this.batchSize.recordFailure(error, batch.length);
       await this.database.write((transaction) => recordFailedAttempt(transaction, changeIds));
       throw error;
     }
-    this.batchSize = Math.min(PUSH_BATCH_SIZE, this.batchSize * 2);
   }
 
   private async pullPage(): Promise<PullResponse> {
-    const query = { since: await this.database.read(getCursor), limit: this.pageSize };
+    const since = await this.database.read(getCursor);
+    const query = { since, limit: this.pageSize.getRecordCount() };
+    const sentAt = this.getCurrentTime();
     try {
       const page = await this.api.sendRequest((client, options) =>
         client.GET('/sync/pull', { ...options, params: { query } }),
       );
       const receivedAt = this.getCurrentTime();
+      this.pageSize.recordSuccess(receivedAt.getTime() - sentAt.getTime());
       await this.database.write((transaction) => applyPage(transaction, page, receivedAt));
       return page;
     } catch (error) {
-      if (isTooLarge(error)) this.pageSize = Math.ceil(this.pageSize / 2);
+      this.pageSize.recordFailure(error);
       throw error;
     }
   }
@@ -117,11 +122,4 @@ export async function applyPage(
   await applyRetainedRecords(transaction);
   await setClockOffset(transaction, page.serverTime, receivedAt);
   await setLocalValue(transaction, LAST_SYNC_AT, receivedAt.toISOString());
-}
-
-function isTooLarge(error: unknown): boolean {
-  return (
-    (error instanceof NetworkError && error.isTimeout) ||
-    (error instanceof ApiError && error.status === 413)
-  );
 }

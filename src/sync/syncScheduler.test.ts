@@ -5,6 +5,7 @@ import {
   createSyncedDevice,
   type TestDevice,
 } from '../../dev/testing/testDevice';
+import { listUnsentChanges } from '../storage/changeQueue';
 
 function waitForNextSuccess({ account }: TestDevice): Promise<void> {
   return new Promise((resolve) => {
@@ -38,4 +39,18 @@ it('merges concurrent requests into one sync', async () => {
   phone.network.requestedPaths.length = 0;
   await Promise.all([phone.sync(), phone.sync(), phone.sync()]);
   expect(phone.network.requestedPaths).toEqual(['/sync/pull']);
+});
+
+it('backs off while a push keeps failing', async () => {
+  const phone = await createSyncedDevice();
+  await addCustomer(phone);
+  phone.network.setConnected(false);
+  jest.useFakeTimers();
+  const randomSpy = jest.spyOn(Math, 'random').mockReturnValue(1);
+  phone.account.sync.startAutomaticSync();
+  await phone.account.sync.syncNow();
+  await jest.advanceTimersByTimeAsync(60_000);
+  randomSpy.mockRestore();
+  // The attempts start at 0, 2, 6, 14 and 30 seconds.
+  expect(await phone.read(listUnsentChanges, 1)).toMatchObject([{ attempts: 5 }]);
 });

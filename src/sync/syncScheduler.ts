@@ -3,11 +3,11 @@ import { createStore } from 'zustand/vanilla';
 
 import { NetworkError } from '../api/errors';
 import type { Network } from '../device/network';
+import { calculateRetryDelayMs } from '../domain/retryDelay';
 import { type ChangeCounts, countChanges } from '../storage/changeQueue';
 import type { Database } from '../storage/database';
 import { getLocalValue } from '../storage/localValues';
 import { pendingChanges } from '../storage/schema/sync';
-import { calculateRetryDelayMs } from '../domain/retryDelay';
 import type { SyncEngine } from './syncEngine';
 import { LAST_SYNC_AT } from './syncState';
 
@@ -111,7 +111,10 @@ export class SyncScheduler {
   }
 
   private async handleQueueChange(): Promise<void> {
+    const previousFailureCount = this.failureCount;
     await this.loadStatus();
+    // A failed push also writes to the queue, and that write must not shorten the backoff.
+    if (this.failureCount > previousFailureCount) return;
     const { isSyncing, unsentCount } = this.status.getState();
     // A sync in progress schedules its own successor.
     if (!isSyncing && unsentCount > 0) this.scheduleSync(WRITE_DELAY_MS);
