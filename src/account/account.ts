@@ -43,6 +43,12 @@ export async function openAccount(
   return { consultantId, companyAccountId, database, api, sync };
 }
 
+/** Ends syncing and token refreshes. The database stays open. */
+export async function disconnectAccount({ sync, api }: Account): Promise<void> {
+  await sync.stopAutomaticSync();
+  api.close();
+}
+
 export async function closeAccount({ sync, database }: Account): Promise<void> {
   await sync.stopAutomaticSync();
   await database.close();

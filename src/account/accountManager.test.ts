@@ -51,6 +51,19 @@ it('keeps unsent changes when the refresh token is refused', async () => {
   expect(phone.account.sync.status.getState().unsentCount).toBe(1);
 });
 
+it('remembers an expired session after a restart', async () => {
+  const phone = await createSyncedDevice();
+  phone.network.failNextRequest('/sync/pull', 401, 'invalid_token');
+  phone.network.failNextRequest('/auth/refresh', 401, 'invalid_token');
+  await phone.account.sync.syncNow();
+  await phone.accountManager.restoreSession();
+  await phone.restart();
+  expect(phone.accountManager.state.getState()).toEqual({
+    status: 'signedOut',
+    expiredAccountId: phone.testAccount.companyAccountId,
+  });
+});
+
 it('does not sign out when the secure store throws', async () => {
   const phone = await createSyncedDevice();
   jest.spyOn(phone.services.secureStore, 'getItem').mockRejectedValueOnce(new Error('locked'));

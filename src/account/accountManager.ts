@@ -6,7 +6,7 @@ import { TaskQueue } from '../domain/taskQueue';
 import { countChanges } from '../storage/changeQueue';
 import { defineLocalValue, getLocalValue, setLocalValue } from '../storage/localValues';
 import { setClockOffset } from '../sync/syncState';
-import { type Account, closeAccount, getDatabaseFileName, openAccount } from './account';
+import { type Account, closeAccount, disconnectAccount, getDatabaseFileName, openAccount } from './account';
 import {
   deleteInstallationId,
   deleteSession,
@@ -50,8 +50,7 @@ export class AccountManager {
       const { status } = this.state.getState();
       if (status !== 'starting' && status !== 'unavailable') return;
       try {
-        const account = await this.openStoredAccount();
-        this.setState(account ? { status: 'signedIn', account } : { status: 'signedOut' });
+        this.setState(await this.loadStoredState());
       } catch {
         // A locked keychain or a full disk is not a sign-out; the app offers a retry.
         this.setState({ status: 'unavailable' });
@@ -89,7 +88,9 @@ export class AccountManager {
     return this.queue.enqueue(async () => {
       const account = this.getAccount();
       if (!account) return;
-      await this.endSession(account, { status: 'signedOut' });
+      await disconnectAccount(account);
+      await deleteSession(this.services);
+      this.setState({ status: 'signedOut' });
       // Offline, the server's session stays until it expires; this device has no token for it.
       account.api.revokeTokens().catch(() => undefined);
       const { unsentCount, problemCount } = await account.database.read(countChanges);
@@ -100,46 +101,43 @@ export class AccountManager {
     });
   }
 
-  private async openStoredAccount(): Promise<Account | null> {
+  private async loadStoredState(): Promise<AccountState> {
     const session = await loadSession(this.services);
-    if (!session) return null;
+    if (!session) return { status: 'signedOut' };
     const account = await this.openSession(session);
     const installationId = await account.database.read((reader) =>
       getLocalValue(reader, INSTALLATION_ID),
     );
-    if (installationId === session.installationId) return account;
+    const isSameInstallation = installationId === session.installationId;
+    if (isSameInstallation && !session.isExpired) return { status: 'signedIn', account };
 
-    // iOS keeps secure-store items after an uninstall, so this is a new installation.
     await closeAccount(account);
+    if (isSameInstallation) {
+      return { status: 'signedOut', expiredAccountId: session.companyAccountId };
+    }
+    // iOS keeps secure-store items after an uninstall, so this is a new installation.
     await deleteInstallationId(this.services);
     await deleteSession(this.services);
-    return null;
+    return { status: 'signedOut' };
   }
 
   private async openSession(session: StoredSession): Promise<Account> {
     const account = await openAccount(this.services, this.apiClient, session, () => {
-      void this.expireSession(account);
+      void this.expireSession(account, session);
     });
     return account;
   }
 
   /** Keeps the file, so that unsent changes are delivered after the next sign-in. */
-  private expireSession(account: Account): Promise<void> {
+  private expireSession(account: Account, session: StoredSession): Promise<void> {
     return this.queue.enqueue(async () => {
       if (this.getAccount() !== account) return;
-      await this.endSession(account, {
-        status: 'signedOut',
-        expiredAccountId: account.companyAccountId,
-      });
+      await disconnectAccount(account);
+      // If this write fails, the next launch is refused again and repeats it.
+      await saveSession(this.services, { ...session, isExpired: true }).catch(() => undefined);
+      this.setState({ status: 'signedOut', expiredAccountId: session.companyAccountId });
       await closeAccount(account);
     });
-  }
-
-  private async endSession(account: Account, nextState: AccountState): Promise<void> {
-    await account.sync.stopAutomaticSync();
-    account.api.close();
-    await deleteSession(this.services);
-    this.setState(nextState);
   }
 
   private setState(state: AccountState): void {

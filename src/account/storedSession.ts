@@ -10,6 +10,8 @@ export interface StoredSession {
   installationId: string;
   ticketPrefix: string;
   tokens: TokenPair;
+  /** Set once the server has refused `tokens`. The account's file is still on this phone. */
+  isExpired?: boolean;
 }
 
 export async function loadSession({ secureStore }: CoreServices): Promise<StoredSession | null> {
