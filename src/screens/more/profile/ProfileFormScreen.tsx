@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -10,13 +9,11 @@ import { StackHeader } from '../../../components/Headers';
 import { QueryScreen } from '../../../components/QueryScreen';
 import { FormScreen } from '../../../components/Screen';
 import { SectionTitle } from '../../../components/SectionTitle';
-import { useSnackbar } from '../../../components/SnackbarProvider';
 import { pickChangedValues } from '../../../domain/changedValues';
 import type { Profile } from '../../../domain/records';
-import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
+import { useFormSubmission } from '../../../hooks/useFormSubmission';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
-import { useLocalWrite } from '../../../hooks/useLocalWrite';
 import { getProfile, updateProfile } from '../../../storage/profileRepository';
 import { profileFormSchema, toProfileFormInput } from './profileForm.model';
 
@@ -31,26 +28,22 @@ export function ProfileFormScreen() {
 }
 
 function ProfileForm({ profile }: { profile: Profile }) {
-  const navigation = useNavigation();
-  const writeLocally = useLocalWrite();
-  const showSnackbar = useSnackbar();
   // A sync can change the profile while the form is open; only her own edits are saved.
   const [initialProfile] = useState(profile);
   const { control, handleSubmit, formState } = useForm({
     defaultValues: toProfileFormInput(initialProfile),
     resolver: zodResolver(profileFormSchema),
   });
-  const releaseDiscardGuard = useDiscardGuard(formState.isDirty);
+  const submitForm = useFormSubmission(formState.isDirty);
 
   const [saveProfile, isSaving] = useExclusiveAction(
-    handleSubmit(async (values) => {
-      const changes = pickChangedValues(initialProfile, values);
-      const { isSaved } = await writeLocally((transaction) => updateProfile(transaction, changes));
-      if (!isSaved) return;
-      releaseDiscardGuard();
-      navigation.goBack();
-      showSnackbar('Profile saved');
-    }),
+    handleSubmit((values) =>
+      submitForm({
+        operation: (transaction) =>
+          updateProfile(transaction, pickChangedValues(initialProfile, values)),
+        message: 'Profile saved',
+      }),
+    ),
   );
 
   return (
