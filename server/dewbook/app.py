@@ -9,7 +9,9 @@ from fastapi.middleware.gzip import GZipMiddleware
 
 from dewbook.auth.router import router as auth_router
 from dewbook.company.router import router as company_router
+from dewbook.core.access_log import install_access_log_filter
 from dewbook.core.body_limit import BodyLimitMiddleware
+from dewbook.core.cache_control import NoStoreMiddleware
 from dewbook.core.celery_app import create_celery_app
 from dewbook.core.errors import ERROR_RESPONSES, register_error_handlers
 from dewbook.core.resources import create_resources
@@ -61,11 +63,13 @@ def create_routes() -> FastAPI:
 
 def create_app(settings: Settings | None = None, sms_gateway: SmsGateway | None = None) -> FastAPI:
     settings = settings or Settings()
+    install_access_log_filter()
     app = create_routes()
     app.state.resources = create_resources(settings)
     app.state.celery_app = create_celery_app(settings)
     app.state.sms_gateway = sms_gateway or create_kannel_gateway(settings)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=1)
     if settings.cors_origin_regex:
         app.add_middleware(

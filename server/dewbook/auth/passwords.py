@@ -1,6 +1,7 @@
 import re
 from functools import cache
 from secrets import token_urlsafe
+from threading import BoundedSemaphore
 
 from pwdlib import PasswordHash
 
@@ -13,10 +14,13 @@ MAX_ITERATION_COUNT = 16
 MAX_LANE_COUNT = 16
 
 _password_hasher = PasswordHash.recommended()
+# Each hash takes 64 MiB or more, so a burst of sign-ins could otherwise exhaust the memory.
+_hashing_semaphore = BoundedSemaphore(4)
 
 
 def hash_password(password: str) -> str:
-    return _password_hasher.hash(password)
+    with _hashing_semaphore:
+        return _password_hasher.hash(password)
 
 
 def validate_password_hash(password_hash: str) -> str:
@@ -41,4 +45,6 @@ def _get_placeholder_hash() -> str:
 
 def verify_password(password: str, password_hash: str | None) -> bool:
     """A `password_hash` of None (unknown account) fails in the same time as a wrong password."""
-    return _password_hasher.verify(password, password_hash or _get_placeholder_hash())
+    expected_hash = password_hash or _get_placeholder_hash()
+    with _hashing_semaphore:
+        return _password_hasher.verify(password, expected_hash)

@@ -2,8 +2,10 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from typing import Any
 
-from sqlalchemy import DateTime, Engine, Table, Uuid, create_engine, make_url
+import psycopg
+from sqlalchemy import DateTime, Engine, Table, Uuid, create_engine, event, make_url
 from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.engine import ExceptionContext
 from sqlmodel import Session, SQLModel
 
 from dewbook.core.change_events import PUBLISHER_OPTION, get_changed_topics
@@ -23,7 +25,7 @@ JSON_COLUMN: Any = JSONB(none_as_null=True)
 
 
 def create_database_engine(settings: DatabaseSettings) -> Engine:
-    return create_engine(
+    engine = create_engine(
         make_url(str(settings.database_url)).set(drivername="postgresql+psycopg"),
         pool_size=settings.database_pool_size,
         max_overflow=0,
@@ -31,6 +33,17 @@ def create_database_engine(settings: DatabaseSettings) -> Engine:
         # Parameters contain customer details, which must not reach the logs.
         hide_parameters=True,
     )
+    event.listen(engine, "handle_error", _remove_error_details)
+    return engine
+
+
+def _remove_error_details(context: ExceptionContext) -> None:
+    """Keep only PostgreSQL's primary message, because its DETAIL line quotes the failing row."""
+    error = context.original_exception
+    if isinstance(error, psycopg.Error) and error.diag.message_primary:
+        error.args = (error.diag.message_primary,)
+        if context.sqlalchemy_exception:
+            context.sqlalchemy_exception.args = error.args
 
 
 @contextmanager

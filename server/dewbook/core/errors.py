@@ -1,5 +1,6 @@
 """Typed errors. Every error response has the body `ErrorResponse` and a stable `code`."""
 
+import logging
 from collections.abc import Mapping, Sequence
 from http import HTTPStatus
 from typing import Any
@@ -13,6 +14,8 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from dewbook.core.schemas import ApiModel
+
+logger = logging.getLogger(__name__)
 
 
 class ErrorResponse(ApiModel):
@@ -73,6 +76,9 @@ class ServiceUnavailableError(ApiError):
 
 def convert_validation_errors(errors: Sequence[Mapping[str, Any]]) -> InvalidInputError:
     """Describe the first of Pydantic's `errors` without repeating the input value."""
+    if errors[0]["type"] == "json_invalid":
+        # Its `loc` is a character offset, not a field.
+        return InvalidInputError("The request body is not valid JSON")
     field = ".".join(str(part) for part in errors[0]["loc"])
     # Pydantic's message for a pattern is the regular expression itself.
     is_pattern_error = errors[0]["type"] == "string_pattern_mismatch"
@@ -111,4 +117,11 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(RedisError)
     async def handle_connection_error(_: Request, error: Exception) -> JSONResponse:
         service_name = "Redis" if isinstance(error, RedisError) else "PostgreSQL"
+        logger.warning("%s is unavailable: %s", service_name, error)
         return create_error_response(ServiceUnavailableError(f"{service_name} is unavailable"))
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:
+        # Starlette raises the exception again after this response, and uvicorn logs it.
+        body = ErrorResponse(code="server_error", message="The request failed unexpectedly")
+        return JSONResponse(body.model_dump(), HTTPStatus.INTERNAL_SERVER_ERROR)

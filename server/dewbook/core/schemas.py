@@ -24,6 +24,8 @@ class ApiModel(BaseModel):
         validate_by_name=True,
         serialize_by_alias=True,
         json_schema_serialization_defaults_required=True,
+        # The text of an unhandled validation error reaches the logs.
+        hide_input_in_errors=True,
     )
 
 

@@ -6,18 +6,20 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 from dewbook.core.schemas import Email
 
 
-class DatabaseSettings(BaseSettings):
+class SecretSettings(BaseSettings):
+    # A validation error would otherwise print the passwords.
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
+
+
+class DatabaseSettings(SecretSettings):
     """The subset of settings that migrations need."""
 
     database_url: PostgresDsn
     database_pool_size: int = Field(default=10, ge=1)
 
 
-class OutboundSettings(BaseSettings):
+class OutboundSettings(SecretSettings):
     """Email is off without `smtp_host`, and the SMS gateway is off without `kannel_url`."""
-
-    # A validation error would otherwise print the passwords.
-    model_config = SettingsConfigDict(hide_input_in_errors=True)
 
     public_url: HttpUrl | None = None
     smtp_host: str | None = Field(default=None, min_length=1)
