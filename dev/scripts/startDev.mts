@@ -57,7 +57,8 @@ async function main(): Promise<void> {
       },
       { name: 'worker', command: `${python} -m dewbook_dev.worker`, env: PYTHON_ENVIRONMENT },
       // `raw` gives Expo the terminal, which it needs for its QR code and keyboard shortcuts.
-      { name: 'app', command: `expo start dev --port ${bundlerPort}`, raw: true },
+      // Without `--dev-client` the code opens Expo Go, which lacks the app's native modules.
+      { name: 'app', command: `expo start dev --dev-client --port ${bundlerPort}`, raw: true },
     ],
     { killOthersOn: ['success', 'failure'], successCondition: 'first' },
   );
