@@ -6,7 +6,13 @@ import { TaskQueue } from '../domain/taskQueue';
 import { countChanges } from '../storage/changeQueue';
 import { defineLocalValue, getLocalValue, setLocalValue } from '../storage/localValues';
 import { setClockOffset } from '../sync/syncState';
-import { type Account, closeAccount, disconnectAccount, getDatabaseFileName, openAccount } from './account';
+import {
+  type Account,
+  closeAccount,
+  disconnectAccount,
+  getDatabaseFileName,
+  openAccount,
+} from './account';
 import {
   deleteInstallationId,
   deleteSession,

@@ -61,7 +61,9 @@ export class SyncEngine {
   }
 
   private readBatch(): Promise<PendingChange[]> {
-    return this.database.read((reader) => listUnsentChanges(reader, this.batchSize.getRecordCount()));
+    return this.database.read((reader) =>
+      listUnsentChanges(reader, this.batchSize.getRecordCount()),
+    );
   }
 
   private async pushBatch(batch: PendingChange[]): Promise<void> {
