@@ -13,6 +13,7 @@ async function chooseEveryone(phone: Phone): Promise<void> {
 }
 
 test('a group email', async ({ installApp }) => {
+  test.slow();
   const phone = await installApp(await createTestAccount({ dataset: 'demo' }));
   await addCompanyCustomers(phone.account, [
     {
