@@ -22,7 +22,8 @@ from dewbook.imports.errors import RowLimitError, SpreadsheetError
 ZIP_SIGNATURE = b"PK\x03\x04"
 # An .xls file, or an encrypted .xlsx file.
 OLE_SIGNATURE = b"\xd0\xcf\x11\xe0"
-ENCODINGS = ["utf_8", "utf_16", "utf_16_le", "utf_16_be", "cp1252"]
+# "utf_16" needs a byte order mark. Without one, a short file of any encoding can pass as UTF-16.
+ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 DELIMITERS = ",;\t|"
 MAX_UNCOMPRESSED_BYTES = 10 * MAX_IMPORT_BYTES
 MAX_WORKSHEET_ROW_NUMBER = 1_048_576
@@ -64,13 +65,9 @@ def open_sheets(content: bytes) -> list[Sheet]:
         )
     if content.startswith(ZIP_SIGNATURE):
         return _open_worksheets(content)
-    # The default `threshold` rejects valid text with much punctuation, as a table has.
-    match = from_bytes(content, cp_isolation=ENCODINGS, threshold=1.0).best()
-    if match is None:
-        raise SpreadsheetError("The file is neither an .xlsx workbook nor CSV text")
+    text = _decode_text(content)
     return [
-        Sheet(None, True, partial(_iterate_text_rows, str(match), delimiter))
-        for delimiter in DELIMITERS
+        Sheet(None, True, partial(_iterate_text_rows, text, delimiter)) for delimiter in DELIMITERS
     ]
 
 
@@ -79,6 +76,26 @@ def check_file_size(byte_count: int) -> None:
         raise SpreadsheetError(
             f"The file exceeds the limit of {MAX_IMPORT_BYTES // 2**20} MB", code="file_too_large"
         )
+
+
+def _decode_text(content: bytes) -> str:
+    # The library scores samples as prose, which a table is not. With one minimal sample and a
+    # `threshold` that only control characters reach, the encoding that decodes all bytes wins.
+    match = from_bytes(
+        content,
+        cp_isolation=ENCODINGS,
+        steps=1,
+        chunk_size=4,
+        threshold=3.0,
+        preemptive_behaviour=False,
+        enable_fallback=False,
+    ).best()
+    if match is None:
+        raise SpreadsheetError(
+            "The file is neither an .xlsx workbook nor text in UTF-8, Windows-1252 or UTF-16 "
+            "with a byte order mark"
+        )
+    return str(match)
 
 
 def _iterate_text_rows(text: str, delimiter: str) -> Iterator[Row]:

@@ -1,5 +1,6 @@
 """A file as people save it gives the same result as a clean one."""
 
+from codecs import BOM_UTF16_BE
 from datetime import date
 
 import pytest
@@ -52,7 +53,8 @@ FILE_FORMS = {
     "byte_order_mark": build_csv(ROWS, encoding="utf-8-sig"),
     "windows_1252": build_csv(ROWS, encoding="cp1252"),
     "utf_16": build_csv(ROWS, delimiter="\t", encoding="utf-16"),
-    "utf_16_without_mark": build_csv(ROWS, encoding="utf-16-be"),
+    "utf_16_big_endian": BOM_UTF16_BE + build_csv(ROWS, encoding="utf-16-be"),
+    "emoji_title": build_csv([["💄💋 My customers"], *ROWS]),
     "upper_case_header": build_csv([[name.upper() for name in HEADER], MARIA, RENEE]),
     "other_header_words": build_csv(
         [["given_name", "Surname", "Cell #", "Zip Code", "D.O.B."], MARIA, RENEE]
@@ -84,6 +86,14 @@ def test_file_form_gives_the_clean_result(form):
         )
         for row in rows
     ] == EXPECTED
+
+
+@pytest.mark.parametrize("encoding", ["cp1252", "utf-8", "utf-8-sig", "utf-16"])
+@pytest.mark.parametrize("line_end", ["\n", "\r\n"])
+@pytest.mark.parametrize("name", ["Ñu", "Zoë", "José", "ÉÉÀ", "“Bo” €5", "Éva charset=cp1252"])
+def test_one_row_file_keeps_its_characters(name, line_end, encoding):
+    content = build_csv([["Name"], [name]], encoding=encoding, line_end=line_end)
+    assert read_customers(content, today=TODAY).columns[0].samples == [name]
 
 
 @pytest.mark.parametrize("build_file", [build_csv, build_xlsx])
