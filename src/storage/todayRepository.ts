@@ -1,4 +1,4 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, count, desc, eq, lte, sql } from 'drizzle-orm';
 
 import type { Reader, Transaction } from './database';
 import { defineLocalValue, getLocalValue, setLocalValue } from './localValues';
@@ -6,6 +6,7 @@ import { getProfile } from './profileRepository';
 import { customers } from './schema/customers';
 import { inventoryItems } from './schema/inventory';
 import { tickets } from './schema/tickets';
+import { selectOnHand } from './stockRepository';
 
 const ARE_FIRST_STEPS_HIDDEN = defineLocalValue('areFirstStepsHidden', false);
 
@@ -37,6 +38,17 @@ export async function getSetupProgress(reader: Reader): Promise<SetupProgress> {
 
 export function hideFirstSteps(transaction: Transaction): Promise<void> {
   return setLocalValue(transaction, ARE_FIRST_STEPS_HIDDEN, true);
+}
+
+/** Applies the rule of `isLowStock` in SQL, so that no row is transferred for an item. */
+export async function countLowStockItems({ db }: Reader): Promise<number> {
+  const isLow = lte(selectOnHand(inventoryItems.sku), inventoryItems.lowThreshold);
+  const row = await db
+    .select({ itemCount: count() })
+    .from(inventoryItems)
+    .where(and(eq(inventoryItems.isTracked, true), isLow))
+    .get();
+  return row?.itemCount ?? 0;
 }
 
 /** A rejection stays until she resends the order, fills it from stock or voids the ticket. */

@@ -3,10 +3,9 @@ import { splitFullName } from '../../domain/personName';
 import { listDueReminders, listOccasions } from '../../storage/agendaRepository';
 import { getBalanceDueCents } from '../../storage/balanceRepository';
 import type { Reader } from '../../storage/database';
-import { summarizeInventory } from '../../storage/inventoryRepository';
 import { getProfile } from '../../storage/profileRepository';
 import { countTickets } from '../../storage/ticketRepository';
-import { listRejectedDeliveries } from '../../storage/todayRepository';
+import { countLowStockItems, listRejectedDeliveries } from '../../storage/todayRepository';
 import { WEB_ORDER_LIST } from './today.model';
 
 export async function loadAgenda(reader: Reader, today: string) {
@@ -21,7 +20,7 @@ export async function loadBusinessSummary(reader: Reader) {
   return {
     metrics: {
       webOrderCount: await countTickets(reader, WEB_ORDER_LIST.query),
-      lowStockCount: (await summarizeInventory(reader)).lowStockCount,
+      lowStockCount: await countLowStockItems(reader),
       balanceDueCents: await getBalanceDueCents(reader),
     },
     rejectedDeliveries: await listRejectedDeliveries(reader),
