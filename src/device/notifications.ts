@@ -4,7 +4,6 @@ import type { PermissionGate } from './permission';
 export type NotificationTarget =
   | { type: 'today' }
   | { type: 'reminders' }
-  | { type: 'webOrders' }
   | { type: 'toOrder' }
   | { type: 'customer'; customerId: string }
   | { type: 'ticket'; ticketId: string }

@@ -6,7 +6,6 @@ import type { NotificationTarget } from '../device/notifications';
 import { useAccount, useAccountManager, useServices } from '../hooks/appContext';
 import { useToday } from '../hooks/useToday';
 import { NotificationWatcher } from '../notifications/notificationWatcher';
-import { WEB_ORDER_LIST } from '../screens/today/today.model';
 import type { Database } from '../storage/database';
 import { getRecord } from '../storage/recordStore';
 import type { StackRoutes } from './routes';
@@ -73,8 +72,6 @@ async function openTarget(
       );
     case 'reminders':
       return navigation.navigate('ReminderList');
-    case 'webOrders':
-      return navigation.navigate('FilteredTickets', WEB_ORDER_LIST);
     case 'customer':
       return navigation.navigate('CustomerDetail', { customerId: target.customerId });
     case 'inventoryItem':

@@ -24,7 +24,7 @@ import { reminders } from './schema/planning';
 import { ticketLines } from './schema/tickets';
 import { selectScalar } from './sqlHelpers';
 
-/** Today shows the most recent reminders; the reminder list has the rest. */
+/** Her own reminders have priority, then the most recent ones. The reminder list has the rest. */
 const MAX_DUE_REMINDER_COUNT = 30;
 
 export const OCCASIONS = ['birthday', 'anniversary'] as const;
@@ -95,8 +95,9 @@ export async function listDueReminders(reader: Reader, today: string): Promise<A
       gte(reminders.dueAt, getDayStart(today, 1 - FOLLOW_UP_LAPSE_DAYS)),
     ),
   );
-  const rows = await selectReminders(reader, isDue, desc(reminders.dueAt), MAX_DUE_REMINDER_COUNT);
-  return rows.reverse();
+  const priority = sql`${reminders.ticketId} is not null, ${reminders.dueAt} desc`;
+  const rows = await selectReminders(reader, isDue, priority, MAX_DUE_REMINDER_COUNT);
+  return rows.sort((left, right) => Date.parse(left.dueAt) - Date.parse(right.dueAt));
 }
 
 /** Lists the birthdays, then the anniversaries, that occur on `date`. */

@@ -94,6 +94,18 @@ describe('on one device', () => {
     expect(await phone.read(listDueReminders, date)).toHaveLength(expectedCount);
   });
 
+  it('keeps her own overdue reminder on Today when 30 later follow-ups are due', async () => {
+    const { id: ticketId } = await addSale(phone, { customerId });
+    await phone.write(async (transaction) => {
+      const dueAt = new Date(2027, 2, 10, 9).toISOString();
+      for (let index = 0; index < 30; index += 1) {
+        await createReminder(transaction, { title: 'Check-in', dueAt, customerId, ticketId });
+      }
+      await createReminder(transaction, { title: 'Call', dueAt: '2027-03-08T09:00:00.000Z' });
+    });
+    expect((await phone.read(listDueReminders, '2027-03-10'))[0]?.title).toBe('Call');
+  });
+
   it('completes her twentieth sale with as many statements as her second', async () => {
     const countStatements = async () =>
       (await recordStatements(phone, () => addSale(phone, { customerId }))).length;

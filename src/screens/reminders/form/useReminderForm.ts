@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { pickChangedValues } from '../../../domain/changedValues';
 import type { Reminder } from '../../../domain/records';
 import { listDueChoices } from '../../../domain/reminderTime';
 import { useServices } from '../../../hooks/appContext';
@@ -15,7 +14,11 @@ import {
   deleteReminder,
   updateReminder,
 } from '../../../storage/reminderRepository';
-import { createReminderFormSchema, type ReminderFormValues } from './reminderForm.model';
+import {
+  buildReminderChanges,
+  createReminderFormSchema,
+  type ReminderFormValues,
+} from './reminderForm.model';
 
 export interface ReminderFormSource {
   reminder?: Reminder;
@@ -41,12 +44,8 @@ export function useReminderForm({ reminder, customerId }: ReminderFormSource) {
 
   function writeValues(transaction: Transaction, values: ReminderFormValues): Promise<unknown> {
     if (!reminder) return createReminder(transaction, values);
-    const changes = pickChangedValues(initialValues, values);
-    return updateReminder(transaction, {
-      reminderId: reminder.id,
-      // A new due time reopens a reminder that is done.
-      changes: changes.dueAt ? { ...changes, isDone: false } : changes,
-    });
+    const changes = buildReminderChanges(initialValues, values);
+    return updateReminder(transaction, { reminderId: reminder.id, changes });
   }
 
   const [saveReminder, isSaving] = useExclusiveAction(
