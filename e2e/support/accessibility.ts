@@ -22,8 +22,10 @@ const AXE_RULES = [
 
 /** Describes each unlabeled control, contrast failure and small touch target on the screen. */
 export async function findAccessibilityProblems(page: Page): Promise<string[]> {
+  // Legacy mode runs in the page itself, instead of opening a second page for each audit.
   const { violations } = await new AxeBuilder({ page })
-    .options({ iframes: false, runOnly: AXE_RULES })
+    .setLegacyMode()
+    .options({ iframes: false, runOnly: AXE_RULES, resultTypes: ['violations'] })
     .analyze();
   const ruleProblems = violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '')}`),

@@ -76,7 +76,7 @@ export class Phone {
     return this.tapControl('tab', name);
   }
 
-  async fillField(label: string, text: string): Promise<void> {
+  async fillField(label: Name, text: string): Promise<void> {
     await this.getControl('textbox', label).or(this.getControl('searchbox', label)).fill(text);
   }
 }

@@ -58,7 +58,7 @@ export type StackRoutes = {
   Invoice: { ticketId: string };
   /** `payment` is the editor's choice, which applies when the order completes a draft. */
   DeliveryOrder: { ticketId: string; payment?: Pick<Ticket, 'paymentMethod' | 'paymentNote'> };
-  FilteredTickets: { title: string; query: TicketFilter };
+  FilteredTickets: { title: string; query: TicketFilter; emptyTitle?: string };
   BalanceList: undefined;
 
   Reports: undefined;

@@ -7,6 +7,7 @@ import type { AgendaReminder, Occasion } from '../../storage/agendaRepository';
 
 export const WEB_ORDER_LIST = {
   title: 'New web orders',
+  emptyTitle: 'No web orders are waiting',
   query: { source: 'webSite', status: 'draft' },
 } as const;
 

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 
 import { StackHeader } from '../../../components/Headers';
@@ -11,7 +11,7 @@ export function ContactImportHeader({ subtitle }: { subtitle?: string }) {
       <IconButton
         icon={FileSpreadsheet}
         label="Import from a spreadsheet"
-        onPress={() => navigation.navigate('SpreadsheetImport', { kind: 'customers' })}
+        onPress={() => navigation.dispatch(StackActions.replace('SpreadsheetImport', { kind: 'customers' }))}
       />
     </StackHeader>
   );

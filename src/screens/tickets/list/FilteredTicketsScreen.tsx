@@ -13,7 +13,7 @@ import { TicketList } from './TicketList';
 
 /** The tickets behind a count or a figure on another screen. */
 export function FilteredTicketsScreen({ route }: StackScreenProps<'FilteredTickets'>) {
-  const { title, query: filter } = route.params;
+  const { title, query: filter, emptyTitle = 'No tickets here' } = route.params;
   const goBack = useGoBack();
   const { data: ticketCount } = useLocalQuery(countTickets, filter);
   const subtitle = ticketCount ? formatCount(ticketCount, 'ticket') : undefined;
@@ -24,7 +24,7 @@ export function FilteredTicketsScreen({ route }: StackScreenProps<'FilteredTicke
         emptyView={
           <MessageView
             icon={ReceiptText}
-            title="No tickets here"
+            title={emptyTitle}
             message="The Tickets tab has all of your tickets."
           >
             <Button label="Go back" variant="tonal" onPress={goBack} />
