@@ -26,7 +26,7 @@ export function Banner({ icon, tone = 'neutral', title, message, children }: Ban
         {title ? <Text variant="captionStrong" color={tone}>{`${title} `}</Text> : null}
         {message}
       </Text>
-      {children}
+      {children ? <View style={styles.action}>{children}</View> : null}
     </View>
   );
 }
@@ -41,4 +41,6 @@ const useStyles = createStylesHook(({ radii, spacing }) => ({
     borderRadius: radii.input,
   },
   message: { flex: 1 },
+  // The action's touch target overlaps the padding, so that it does not make the banner taller.
+  action: { marginVertical: -spacing.sm, marginRight: -spacing.sm },
 }));

@@ -71,6 +71,7 @@ export function Button({
 const useStyles = createStylesHook(({ radii, sizes, spacing }) => ({
   button: {
     minHeight: sizes.button,
+    minWidth: 88,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -81,6 +82,7 @@ const useStyles = createStylesHook(({ radii, sizes, spacing }) => ({
   },
   compact: {
     minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
     borderRadius: radii.input,
   },
   label: { flexShrink: 1 },

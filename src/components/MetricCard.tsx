@@ -1,13 +1,14 @@
 import { View } from 'react-native';
 
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import type { ColorName } from '../theme/colors';
 import { createStylesHook } from '../theme/themeContext';
 import { Card } from './Card';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** Longer values use smaller type, so that three cards fit a 320 dp screen. */
-const MAX_FIGURE_LENGTH = 6;
+/** Longer values use smaller type, so that three cards fit the screen's width. */
+const MAX_FIGURE_LENGTHS = { narrow: 6, regular: 9 };
 
 interface MetricCardProps {
   value: string;
@@ -19,10 +20,11 @@ interface MetricCardProps {
 /** Put several in a row `Stack`. */
 export function MetricCard({ value, label, color, onPress }: MetricCardProps) {
   const styles = useStyles();
+  const maxFigureLength = MAX_FIGURE_LENGTHS[useIsNarrow() ? 'narrow' : 'regular'];
   const content = (
     <>
       <Text
-        variant={value.length > MAX_FIGURE_LENGTH ? 'amount' : 'figure'}
+        variant={value.length > maxFigureLength ? 'amount' : 'figure'}
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit

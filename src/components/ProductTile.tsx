@@ -8,7 +8,7 @@ import { ProductImage } from './ProductImage';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const TILE_WIDTH = 122;
+const TILE_WIDTH = 138;
 const IMAGE_HEIGHT = 54;
 
 interface ProductTileProps {

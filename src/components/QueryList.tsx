@@ -5,6 +5,7 @@ import { RefreshControl, View } from 'react-native';
 import { useAccount } from '../hooks/appContext';
 import { useExclusiveAction } from '../hooks/useExclusiveAction';
 import type { PagedQuery } from '../hooks/useLocalQuery';
+import { SPACING } from '../theme/theme';
 import { createStylesHook, useCurrentTheme } from '../theme/themeContext';
 import { NoMatchView, ReadErrorView } from './MessageView';
 import { buildListEntries, getListState, type ListEntry } from './queryList.model';
@@ -90,7 +91,7 @@ export function QueryList<Item>({
       onEndReachedThreshold={2}
       keyboardDismissMode={visibleKey === undefined ? 'on-drag' : 'none'}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingBottom }}
+      contentContainerStyle={{ paddingTop: SPACING.xs, paddingBottom }}
       refreshControl={
         <RefreshControl
           refreshing={isRefreshing}

@@ -55,7 +55,11 @@ export function Row({
       {hasChevron && <Icon glyph={ChevronRight} color="textMuted" size={18} />}
     </>
   );
-  const contentStyle = [styles.content, Boolean(control) && styles.contentBeforeControl];
+  const contentStyle = [
+    styles.content,
+    Boolean(leading || subtitle) && styles.tallContent,
+    Boolean(control) && styles.contentBeforeControl,
+  ];
   return (
     <View style={styles.row}>
       {onPress ? (
@@ -84,12 +88,13 @@ const useStyles = createStylesHook(({ radii, sizes, spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   content: {
     flex: 1,
-    minHeight: sizes.row - 2,
+    minHeight: sizes.button,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     padding: spacing.md,
   },
+  tallContent: { minHeight: sizes.row - 2 },
   contentBeforeControl: { paddingRight: spacing.sm },
   text: { flex: 1, gap: 2 },
   trailing: { alignItems: 'flex-end', gap: spacing.xs },

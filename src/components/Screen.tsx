@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../theme/theme';
 import { createStylesHook } from '../theme/themeContext';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
+import { ScreenSnackbarHost } from './ScreenSnackbarHost';
 
 interface ScreenProps {
   /** Stays fixed at the top: the title, search field and filters. */
@@ -25,7 +26,7 @@ export function Screen({ header, footer, children }: ScreenProps) {
   return (
     <ScreenFrame header={header}>
       <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.body}>
-        <View style={styles.body}>{children}</View>
+        <Body hasFooter={Boolean(footer)}>{children}</Body>
         {footer && <Footer>{footer}</Footer>}
       </KeyboardAvoidingView>
     </ScreenFrame>
@@ -40,17 +41,19 @@ export function FormScreen({ header, footer, children }: ScreenProps) {
   const raisedFooterHeight = Math.max(0, footerHeight - bottom);
   return (
     <ScreenFrame header={header}>
-      <KeyboardAwareScrollView
-        bottomOffset={raisedFooterHeight + SPACING.xxl}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[
-          styles.content,
-          styles.formContent,
-          { paddingBottom: SPACING.xl + bottom },
-        ]}
-      >
-        {children}
-      </KeyboardAwareScrollView>
+      <Body hasFooter={Boolean(footer)}>
+        <KeyboardAwareScrollView
+          bottomOffset={raisedFooterHeight + SPACING.xxl}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.content,
+            styles.formContent,
+            { paddingBottom: SPACING.xl + bottom },
+          ]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      </Body>
       {footer && (
         <KeyboardStickyView
           offset={{ opened: bottom }}
@@ -95,6 +98,16 @@ function ScreenFrame({ header, children }: ScreenProps) {
     <View style={[styles.frame, { paddingTop: top }]}>
       {header && <View style={styles.header}>{header}</View>}
       {children}
+    </View>
+  );
+}
+
+/** The area between the header and the footer, with the snackbar at its bottom. */
+function Body({ hasFooter, children }: { hasFooter: boolean; children: ReactNode }) {
+  return (
+    <View style={useStyles().body}>
+      {children}
+      <ScreenSnackbarHost bottomOffset={hasFooter ? SPACING.md : FLOATING_BUTTON_CLEARANCE} />
     </View>
   );
 }

@@ -78,7 +78,7 @@ export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
-      <SnackbarHost />
+      <SnackbarHost layer="sheet" />
     </Modal>
   );
 }
@@ -99,7 +99,7 @@ const useStyles = createStylesHook(({ colors, radii, spacing }) => ({
     paddingLeft: spacing.gutter,
     paddingRight: spacing.xs,
     paddingTop: spacing.md,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.sm,
   },
   titles: { flex: 1 },
   scroll: { flexGrow: 0 },

@@ -1,6 +1,5 @@
 import { createContext, type ReactNode, useEffect, useId, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, useStore } from 'zustand';
 
 import { useRequiredContext } from '../hooks/appContext';
@@ -9,8 +8,13 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const DURATION_MS = 5_000;
-/** Clears the tab bar with a floating button, and the tallest footer. */
-const BOTTOM_OFFSET = 148;
+/** Clears the home bar and the buttons at the bottom of a sheet or of a full-screen view. */
+const DEFAULT_BOTTOM_OFFSET = 120;
+
+/** From the top down. A host on a higher layer covers the ones below it. */
+const LAYERS = ['sheet', 'screen', 'root'] as const;
+
+type Layer = (typeof LAYERS)[number];
 
 interface SnackbarAction {
   label: string;
@@ -19,20 +23,23 @@ interface SnackbarAction {
 
 interface SnackbarState {
   message: { text: string; action?: SnackbarAction } | null;
-  /** The last host shows the message, because a native modal covers the earlier ones. */
-  hostIds: string[];
+  hosts: { id: string; layer: Layer }[];
   showSnackbar(text: string, action?: SnackbarAction): void;
 }
 
 function createSnackbarStore() {
   return createStore<SnackbarState>((set) => ({
     message: null,
-    hostIds: [],
+    hosts: [],
     showSnackbar(text, action) {
       set({ message: { text, action } });
       AccessibilityInfo.announceForAccessibility(text);
     },
   }));
+}
+
+function getTopHostId({ hosts }: SnackbarState): string | undefined {
+  return LAYERS.flatMap((layer) => hosts.filter((host) => host.layer === layer).slice(-1))[0]?.id;
 }
 
 const SnackbarContext = createContext<ReturnType<typeof createSnackbarStore> | null>(null);
@@ -43,40 +50,47 @@ export function useSnackbar(): SnackbarState['showSnackbar'] {
 
 export function SnackbarProvider({ children }: { children: ReactNode }) {
   const [store] = useState(createSnackbarStore);
-  return (
-    <SnackbarContext value={store}>
-      {children}
-      <SnackbarHost />
-    </SnackbarContext>
-  );
-}
-
-export function SnackbarHost() {
-  const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
-  const store = useRequiredContext(SnackbarContext);
-  const hostId = useId();
-  const message = useStore(store, (state) =>
-    state.hostIds.at(-1) === hostId ? state.message : null,
-  );
-
-  useEffect(() => {
-    // A message from the screen below would cover the content of a sheet that opens.
-    store.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId], message: null }));
-    return () =>
-      store.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
-  }, [store, hostId]);
-
+  const message = useStore(store, (state) => state.message);
   useEffect(() => {
     if (!message) return;
     const timer = setTimeout(() => store.setState({ message: null }), DURATION_MS);
     return () => clearTimeout(timer);
   }, [store, message]);
 
+  return (
+    <SnackbarContext value={store}>
+      {children}
+      <SnackbarHost layer="root" />
+    </SnackbarContext>
+  );
+}
+
+interface SnackbarHostProps {
+  layer: Layer;
+  bottomOffset?: number;
+}
+
+/** Only the top host shows the message. */
+export function SnackbarHost({ layer, bottomOffset = DEFAULT_BOTTOM_OFFSET }: SnackbarHostProps) {
+  const styles = useStyles();
+  const store = useRequiredContext(SnackbarContext);
+  const hostId = useId();
+  const message = useStore(store, (state) =>
+    getTopHostId(state) === hostId ? state.message : null,
+  );
+
+  useEffect(() => {
+    store.setState(({ hosts }) => ({ hosts: [...hosts, { id: hostId, layer }] }));
+    // A message from the screen below would cover the content of a sheet that opens.
+    if (layer === 'sheet') store.setState({ message: null });
+    return () =>
+      store.setState(({ hosts }) => ({ hosts: hosts.filter(({ id }) => id !== hostId) }));
+  }, [store, hostId, layer]);
+
   if (!message) return null;
   const { text, action } = message;
   return (
-    <View style={[styles.snackbar, { bottom: bottom + BOTTOM_OFFSET }, !action && styles.passive]}>
+    <View style={[styles.snackbar, { bottom: bottomOffset }, !action && styles.passive]}>
       <Text color="background" style={styles.text}>
         {text}
       </Text>

@@ -7,6 +7,8 @@ import { Stack } from '../Stack';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
+export const FIELD_PADDING = 14;
+
 export interface FieldProps {
   label: string;
   isLabelHidden?: boolean;
@@ -98,7 +100,7 @@ export const useFieldStyles = createStylesHook(({ colors, radii, sizes, spacing 
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.md + 2,
+    paddingHorizontal: FIELD_PADDING,
     backgroundColor: colors.surface,
     borderColor: colors.outline,
     borderRadius: radii.input,

@@ -4,7 +4,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import { createStylesHook, useCurrentTheme } from '../../theme/themeContext';
 import { Icon, type IconGlyph } from '../Icon';
 import { Text } from '../Text';
-import { Field, type FieldProps, useFieldStyles } from './Field';
+import { Field, FIELD_PADDING, type FieldProps, useFieldStyles } from './Field';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   ref?: Ref<ComponentRef<typeof TextInput>>;
@@ -58,7 +58,11 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multilineInput]}
+          style={[
+            styles.input,
+            !icon && !prefix && styles.leadingInput,
+            inputProps.multiline && styles.multilineInput,
+          ]}
           {...inputProps}
         />
         {suffix ? <Text color="textMuted">{suffix}</Text> : null}
@@ -82,6 +86,8 @@ const useStyles = createStylesHook(({ colors, sizes, spacing, typography }) => (
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  // The input covers the box's padding, so that a tap there focuses it.
+  leadingInput: { marginLeft: -FIELD_PADDING, paddingLeft: FIELD_PADDING },
   multilineInput: {
     minHeight: 2 * sizes.input,
     paddingTop: spacing.md,

@@ -50,7 +50,11 @@ function InvoicePreview({ invoice }: { invoice: Invoice }) {
             <IconButton icon={FileText} label="Open PDF" isDisabled={isOpening} onPress={openPdf} />
           </StackHeader>
           {isSellerAddressMissing(invoice) && (
-            <Banner icon={MapPin} tone="warning" message="Her right to cancel needs your address.">
+            <Banner
+              icon={MapPin}
+              tone="warning"
+              message="Add your address. She needs it if she cancels."
+            >
               <Button
                 label="Add"
                 accessibilityLabel="Add your address"

@@ -71,6 +71,7 @@ export function ReminderListScreen({ navigation }: StackScreenProps<'ReminderLis
             <IconButton
               icon={isDone ? RotateCcw : Check}
               label={`${isDone ? 'Reopen' : 'Mark done'}: ${title}`}
+              variant={isDone ? 'outlined' : 'tonal'}
               onPress={() => toggleDone(reminder)}
             />
           }

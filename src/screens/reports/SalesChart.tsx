@@ -51,7 +51,7 @@ export function SalesChart({ bars, onPressBar }: SalesChartProps) {
 
 const useStyles = createStylesHook(({ colors, spacing }) => ({
   // The negative margin keeps six columns 44 dp wide on a 320 dp screen.
-  chart: { flexDirection: 'row', marginHorizontal: -spacing.sm },
+  chart: { flexDirection: 'row', marginHorizontal: -spacing.sm, marginTop: spacing.xs },
   column: { flex: 1, alignItems: 'center', gap: spacing.sm },
   track: { width: spacing.xxl, height: MAX_BAR_HEIGHT, justifyContent: 'flex-end' },
   bar: { borderRadius: spacing.sm, backgroundColor: colors.primaryTint },

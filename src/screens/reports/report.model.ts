@@ -78,19 +78,19 @@ export async function loadReport(
   };
 }
 
-/** Returns a badge such as "+12% on Feb 1–9". */
+/** Returns a badge such as "+12% vs. Feb 1–9". */
 export function getComparisonBadge(
   salesCents: number,
   comparison: Report['comparison'],
   today: string,
 ): BadgeProps {
   const rangeText = formatReportRange(comparison.range, today);
-  if (comparison.salesCents === 0) return { label: `No sales ${rangeText}`, tone: 'neutral' };
+  if (comparison.salesCents === 0) return { label: `No sales for ${rangeText}`, tone: 'neutral' };
   const percent = Math.round(
     (100 * Math.abs(salesCents - comparison.salesCents)) / comparison.salesCents,
   );
   if (percent === 0) return { label: `Level with ${rangeText}`, tone: 'neutral' };
   return salesCents > comparison.salesCents
-    ? { label: `+${formatInteger(percent)}% on ${rangeText}`, tone: 'success' }
-    : { label: `−${percent}% on ${rangeText}`, tone: 'warning' };
+    ? { label: `+${formatInteger(percent)}% vs. ${rangeText}`, tone: 'success' }
+    : { label: `−${percent}% vs. ${rangeText}`, tone: 'warning' };
 }

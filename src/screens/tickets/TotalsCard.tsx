@@ -24,12 +24,15 @@ interface TotalsCardProps {
 }
 
 export function TotalsCard({ ticket, onEdit, children }: TotalsCardProps) {
+  const styles = useStyles();
   const { discountCents, discountRatePpm } = ticket;
   const discountError = getDiscountError(ticket);
   const bindEdit = (amountName: AmountName) => onEdit && (() => onEdit(amountName));
   return (
-    <Card style={useStyles().card}>
-      <AmountRow label="Subtotal" amount={formatMoney(ticket.subtotalCents)} />
+    <Card style={styles.card}>
+      <View style={onEdit && styles.subtotalAboveButtons}>
+        <AmountRow label="Subtotal" amount={formatMoney(ticket.subtotalCents)} />
+      </View>
       <AmountRow
         label={discountRatePpm ? `Discount ${formatPercent(discountRatePpm)}` : 'Discount'}
         amount={`${discountCents > 0 ? '−' : ''}${formatMoney(discountCents)}`}
@@ -91,5 +94,6 @@ const useStyles = createStylesHook(({ sizes, spacing }) => ({
   card: { paddingHorizontal: spacing.md + 2, paddingVertical: spacing.sm },
   row: { minHeight: spacing.xxl, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   pressableRow: { minHeight: sizes.touchTarget },
+  subtotalAboveButtons: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   amount: { flexGrow: 1 },
 }));

@@ -29,7 +29,7 @@ export function FirstSteps({ progress }: { progress: SetupProgress }) {
       isDone: progress.hasCustomers,
       icon: UsersRound,
       title: 'Import your customers',
-      subtitle: 'From your contacts',
+      subtitle: 'From contacts or a spreadsheet',
       onPress: () => navigation.navigate('ContactImport'),
     },
     {

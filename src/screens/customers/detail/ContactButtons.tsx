@@ -54,7 +54,7 @@ export function ContactButtons({ customer }: { customer: Customer }) {
 
 const useStyles = createStylesHook(({ spacing }) => ({
   // The cards have about the same width, and "Directions" takes more on a narrow screen.
-  card: { flexGrow: 1, flexShrink: 1, minWidth: '20%' },
+  card: { flexGrow: 1, flexShrink: 1, minWidth: '22%' },
   button: {
     alignItems: 'center',
     gap: spacing.xs,

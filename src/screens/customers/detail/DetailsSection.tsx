@@ -7,7 +7,7 @@ import { Text } from '../../../components/Text';
 import type { Customer } from '../../../domain/records';
 import { createStylesHook } from '../../../theme/themeContext';
 import { listDetailFields } from './customerDetail.model';
-import { EmptySectionCard } from './EmptySectionCard';
+import { EmptySectionCard } from '../../../components/EmptySectionCard';
 
 export function DetailsSection({ customer }: { customer: Customer }) {
   const styles = useStyles();

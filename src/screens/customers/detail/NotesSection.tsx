@@ -11,7 +11,7 @@ import type { Note } from '../../../domain/records';
 import { capitalizeText } from '../../../domain/text';
 import { useToday } from '../../../hooks/useToday';
 import { createStylesHook } from '../../../theme/themeContext';
-import { EmptySectionCard } from './EmptySectionCard';
+import { EmptySectionCard } from '../../../components/EmptySectionCard';
 
 const COLLAPSED_NOTE_COUNT = 3;
 

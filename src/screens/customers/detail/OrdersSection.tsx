@@ -14,7 +14,7 @@ import { useToday } from '../../../hooks/useToday';
 import type { TicketSummary } from '../../../storage/ticketRepository';
 import { TicketBadges } from '../../tickets/TicketBadges';
 import { useOpenTicket } from '../../tickets/useOpenTicket';
-import { EmptySectionCard } from './EmptySectionCard';
+import { EmptySectionCard } from '../../../components/EmptySectionCard';
 
 interface OrdersSectionProps {
   customer: Customer;

@@ -11,7 +11,7 @@ import { formatDueTime } from '../../../domain/reminderTime';
 import { joinDetails } from '../../../domain/text';
 import { useToday } from '../../../hooks/useToday';
 import { useReminderActions } from '../../reminders/useReminderActions';
-import { EmptySectionCard } from './EmptySectionCard';
+import { EmptySectionCard } from '../../../components/EmptySectionCard';
 
 interface RemindersSectionProps {
   customerId: string;

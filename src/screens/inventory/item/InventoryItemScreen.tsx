@@ -5,7 +5,7 @@ import { StackHeader } from '../../../components/Headers';
 import { QueryList } from '../../../components/QueryList';
 import { QueryScreen } from '../../../components/QueryScreen';
 import { Screen, ScrollContent } from '../../../components/Screen';
-import { Text } from '../../../components/Text';
+import { EmptySectionCard } from '../../../components/EmptySectionCard';
 import { getVariantLabel } from '../../../domain/productText';
 import { joinDetails } from '../../../domain/text';
 import { useLocalQuery, usePagedQuery } from '../../../hooks/useLocalQuery';
@@ -59,7 +59,7 @@ function ItemView({ item }: { item: InventoryDetails }) {
         emptyView={
           <ScrollContent>
             {overview}
-            <Text color="textMuted">Sales, shipments and your own changes will appear here.</Text>
+            <EmptySectionCard message="Sales, shipments and your own changes will appear here." />
           </ScrollContent>
         }
       />

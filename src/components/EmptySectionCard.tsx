@@ -1,5 +1,5 @@
-import { Card } from '../../../components/Card';
-import { Text } from '../../../components/Text';
+import { Card } from './Card';
+import { Text } from './Text';
 
 export function EmptySectionCard({ message }: { message: string }) {
   return (
