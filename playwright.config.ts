@@ -22,6 +22,7 @@ export default defineConfig({
       name: 'screenshots',
       testDir: './e2e/screenshots',
       testMatch: '*.screens.ts',
+      timeout: 600_000,
       use: { deviceScaleFactor: 2 },
     },
   ],

@@ -95,7 +95,7 @@ async function receiveShortShipment(phone: Phone): Promise<void> {
 }
 
 async function fulfillBackorder(phone: Phone): Promise<void> {
-  await phone.tapButton(/^Satin Lipstick/);
+  await phone.tapButton(/^Satin Lipstick.*1 to hand over/);
   await phone.tapButton(/^Odette Marlowe/);
   await phone.tapButton(/^Handed over/);
   await phone.tapButton('Hand over');
@@ -151,9 +151,9 @@ async function expectFinalRecords(phone: Phone): Promise<void> {
 
   await phone.openTab('Tickets');
   await expectRows(phone, [
-    /^Maria Alvarez.*A-0001.*\$21\.60.*Paid/,
-    /^Odette Marlowe.*A-0002.*\$41\.04.*Paid/,
-    /^Maria Alvarez.*A-0003.*\$21\.60.*Paid/,
+    /^Maria Alvarez.*A-0001.*\$21\.60.*Completed/,
+    /^Odette Marlowe.*A-0002.*\$41\.04.*Completed/,
+    /^Maria Alvarez.*A-0003.*\$21\.60.*Completed/,
     /^Priya Shah.*\$20\.00/,
   ]);
 

@@ -75,6 +75,9 @@ test('customer form', async ({ installApp }) => {
   await phone.tapButton('Add another phone');
   await phone.fillField('Phone 2', '512-555-0101');
   await captureScreen(phone, 'customer-form');
+  await phone.tapButton(/^Birthday month/);
+  await captureScreen(phone, 'customer-month');
+  await phone.tapButton(/^Close Birthday/);
   await phone.tapButton('Delete customer');
   await captureScreen(phone, 'customer-delete');
   await phone.tapButton('Cancel');

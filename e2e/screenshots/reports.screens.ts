@@ -33,6 +33,9 @@ test('reports and export', async ({ installApp }) => {
   await phone.tapButton('See all');
   await captureScreen(phone, 'reports-best-sellers');
   await phone.tapButton('Back');
+  await phone.getControl('button', 'See all').last().click();
+  await captureScreen(phone, 'reports-top-customers');
+  await phone.tapButton('Back');
   await phone.tapControl('radio', 'Custom');
   await phone.getControl('button', /^Sales before tax/).scrollIntoViewIfNeeded();
   await captureScreen(phone, 'reports-custom');

@@ -5,8 +5,17 @@ import { captureScreen } from '../support/screenshot';
 test('sign-in and first sync', async ({ installApp }) => {
   const account = await createTestAccount();
   const phone = await installApp(account);
+  await expect(phone.getControl('button', 'Sign in')).toBeVisible();
+  await captureScreen(phone, 'sign-in');
+
   await phone.fillField('Company account ID', account.companyAccountId);
   await phone.fillField('Password', 'wrong password');
+  await phone.setOffline(true);
+  await phone.tapButton('Sign in');
+  await expect(phone.getText('Connect to sign in the first time')).toBeVisible();
+  await captureScreen(phone, 'sign-in-offline');
+
+  await phone.setOffline(false);
   await phone.tapButton('Sign in');
   await expect(phone.getText('Check your ID and password')).toBeVisible();
   await captureScreen(phone, 'sign-in-error');

@@ -1,14 +1,14 @@
 import { createTestAccount } from '../../dev/testing/testAccount';
-import { test } from '../support/phone';
+import { expect, test } from '../support/phone';
 import { captureScreen } from '../support/screenshot';
 
-for (const dataset of ['demo', 'empty'] as const) {
-  test(`tabs of the ${dataset} account`, async ({ installApp }) => {
-    const phone = await installApp(await createTestAccount({ dataset }));
-    await phone.signIn();
-    for (const tabName of ['Today', 'Customers', 'Tickets', 'Inventory', 'More']) {
-      await phone.openTab(tabName);
-      await captureScreen(phone, `tab-${tabName.toLowerCase()}-${dataset}`);
-    }
-  });
-}
+test('tabs of an empty account, offline', async ({ installApp }) => {
+  const phone = await installApp(await createTestAccount());
+  await phone.signIn();
+  await phone.setOffline(true);
+  await expect(phone.getText('Offline')).toBeVisible();
+  for (const tabName of ['Today', 'Customers', 'Tickets', 'Inventory', 'More']) {
+    await phone.openTab(tabName);
+    await captureScreen(phone, `tab-${tabName.toLowerCase()}-offline`);
+  }
+});

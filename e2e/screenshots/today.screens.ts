@@ -31,6 +31,9 @@ test('Today with a full day', async ({ installApp }) => {
   await phone.signIn();
   await expect(phone.getText('2 of 6')).toBeVisible();
   await captureScreen(phone, 'today');
+  await phone.tapButton(/^Web orders/);
+  await captureScreen(phone, 'today-web-orders');
+  await phone.tapButton('Back');
   await scrollTo(phone, 'Web orders');
   await captureScreen(phone, 'today-reach-out');
   await phone.tapButton(/2-day check-in/);
@@ -61,6 +64,9 @@ test('Today on a new account', async ({ installApp }) => {
   const phone = await installApp(await createTestAccount());
   await phone.signIn();
   await captureScreen(phone, 'today-new-account');
+  await phone.tapButton(/^Web orders/);
+  await captureScreen(phone, 'today-web-orders-empty');
+  await phone.tapButton('Back');
   await phone.tapButton('All reminders');
   await captureScreen(phone, 'reminders-empty');
   await phone.tapButton('Back');

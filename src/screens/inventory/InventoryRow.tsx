@@ -15,6 +15,7 @@ import { StockMeter } from './StockMeter';
 
 export const InventoryRow = memo(function InventoryRow({ item }: { item: InventoryEntry }) {
   const navigation = useNavigation();
+  const fulfillableQuantity = Math.min(item.onHand, item.backorderedQuantity);
   return (
     <Card>
       <Row
@@ -35,6 +36,11 @@ export const InventoryRow = memo(function InventoryRow({ item }: { item: Invento
           </View>
         }
       >
+        {fulfillableQuantity > 0 && (
+          <Text variant="caption" color="primary">
+            {`${formatInteger(fulfillableQuantity)} to hand over`}
+          </Text>
+        )}
         <StockMeter item={item} />
       </Row>
     </Card>
