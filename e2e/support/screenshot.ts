@@ -8,7 +8,9 @@ const VIEWPORTS = [
 const TRANSITION_MS = 350;
 
 /** Saves the current screen in both color schemes and sizes, and audits it at the smaller size. */
-export async function captureScreen({ page }: Phone, name: string): Promise<void> {
+export async function captureScreen(phone: Phone, name: string): Promise<void> {
+  const { page } = phone;
+  await expect(phone.getControl('progressbar', 'Loading')).toHaveCount(0);
   await page.mouse.move(0, 0);
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);

@@ -71,7 +71,7 @@ export function Button({
 const useStyles = createStylesHook(({ radii, sizes, spacing }) => ({
   button: {
     minHeight: sizes.button,
-    minWidth: 88,
+    minWidth: 76,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -72,7 +72,12 @@ export function ConfirmationProvider({ children }: { children: ReactNode }) {
 }
 
 const useStyles = createStylesHook(({ colors, radii, spacing }) => ({
-  dialog: { backgroundColor: colors.surface, borderRadius: radii.sheet },
+  dialog: {
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderRadius: radii.sheet,
+    borderWidth: 1,
+  },
   content: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
   message: { marginBottom: spacing.sm },
 }));

@@ -20,7 +20,9 @@ interface MetricCardProps {
 /** Put several in a row `Stack`. */
 export function MetricCard({ value, label, color, onPress }: MetricCardProps) {
   const styles = useStyles();
-  const maxFigureLength = MAX_FIGURE_LENGTHS[useIsNarrow() ? 'narrow' : 'regular'];
+  const isNarrow = useIsNarrow();
+  const maxFigureLength = MAX_FIGURE_LENGTHS[isNarrow ? 'narrow' : 'regular'];
+  const contentStyle = [styles.content, isNarrow && styles.narrowContent];
   const content = (
     <>
       <Text
@@ -40,15 +42,11 @@ export function MetricCard({ value, label, color, onPress }: MetricCardProps) {
   return (
     <Card style={styles.card}>
       {onPress ? (
-        <Touchable
-          aria-label={`${label}: ${value}`}
-          onPress={() => onPress()}
-          style={styles.content}
-        >
+        <Touchable aria-label={`${label}: ${value}`} onPress={() => onPress()} style={contentStyle}>
           {content}
         </Touchable>
       ) : (
-        <View accessible style={styles.content}>
+        <View accessible style={contentStyle}>
           {content}
         </View>
       )}
@@ -60,5 +58,6 @@ const useStyles = createStylesHook(({ spacing, typography }) => ({
   // Cards share the width equally unless a long value needs more.
   card: { flexGrow: 1, flexShrink: 1, minWidth: '28%' },
   content: { flexGrow: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.sm + 2 },
+  narrowContent: { paddingLeft: spacing.sm + 2, paddingRight: spacing.xs },
   value: { lineHeight: typography.figure.lineHeight },
 }));

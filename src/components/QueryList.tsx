@@ -66,7 +66,13 @@ export function QueryList<Item>({
   });
   if (state === 'loading') return <SkeletonRows />;
   if (state === 'error') return <ReadErrorView onRetry={query.refetch} />;
-  if (state === 'noMatch') return <NoMatchView onClearFilters={() => onClearFilters?.()} />;
+  if (state === 'noMatch')
+    return (
+      <NoMatchView
+        hasFloatingButton={hasFloatingButton}
+        onClearFilters={() => onClearFilters?.()}
+      />
+    );
   if (state === 'empty') return emptyView;
   return (
     <FlashList

@@ -25,6 +25,11 @@ export interface RowProps extends Pick<
   children?: ReactNode;
 }
 
+/** A text without spaces, such as an email address, is truncated instead of broken mid-word. */
+function getMaxLineCount(text: string): number {
+  return text.includes(' ') ? 2 : 1;
+}
+
 export function Row({
   title,
   subtitle,
@@ -45,7 +50,7 @@ export function Row({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textMuted" numberOfLines={2}>
+          <Text variant="caption" color="textMuted" numberOfLines={getMaxLineCount(subtitle)}>
             {subtitle}
           </Text>
         ) : null}

@@ -52,9 +52,7 @@ function ProductView({ family, initialSku, target }: ProductViewProps) {
       header={<StackHeader title={product.category} subtitle={`Item ${product.sku}`} />}
       footer={
         <Stack direction="row" gap="sm">
-          <Stack flex={1}>
-            <Button label="Add to order list" variant="tonal" onPress={() => setIsOrdering(true)} />
-          </Stack>
+          <Button label="Add to order list" variant="tonal" onPress={() => setIsOrdering(true)} />
           <Stack flex={1}>
             <AddToTicketButton product={product} target={target} />
           </Stack>

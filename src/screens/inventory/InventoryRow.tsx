@@ -10,16 +10,18 @@ import { Text } from '../../components/Text';
 import { getVariantLabel } from '../../domain/productText';
 import { isLowStock } from '../../domain/stock';
 import { formatInteger, joinDetails } from '../../domain/text';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { InventoryEntry } from '../../storage/stockLevelRepository';
 import { StockMeter } from './StockMeter';
 
 export const InventoryRow = memo(function InventoryRow({ item }: { item: InventoryEntry }) {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const fulfillableQuantity = Math.min(item.onHand, item.backorderedQuantity);
   return (
     <Card>
       <Row
-        leading={<ProductImage product={item} height={56} />}
+        leading={<ProductImage product={item} height={isNarrow ? 44 : 56} />}
         title={item.name}
         subtitle={joinDetails(getVariantLabel(item), `Alert at ${item.lowThreshold}`)}
         onPress={() => navigation.navigate('InventoryItem', { sku: item.sku })}

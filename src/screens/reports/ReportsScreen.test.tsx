@@ -22,7 +22,7 @@ beforeEach(async () => {
 });
 
 it('compares this month with the same days of last month, offline', async () => {
-  const name = 'Sales before tax: $29.00, +190% vs. Feb 1–9';
+  const name = 'Sales before tax: $29.00, +190% on Feb 1–9';
   expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
 });
 

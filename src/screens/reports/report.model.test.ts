@@ -86,8 +86,8 @@ describe('the report on March', () => {
 });
 
 it.each([
-  [11_200, 10_000, '+12% vs. Feb 1–9'],
-  [7500, 10_000, '−25% vs. Feb 1–9'],
+  [11_200, 10_000, '+12% on Feb 1–9'],
+  [7500, 10_000, '−25% on Feb 1–9'],
   [10_010, 10_000, 'Level with Feb 1–9'],
   [5000, 0, 'No sales for Feb 1–9'],
 ])('labels %d against %d cents as "%s"', (salesCents, previousCents, expectedLabel) => {

@@ -78,7 +78,7 @@ export async function loadReport(
   };
 }
 
-/** Returns a badge such as "+12% vs. Feb 1–9". */
+/** Returns a badge such as "+12% on Feb 1–9". */
 export function getComparisonBadge(
   salesCents: number,
   comparison: Report['comparison'],
@@ -91,6 +91,6 @@ export function getComparisonBadge(
   );
   if (percent === 0) return { label: `Level with ${rangeText}`, tone: 'neutral' };
   return salesCents > comparison.salesCents
-    ? { label: `+${formatInteger(percent)}% vs. ${rangeText}`, tone: 'success' }
-    : { label: `−${percent}% vs. ${rangeText}`, tone: 'warning' };
+    ? { label: `+${formatInteger(percent)}% on ${rangeText}`, tone: 'success' }
+    : { label: `−${percent}% on ${rangeText}`, tone: 'warning' };
 }

@@ -11,11 +11,13 @@ import { Touchable } from '../../../components/Touchable';
 import { formatAddressLines } from '../../../domain/address';
 import type { Customer } from '../../../domain/records';
 import { useContactActions } from '../../../hooks/useContactActions';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { createStylesHook } from '../../../theme/themeContext';
 
 /** Call, Text, Email and Directions. Each is hidden when its field is missing. */
 export function ContactButtons({ customer }: { customer: Customer }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const actions = useContactActions();
   const hasPhone = customer.phones.length > 0;
   const hasEmail = customer.email !== null;
@@ -37,7 +39,7 @@ export function ContactButtons({ customer }: { customer: Customer }) {
     <>
       <Stack direction="row" gap="sm">
         {buttons.map(({ label, icon, openApp }) => (
-          <Card key={label} style={styles.card}>
+          <Card key={label} style={isNarrow ? styles.narrowCard : styles.card}>
             <Touchable onPress={() => openApp(customer)} style={styles.button}>
               <Icon glyph={icon} color="primary" />
               <Text variant="captionStrong" color="primary" numberOfLines={1} adjustsFontSizeToFit>
@@ -53,8 +55,9 @@ export function ContactButtons({ customer }: { customer: Customer }) {
 }
 
 const useStyles = createStylesHook(({ spacing }) => ({
-  // The cards have about the same width, and "Directions" takes more on a narrow screen.
-  card: { flexGrow: 1, flexShrink: 1, minWidth: '22%' },
+  // "Directions" needs more than a quarter of a narrow screen.
+  narrowCard: { flexGrow: 1, flexShrink: 1, minWidth: '20%' },
+  card: { flex: 1 },
   button: {
     alignItems: 'center',
     gap: spacing.xs,

@@ -36,7 +36,7 @@ export function AnnualDateField({ control, name, label }: AnnualDateFieldProps) 
   return (
     <Field label={label} error={error?.message} hint="The year is optional.">
       <Stack direction="row" gap="sm">
-        <Stack flex={1.9}>
+        <Stack flex={2.15}>
           <FieldButton
             label={`${label} month`}
             valueText={value.month === null ? null : (MONTH_NAMES[value.month - 1] ?? null)}
@@ -51,7 +51,7 @@ export function AnnualDateField({ control, name, label }: AnnualDateFieldProps) 
           label={`${label} day`}
           isLabelHidden
           placeholder="Day"
-          flex={0.9}
+          flex={0.95}
           maxLength={2}
           {...INPUT_KINDS.integer}
           value={value.day}
