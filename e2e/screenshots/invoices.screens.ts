@@ -76,6 +76,7 @@ test('an invoice', async ({ installApp }) => {
     .scrollIntoViewIfNeeded();
   await captureScreen(phone, 'invoice-customer-orders');
   await phone.tapButton(/^Invoice /);
+  await phone.page.frameLocator('iframe').getByText('Balance due').waitFor();
   await captureScreen(phone, 'invoice-preview');
   await phone.tapButton('Email');
   await expect(phone.getText('Sent:')).toBeVisible();

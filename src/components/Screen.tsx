@@ -107,7 +107,7 @@ function Body({ hasFooter, children }: { hasFooter: boolean; children: ReactNode
   return (
     <View style={useStyles().body}>
       {children}
-      <ScreenSnackbarHost bottomOffset={hasFooter ? SPACING.md : FLOATING_BUTTON_CLEARANCE} />
+      <ScreenSnackbarHost hasFooter={hasFooter} />
     </View>
   );
 }

@@ -11,7 +11,9 @@ export function ContactImportHeader({ subtitle }: { subtitle?: string }) {
       <IconButton
         icon={FileSpreadsheet}
         label="Import from a spreadsheet"
-        onPress={() => navigation.dispatch(StackActions.replace('SpreadsheetImport', { kind: 'customers' }))}
+        onPress={() =>
+          navigation.dispatch(StackActions.replace('SpreadsheetImport', { kind: 'customers' }))
+        }
       />
     </StackHeader>
   );
