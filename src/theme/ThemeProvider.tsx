@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
+import { PaperProvider, useTheme as usePaperTheme } from 'react-native-paper';
 
 import { AppearanceContext, useStoredAppearance } from './appearance';
 import { createPaperTheme } from './libraryThemes';
@@ -14,7 +14,9 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
   const systemScheme = useColorScheme();
   const theme =
     (appearance === 'system' ? systemScheme : appearance) === 'dark' ? DARK_THEME : LIGHT_THEME;
-  const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
+  // Outside its provider this is Paper's default theme. Importing that by name bundles all of Paper.
+  const baseTheme = usePaperTheme();
+  const paperTheme = useMemo(() => createPaperTheme(theme, baseTheme), [theme, baseTheme]);
   return (
     <ThemeContext value={theme}>
       <StatusBar style={theme.isDark ? 'light' : 'dark'} />

@@ -1,13 +1,13 @@
 import { DarkTheme, DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, type MD3Theme } from 'react-native-paper';
 
 import type { Theme } from './theme';
 import { FONT_FAMILIES } from './typography';
 
-export function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+export function createPaperTheme({ isDark, colors }: Theme, baseTheme: MD3Theme): MD3Theme {
   return {
     ...baseTheme,
+    dark: isDark,
     fonts: configureFonts({ config: { fontFamily: FONT_FAMILIES.regular } }),
     colors: {
       ...baseTheme.colors,
