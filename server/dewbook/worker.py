@@ -8,7 +8,7 @@ from dewbook.auth.tasks import register_auth_tasks
 from dewbook.core.celery_app import create_celery_app
 from dewbook.core.resources import Resources, create_resources
 from dewbook.core.settings import Settings
-from dewbook.invoices.emails import INVOICE_EMAIL
+from dewbook.invoices.message_kind import INVOICE_EMAIL
 from dewbook.messages.service import GROUP_MESSAGE
 from dewbook.outbound.dispatcher import Dispatcher
 from dewbook.outbound.kannel import create_kannel_gateway

@@ -1,7 +1,7 @@
 from concurrent.futures import ThreadPoolExecutor
 
-from tests.factories import build_draft, create_id
-from tests.ticket_requests import COMPANY_HEADERS, decide_order, push_ticket, submit_order
+from tests.factories import build_draft, create_id, get_timestamp
+from tests.ticket_requests import ADDRESS, COMPANY_HEADERS, decide_order, push_ticket, submit_order
 
 
 def list_orders(client, account, **parameters):
@@ -36,6 +36,31 @@ def test_concurrent_requests_for_one_attempt_create_one_order(client, account, d
         responses = list(executor.map(lambda _: submit_order(device, draft), range(4)))
     assert [response.status_code for response in responses] == [200] * 4
     assert len(list_orders(client, account)) == 1
+
+
+def test_deleting_a_customer_erases_the_recipient_of_only_her_order(client, account, device):
+    tickets = [push_ticket(device), push_ticket(device)]
+    for ticket in tickets:
+        submit_order(device, ticket)
+    device.delete_record("customer", tickets[0]["customerId"])
+    erased_order, other_order = list_orders(client, account)
+    assert erased_order["recipient"] is None
+    assert other_order["recipient"]["address"] == ADDRESS
+
+
+def test_order_keeps_its_address_when_the_customer_is_edited(client, account, device):
+    submit_order(device, push_ticket(device))
+    customer = device.pull_record("customer") | {"address": None, "updatedAt": get_timestamp()}
+    device.push_record("customer", customer, ["address"])
+    assert list_orders(client, account)[0]["recipient"]["address"] == ADDRESS
+
+
+def test_order_of_a_deleted_customer_can_be_rejected(client, device):
+    ticket = push_ticket(device)
+    order = submit_order(device, ticket).json()
+    device.delete_record("customer", ticket["customerId"])
+    decide_order(client, order, status="rejected", reason="No recipient")
+    assert device.pull_record("ticket")["deliveryOrderStatus"] == "rejected"
 
 
 def test_unknown_order_is_not_found(client):

@@ -5,6 +5,8 @@ import pytest
 from dewbook.core.database import begin_transaction
 from dewbook.core.identifiers import derive_id
 from dewbook.invoices.emails import record_email_result
+from dewbook.invoices.message_kind import INVOICE_EMAIL
+from dewbook.outbound.models import OutboundMessageRow
 from dewbook.outbound.schemas import DeliveryResult
 from dewbook.sync.service import write_records
 from tests.factories import build_draft, create_id
@@ -67,6 +69,16 @@ def test_each_attempt_sends_one_email(device, captured, address):
 def test_refused_address_marks_the_ticket_as_failed(device):
     email_invoice(device, push_ticket(device, email="maria@refused.example.com"))
     assert wait_for_status(device, "failed")
+
+
+def test_queued_email_is_skipped_once_its_customer_is_deleted(device, resources):
+    ticket = push_ticket(device, email="maria@deferred.example.com")
+    email_invoice(device, ticket)
+    device.delete_record("customer", ticket["customerId"])
+    key = (device.session["consultantId"], derive_id("invoiceEmail", ticket["id"], 1))
+    with begin_transaction(resources.engine) as session:
+        row = session.get_one(OutboundMessageRow, key)
+        assert INVOICE_EMAIL.find_skip_code(session, row) == "customer_deleted"
 
 
 def test_result_of_an_earlier_attempt_does_not_set_the_status(device, resources):

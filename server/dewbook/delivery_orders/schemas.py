@@ -50,7 +50,7 @@ class DeliveryOrder(ApiModel):
     attempt: int
     status: DeliveryOrderStatus
     rejection_reason: str | None = None
-    recipient: DeliveryRecipient
+    recipient: DeliveryRecipient | None = Field(description="Null once the customer is deleted.")
     lines: list[DeliveryOrderLine]
     total_cents: int
     submitted_at: Timestamp

@@ -4,7 +4,7 @@ from sqlmodel import Session, col, select
 from dewbook.auth.models import Consultant
 from dewbook.core.errors import NotFoundError
 from dewbook.delivery_orders import rules
-from dewbook.delivery_orders.models import DeliveryOrderRow
+from dewbook.delivery_orders.models import DeliveryOrderRow, DeliveryRecipientRow
 from dewbook.delivery_orders.schemas import (
     CompanyDeliveryOrder,
     DeliveryDecision,
@@ -13,6 +13,7 @@ from dewbook.delivery_orders.schemas import (
     DeliveryOrderStatus,
 )
 from dewbook.sync.service import write_records
+from dewbook.tickets.attempts import require_ticket
 
 
 def submit_order(
@@ -22,9 +23,22 @@ def submit_order(
     with write_records(session, consultant_id=consultant_id) as unit:
         row = session.get(DeliveryOrderRow, rules.derive_order_id(consultant_id, request))
         if row:
-            return DeliveryOrder.model_validate(row.model_dump())
+            return _load_order(session, row)
         order = rules.create_order(unit, request)
-    session.add(DeliveryOrderRow(consultant_id=consultant_id, **order.model_dump(by_alias=False)))
+        customer_id = require_ticket(unit, order.ticket_id).customer_id
+    values = order.model_dump(by_alias=False)
+    recipient = values.pop("recipient")
+    session.add(DeliveryOrderRow(consultant_id=consultant_id, **values))
+    # Without a relationship, SQLAlchemy does not order inserts by their foreign keys.
+    session.flush()
+    session.add(
+        DeliveryRecipientRow(
+            order_id=order.id,
+            consultant_id=consultant_id,
+            customer_id=customer_id,
+            recipient=recipient,
+        )
+    )
     return order
 
 
@@ -33,7 +47,7 @@ def decide_order(session: Session, *, order_id: str, decision: DeliveryDecision)
     with write_records(session, consultant_id=row.consultant_id) as unit:
         # Another decision may have committed while this one waited for the lock.
         session.refresh(row)
-        order = rules.apply_decision(unit, DeliveryOrder.model_validate(row.model_dump()), decision)
+        order = rules.apply_decision(unit, _load_order(session, row), decision)
     row.status = order.status
     row.rejection_reason = order.rejection_reason
     row.decided_at = order.decided_at
@@ -50,8 +64,10 @@ def list_orders(
 ) -> list[CompanyDeliveryOrder]:
     sort_columns = (col(DeliveryOrderRow.submitted_at), col(DeliveryOrderRow.id))
     query = (
-        select(DeliveryOrderRow, Consultant.company_account_id)
+        select(DeliveryOrderRow, DeliveryRecipientRow.recipient, Consultant.company_account_id)
+        .select_from(DeliveryOrderRow)
         .join(Consultant)
+        .outerjoin(DeliveryRecipientRow, col(DeliveryRecipientRow.order_id) == DeliveryOrderRow.id)
         .where(DeliveryOrderRow.status == status)
         .order_by(*sort_columns)
         .limit(limit)
@@ -62,9 +78,17 @@ def list_orders(
         last_row = _require_row(session, after_id)
         query = query.where(tuple_(*sort_columns) > (last_row.submitted_at, last_row.id))
     return [
-        CompanyDeliveryOrder.model_validate(row.model_dump() | {"company_account_id": account_id})
-        for row, account_id in session.exec(query)
+        CompanyDeliveryOrder.model_validate(
+            row.model_dump() | {"recipient": recipient, "company_account_id": account_id}
+        )
+        for row, recipient, account_id in session.exec(query)
     ]
+
+
+def _load_order(session: Session, row: DeliveryOrderRow) -> DeliveryOrder:
+    recipient_row = session.get(DeliveryRecipientRow, row.id)
+    recipient = recipient_row.recipient if recipient_row else None
+    return DeliveryOrder.model_validate(row.model_dump() | {"recipient": recipient})
 
 
 def _require_row(session: Session, order_id: str) -> DeliveryOrderRow:

@@ -8,7 +8,6 @@ import re
 from dewbook.core.errors import InvalidInputError
 from dewbook.core.identifiers import derive_id
 from dewbook.customers.schemas import Customer
-from dewbook.outbound.kinds import MessageKind
 from dewbook.outbound.schemas import Attachment, DeliveryResult, EmailContent, OutboundMessage
 from dewbook.profiles.schemas import Profile
 from dewbook.profiles.sync import PROFILE
@@ -72,6 +71,3 @@ def _build_content(ticket: Ticket, customer: Customer, seller: Profile) -> Email
         subject=f"{TITLES[ticket.status]} {ticket.number} from {seller.display_name}",
         text=f"Hi {customer.first_name},\n\n{INTRODUCTIONS[ticket.status]}\n\n{signature}\n",
     )
-
-
-INVOICE_EMAIL = MessageKind("invoice", record_email_result)

@@ -6,7 +6,8 @@ from fastapi import APIRouter, Form
 from dewbook.auth.dependencies import ConsultantId
 from dewbook.core.database import begin_transaction
 from dewbook.core.resources import ResourcesDependency
-from dewbook.invoices.emails import INVOICE_EMAIL, start_email
+from dewbook.invoices.emails import start_email
+from dewbook.invoices.message_kind import INVOICE_EMAIL
 from dewbook.invoices.pdf import read_pdf
 from dewbook.invoices.schemas import InvoiceEmailForm
 from dewbook.outbound.outbox import OutboxDependency

@@ -14,6 +14,9 @@ class TicketNotFoundError(InvalidInputError):
 def merge_payment(unit: UnitOfWork, upsert: Upsert[Payment]) -> MergeResult:
     """A payment that a completion recorded wins or loses with that completion."""
     payment = upsert.record
+    stored = unit.get_record(PAYMENT, payment.id)
+    if stored and stored.ticket_id != payment.ticket_id:
+        raise InvalidInputError("A payment's ticketId cannot change", field="ticketId")
     ticket = unit.get_record(TICKET, payment.ticket_id)
     if payment.completion_id is None:
         # A deleted draft keeps its prepayment, because another device may still complete it.

@@ -165,9 +165,6 @@ def upgrade() -> None:
         sa.Column("status", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("rejection_reason", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column(
-            "recipient", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
-        ),
-        sa.Column(
             "lines", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
         ),
         sa.Column("total_cents", sa.BigInteger(), nullable=False),
@@ -648,6 +645,31 @@ def upgrade() -> None:
         op.f("ix_tombstone_consultant_id_version"),
         "tombstone",
         ["consultant_id", "version"],
+        unique=False,
+    )
+    op.create_table(
+        "delivery_recipient",
+        sa.Column("order_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("consultant_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("customer_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column(
+            "recipient", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.ForeignKeyConstraint(
+            ["consultant_id", "customer_id"],
+            ["customer.consultant_id", "customer.id"],
+            name=op.f("fk_delivery_recipient_consultant_id_customer_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["delivery_order.id"], name=op.f("fk_delivery_recipient_order_id")
+        ),
+        sa.PrimaryKeyConstraint("order_id", name=op.f("pk_delivery_recipient")),
+    )
+    op.create_index(
+        op.f("ix_delivery_recipient_consultant_id_customer_id"),
+        "delivery_recipient",
+        ["consultant_id", "customer_id"],
         unique=False,
     )
     op.execute(

@@ -94,3 +94,13 @@ def test_payment_for_an_unknown_ticket_is_rejected(device):
 def test_pushed_delivery_order_status_is_ignored(device):
     device.push_record("ticket", build_sale(deliveryOrderStatus="accepted"))
     assert device.pull_record("ticket")["deliveryOrderStatus"] == "none"
+
+
+def test_payment_cannot_move_to_another_ticket(device):
+    sale, other_sale = build_sale(), build_sale(number="A-0002")
+    payment = build_payment(sale)
+    device.push_record("ticket", sale)
+    device.push_record("ticket", other_sale)
+    device.push_record("payment", payment)
+    result = device.push_record("payment", payment | {"ticketId": other_sale["id"]}, ["ticketId"])
+    assert (result["status"], result["field"]) == ("rejected", "ticketId")

@@ -8,7 +8,6 @@
     <thead><tr><th>Ticket</th><th>Deliver to</th><th>Products</th><th class="number">Decision</th></tr></thead>
     <tbody>
       {% for order in orders[:max_row_count] %}
-      {% set address = order.recipient.address %}
       {% set decision_url = page.base_url ~ "/delivery-orders/" ~ order.id %}
       <tr>
         <td class="nowrap">
@@ -16,8 +15,11 @@
           <small>{{ order.submittedAt | format_date }}{% if order.attempt > 1 %} · Attempt {{ order.attempt }}{% endif %}</small>
         </td>
         <td>
+          {% if order.recipient %}
+          {% set address = order.recipient.address %}
           <strong>{{ order.recipient.name }}</strong>
           <small>{{ address.street }}, {{ address.city }}, {{ address.region }} {{ address.postalCode }}</small>
+          {% else %}<small>The customer was deleted</small>{% endif %}
         </td>
         <td>{% for line in order.lines %}<p>{{ line.quantity }} × {{ line | format_product_name }}</p>{% endfor %}</td>
         <td class="number">
