@@ -42,6 +42,13 @@ export async function findTableScans(
   device: TestDevice,
   action: () => Promise<unknown>,
 ): Promise<string[]> {
+  return (await listQueryPlanSteps(device, action)).filter((step) => /^SCAN \w+$/.test(step));
+}
+
+export async function listQueryPlanSteps(
+  device: TestDevice,
+  action: () => Promise<unknown>,
+): Promise<string[]> {
   const statements = await recordStatements(device, action);
   const database = new DatabaseSync(
     path.join(device.sqlite.directory, getDatabaseFileName(device.account.consultantId)),
@@ -50,5 +57,5 @@ export async function findTableScans(
     database.prepare(`EXPLAIN QUERY PLAN ${statement.sql}`).all(...statement.parameters),
   );
   database.close();
-  return steps.map(({ detail }) => String(detail)).filter((detail) => /^SCAN \w+$/.test(detail));
+  return steps.map(({ detail }) => String(detail));
 }

@@ -1,6 +1,10 @@
-import type { Ticket } from './records';
+import type { Payment, Ticket } from './records';
 
 type TicketTotal = Pick<Ticket, 'status' | 'totalCents'>;
+
+export function calculatePaidCents(payments: readonly Pick<Payment, 'amountCents'>[]): number {
+  return payments.reduce((sum, { amountCents }) => sum + amountCents, 0);
+}
 
 /** Only a completed ticket has a balance: a draft is not yet a sale, and a void cancels one. */
 export function calculateBalanceDueCents(ticket: TicketTotal, paidCents: number): number {

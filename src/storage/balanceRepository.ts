@@ -1,11 +1,10 @@
 /** What customers owe. An overpayment on one ticket does not reduce the balance of another. */
-import { and, count, desc, eq, gt, type SQL, sql } from 'drizzle-orm';
+import { count, desc, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Customer } from '../domain/records';
 import type { Reader } from './database';
-import { paidCents } from './paymentRepository';
 import { getRecords } from './recordStore';
-import { tickets } from './schema/tickets';
+import { ticketBalances, tickets } from './schema/tickets';
 
 export interface CustomerBalance {
   customerId: string;
@@ -19,19 +18,18 @@ export interface CustomerBalance {
   oldestSaleDate: string;
 }
 
-const hasBalanceDue = and(eq(tickets.status, 'completed'), gt(tickets.totalCents, paidCents));
-const balanceDueCents = sql<number>`coalesce(sum(${tickets.totalCents} - ${paidCents}), 0)`;
+const balanceDueCents = sql<number>`coalesce(sum(${ticketBalances.balanceDueCents}), 0)`;
+const isTicketOfBalance = eq(tickets.id, ticketBalances.ticketId);
 
-/** The subquery reads `tickets_by_total` and `payments_by_ticket` in the same order, and no rows. */
-export const isUnpaid: SQL = sql`${tickets}.rowid in (select rowid from ${tickets} where ${hasBalanceDue})`;
+/** Compares `rowid`, which every index of `tickets` holds, so that paid rows are never read. */
+export const isUnpaid: SQL = sql`${tickets}.rowid in (select ${tickets}.rowid from ${ticketBalances} cross join ${tickets} on ${isTicketOfBalance})`;
 
 /** Returns what one customer owes, or all customers without `customerId`. */
 export async function getBalanceDueCents({ db }: Reader, customerId?: string): Promise<number> {
-  const row = await db
-    .select({ balanceDueCents })
-    .from(tickets)
-    .where(customerId ? and(eq(tickets.customerId, customerId), hasBalanceDue) : isUnpaid)
-    .get();
+  const query = db.select({ balanceDueCents }).from(ticketBalances);
+  const [row] = await (customerId
+    ? query.innerJoin(tickets, isTicketOfBalance).where(eq(tickets.customerId, customerId))
+    : query);
   return row?.balanceDueCents ?? 0;
 }
 
@@ -47,8 +45,10 @@ export async function listCustomerBalances(reader: Reader): Promise<CustomerBala
       oldestTicketId: tickets.id,
       customerName: tickets.customerName,
     })
-    .from(tickets)
-    .where(isUnpaid)
+    .from(ticketBalances)
+    // A cross join fixes the join order, so that SQLite does not read every ticket by customer.
+    .crossJoin(tickets)
+    .where(isTicketOfBalance)
     .groupBy(tickets.customerId)
     .orderBy(desc(balanceDueCents));
   const customerIds = balances.map(({ customerId }) => customerId);

@@ -12,6 +12,7 @@ import { messageSends } from './schema/messages';
 import { reminders, reorderDismissals, sixThingsLists } from './schema/planning';
 import { profiles } from './schema/profile';
 import { payments, ticketLines, tickets } from './schema/tickets';
+import { refreshTicketBalances } from './ticketBalances';
 
 const CUSTOMER_PARENT = { name: 'customer', field: 'customerId' } as const;
 
@@ -79,8 +80,12 @@ export const ENTITIES: { [Name in EntityName]: Entity<Name> } = {
       MOVEMENT_CHILDREN,
     ],
     isReplaceable: (ticket) => ticket.status === 'draft',
+    refreshDerivedRows: (transaction, records) => refreshTicketBalances(transaction, records.map(({ id }) => id)),
   }),
-  payment: defineEntity({ name: 'payment', table: payments, keyField: 'id' }),
+  payment: defineEntity({
+ name: 'payment', table: payments, keyField: 'id',
+ refreshDerivedRows: (transaction, records) => refreshTicketBalances(transaction, records.map(({ ticketId }) => ticketId)),
+ }),
   reminder: defineEntity({
     name: 'reminder',
     table: reminders,

@@ -2,6 +2,7 @@ import type { SQL } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { EntityName, PulledRecords } from '../domain/records';
+import type { Transaction } from './database';
 
 export type RecordOf<Name extends EntityName> = PulledRecords[Name][number];
 
@@ -34,6 +35,8 @@ export interface Entity<Name extends EntityName = EntityName> {
   parent?: { name: EntityName; field: string };
   /** True when the record's next change replaces it whole, so that it need not be pushed. */
   isReplaceable?(record: RecordOf<Name>): boolean;
+  /** Called with the records that were just stored or removed, in the same transaction. */
+  refreshDerivedRows?(transaction: Transaction, records: readonly RecordOf<Name>[]): Promise<void>;
   /** Only the server writes it. */
   isReadOnly?: boolean;
 }

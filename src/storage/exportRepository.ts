@@ -4,13 +4,13 @@ import { eq, getTableColumns, or, sql } from 'drizzle-orm';
 import type { Note } from '../domain/records';
 import { customerSummaryFields } from './customerRepository';
 import type { Reader } from './database';
-import { paidCents } from './paymentRepository';
 import { costCents } from './reportRepository';
 import { customers, notes } from './schema/customers';
 import { inventoryItems, movements, products } from './schema/inventory';
 import { payments, ticketLines, tickets } from './schema/tickets';
 import { selectScalar } from './sqlHelpers';
 import { selectOnHand } from './stockRepository';
+import { paidCents } from './ticketBalances';
 
 const ticketFields = {
   number: tickets.number,

@@ -1,9 +1,11 @@
 import { addSale } from '../../dev/testing/factories';
+import { listQueryPlanSteps, listRecords } from '../../dev/testing/inspection';
 import { createSyncedDevice, syncDevices, type TestDevice } from '../../dev/testing/testDevice';
 import { addWebOrder } from '../../dev/testing/ticketFactories';
 import type { Ticket } from '../domain/records';
 import { getBalanceDueCents, listCustomerBalances } from './balanceRepository';
 import { deletePayment, listPayments, recordPayment } from './paymentRepository';
+import { storeRecords } from './recordStore';
 import { completeTicket, voidTicket } from './saleRepository';
 
 let phone: TestDevice;
@@ -57,6 +59,19 @@ it("does not offset one ticket's balance with another's overpayment", async () =
   expect(await phone.read(getBalanceDueCents, sale.customerId)).toBe(1000);
 });
 
+it.each([
+  ['ticket', 'payment'],
+  ['payment', 'ticket'],
+] as const)('derives the balance when the %s arrives before the %s', async (...entityNames) => {
+  await payCash(phone, 400);
+  const tablet = await createSyncedDevice();
+  for (const name of entityNames) {
+    const records = await listRecords(phone, name);
+    await tablet.account.database.write((transaction) => storeRecords(transaction, name, records));
+  }
+  expect(await tablet.read(getBalanceDueCents)).toBe(600);
+});
+
 it('counts no balance for a voided ticket', async () => {
   await phone.write(voidTicket, sale.id);
   expect(await phone.read(getBalanceDueCents)).toBe(0);
@@ -76,4 +91,14 @@ it('lists one balance for each customer, the largest first', async () => {
     { customerId: otherSale.customerId, balanceDueCents: 2000, ticketCount: 2 },
     { customerId: sale.customerId, balanceDueCents: 1000, oldestTicketId: sale.id },
   ]);
+});
+
+it('finds tickets only by ID when it updates and lists balances', async () => {
+  const steps = await listQueryPlanSteps(phone, async () => {
+    await payCash(phone, 400);
+    await phone.read(getBalanceDueCents);
+    await phone.read(listCustomerBalances);
+  });
+  const ticketSteps = steps.filter((step) => /^(SCAN|SEARCH) tickets\b/.test(step));
+  expect(new Set(ticketSteps.map((step) => /\(.*\)/.exec(step)?.[0]))).toEqual(new Set(['(id=?)']));
 });

@@ -1,4 +1,4 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 
 import { formatMoney } from '../domain/money';
 import type { Payment } from '../domain/records';
@@ -8,14 +8,9 @@ import type { Reader, Transaction } from './database';
 import { deleteRecords, saveRecord } from './localWrites';
 import { getRecord } from './recordStore';
 import { payments, tickets } from './schema/tickets';
-import { selectScalar } from './sqlHelpers';
+import { paidCents } from './ticketBalances';
 
 export type NewPayment = Pick<Payment, 'ticketId' | 'amountCents' | 'method' | 'note'>;
-
-/** The sum of the payments of the `tickets` row in the enclosing query. */
-export const paidCents = selectScalar<number>(
-  sql`select coalesce(sum(${payments.amountCents}), 0) from ${payments} where ${payments.ticketId} = ${tickets.id}`,
-);
 
 export async function getPaidCents({ db }: Reader, ticketId: string): Promise<number> {
   const row = await db.select({ paidCents }).from(tickets).where(eq(tickets.id, ticketId)).get();

@@ -66,9 +66,10 @@ export async function storeRecords(
   records: readonly object[],
 ): Promise<void> {
   if (records.length === 0) return;
-  const { table, derivedColumns = {}, children = [] } = getEntity(name);
+  const { table, derivedColumns = {}, children = [], refreshDerivedRows } = getEntity(name);
   await upsertRows(transaction, table, records as RecordOf<EntityName>[], derivedColumns);
   for (const collection of children) await replaceChildren(transaction, name, collection, records);
+  await refreshDerivedRows?.(transaction, records as RecordOf<EntityName>[]);
 }
 
 export async function removeRecords(
@@ -77,11 +78,13 @@ export async function removeRecords(
   keys: readonly string[],
 ): Promise<void> {
   if (keys.length === 0) return;
-  const { table, keyField, children = [] } = getEntity(name);
+  const { table, keyField, children = [], refreshDerivedRows } = getEntity(name);
+  const records = refreshDerivedRows ? await getRecords(transaction, name, keys) : [];
   await deleteRows(transaction, table, keyField, keys);
   for (const collection of children) {
     await deleteRows(transaction, collection.table, collection.parentField, keys);
   }
+  await refreshDerivedRows?.(transaction, records);
 }
 
 function omitColumns(table: SQLiteTable, fieldNames: string[]): Record<string, SQLiteColumn> {

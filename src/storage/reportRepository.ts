@@ -4,10 +4,10 @@ import { and, between, count, desc, eq, type SQL, sql, type SQLWrapper } from 'd
 import type { DateRange } from '../domain/dateRange';
 import type { PaymentMethod, Product } from '../domain/records';
 import type { Reader } from './database';
-import { paidCents } from './paymentRepository';
 import { getRecords } from './recordStore';
 import { payments, ticketLines, tickets } from './schema/tickets';
 import { selectScalar } from './sqlHelpers';
+import { paidCents } from './ticketBalances';
 
 export interface SalesTotals {
   ticketCount: number;

@@ -37,6 +37,8 @@ it('includes a sale at 23:58 on March 31 in March, and excludes one on April 1',
 it.each<[TicketFilter, string[]]>([
   [{ status: 'draft' }, ['A-0003', 'W-1001']],
   [{ isUnpaid: true }, ['A-0002']],
+  [{ isUnpaid: true, status: 'completed' }, ['A-0002']],
+  [{ isUnpaid: true, status: 'draft' }, []],
   [{ source: 'webSite' }, ['W-1001']],
   [{ paymentMethod: 'card' }, ['A-0001']],
   [{ sku: LIPSTICK_SKU }, ['A-0002']],
@@ -92,6 +94,6 @@ it('reads balances and suggestions through indexes', async () => {
     await phone.read(getSuggestions, customerId);
     await phone.read(getSuggestions, newCustomerId);
   });
-  // `ranking` is a subquery with a limit.
-  expect(scans.filter((scan) => scan !== 'SCAN ranking')).toEqual([]);
+  // `ranking` is a subquery with a limit, and `ticket_balances` has only the unpaid tickets.
+  expect(scans.filter((scan) => !/^SCAN (ranking|ticket_balances)$/.test(scan))).toEqual([]);
 });

@@ -1,13 +1,15 @@
 import { and, between, count, desc, eq, gt, gte, lte, type SQL, sql } from 'drizzle-orm';
 
 import type { Customer, Payment, PaymentMethod, Ticket, TicketStatus } from '../domain/records';
+import { calculatePaidCents } from '../domain/ticketBalance';
 import { isUnpaid } from './balanceRepository';
 import type { Reader } from './database';
-import { listPayments, paidCents } from './paymentRepository';
+import { listPayments } from './paymentRepository';
 import { getStockedProducts, type StockedProduct } from './productRepository';
 import { getRecord } from './recordStore';
 import { payments, ticketLines, tickets } from './schema/tickets';
 import { matchSearchText } from './sqlHelpers';
+import { paidCents } from './ticketBalances';
 
 export interface TicketSummary extends Pick<
   Ticket,
@@ -66,9 +68,11 @@ export interface SalesSummary {
 function matchFilter(filter: TicketFilter): SQL | undefined {
   const { status, customerId, startDate, endDate, source, paymentMethod, sku } = filter;
   const { deliveryOrderStatus } = filter;
+  // Repeating the status that `isUnpaid` implies would make SQLite search every completed ticket.
+  const isStatusImplied = filter.isUnpaid && status === 'completed';
   return and(
     matchSearchText(tickets.searchKey, filter.searchText ?? ''),
-    status && eq(tickets.status, status),
+    status && !isStatusImplied ? eq(tickets.status, status) : undefined,
     source && eq(tickets.source, source),
     deliveryOrderStatus && eq(tickets.deliveryOrderStatus, deliveryOrderStatus),
     customerId ? eq(tickets.customerId, customerId) : undefined,
@@ -152,7 +156,7 @@ export async function loadTicketDetails(reader: Reader, ticket: Ticket): Promise
     customer: await getRecord(reader, 'customer', ticket.customerId),
     productsBySku: Object.fromEntries(products.map((product) => [product.sku, product])),
     payments: ticketPayments,
-    paidCents: ticketPayments.reduce((sum, { amountCents }) => sum + amountCents, 0),
+    paidCents: calculatePaidCents(ticketPayments),
   };
 }
 

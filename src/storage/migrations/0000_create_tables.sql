@@ -196,6 +196,11 @@ CREATE TABLE `payments` (
 );
 --> statement-breakpoint
 CREATE INDEX `payments_by_ticket` ON `payments` (`ticket_id`,`amount_cents`);--> statement-breakpoint
+CREATE TABLE `ticket_balances` (
+	`ticket_id` text PRIMARY KEY NOT NULL,
+	`balance_due_cents` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `ticket_lines` (
 	`ticket_id` text NOT NULL,
 	`line_index` integer NOT NULL,
@@ -246,6 +251,5 @@ CREATE TABLE `tickets` (
 CREATE INDEX `tickets_by_date` ON `tickets` (`sale_date`,`created_at`,`search_key`);--> statement-breakpoint
 CREATE INDEX `tickets_by_status` ON `tickets` (`status`,`sale_date`,`created_at`);--> statement-breakpoint
 CREATE INDEX `tickets_by_customer` ON `tickets` (`customer_id`,`status`,`sale_date`);--> statement-breakpoint
-CREATE INDEX `tickets_by_total` ON `tickets` (`status`,`id`,`total_cents`);--> statement-breakpoint
 CREATE INDEX `tickets_by_number` ON `tickets` (`number`);--> statement-breakpoint
 CREATE INDEX `rejected_deliveries` ON `tickets` (`status`,`sale_date`) WHERE delivery_order_status = 'rejected';

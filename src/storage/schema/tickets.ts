@@ -40,7 +40,6 @@ export const tickets = sqliteTable(
     index('tickets_by_date').on(table.saleDate, table.createdAt, table.searchKey),
     index('tickets_by_status').on(table.status, table.saleDate, table.createdAt),
     index('tickets_by_customer').on(table.customerId, table.status, table.saleDate),
-    index('tickets_by_total').on(table.status, table.id, table.totalCents),
     index('tickets_by_number').on(table.number),
     index('rejected_deliveries')
       .on(table.status, table.saleDate)
@@ -69,6 +68,12 @@ export const ticketLines = sqliteTable(
       .where(sql`backordered_quantity > 0`),
   ],
 );
+
+/** One row for each completed ticket with a balance due. Derived on the phone, and not synced. */
+export const ticketBalances = sqliteTable('ticket_balances', {
+  ticketId: text().primaryKey(),
+  balanceDueCents: integer().notNull(),
+});
 
 export const payments = sqliteTable(
   'payments',
