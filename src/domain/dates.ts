@@ -1,5 +1,4 @@
 /** A local date is `YYYY-MM-DD` in the phone's time zone. A timestamp is ISO 8601 in UTC. */
-import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
@@ -8,13 +7,16 @@ export function toLocalDate(time: Date | string): string {
   return format(new Date(time), 'yyyy-MM-dd');
 }
 
-/** Returns local midnight. `new Date(localDate)` would return midnight in UTC. */
+/** Returns the start of the local day. `new Date(localDate)` would return midnight in UTC. */
 export function parseLocalDate(localDate: string): Date {
   return parseISO(localDate);
 }
 
+/** Counts in UTC, where no clock change shortens a day or skips its midnight. */
 export function addLocalDays(localDate: string, dayCount: number): string {
-  return toLocalDate(addDays(parseLocalDate(localDate), dayCount));
+  const date = new Date(localDate);
+  date.setUTCDate(date.getUTCDate() + dayCount);
+  return date.toISOString().slice(0, 10);
 }
 
 export function formatLocalDate(localDate: string, pattern: string): string {

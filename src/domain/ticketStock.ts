@@ -25,11 +25,16 @@ export function deductStock(
 /** Returns exactly what the ticket took, and clears its backorders. */
 export function restoreStock(ticket: Ticket, occurredAt: string): Ticket {
   const reversals = ticket.lines.flatMap((line) => {
-    const quantity = -listLineMovements(ticket, line).reduce((sum, { delta }) => sum + delta, 0);
+    const quantity = calculateDeductedQuantity(listLineMovements(ticket, line));
     return quantity > 0 ? [createMovement(ticket, line, quantity, 'ticketVoid', occurredAt)] : [];
   });
   const lines = ticket.lines.map((line) => ({ ...line, backorderedQuantity: 0 }));
   return { ...ticket, lines, movements: [...ticket.movements, ...reversals] };
+}
+
+/** Returns the units that the ticket has taken from stock and not returned. */
+export function calculateDeductedQuantity(movements: readonly Movement[]): number {
+  return movements.reduce((sum, { delta }) => sum - delta, 0);
 }
 
 function listLineMovements(ticket: Ticket, line: TicketLine): Movement[] {

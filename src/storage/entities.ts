@@ -80,12 +80,22 @@ export const ENTITIES: { [Name in EntityName]: Entity<Name> } = {
       MOVEMENT_CHILDREN,
     ],
     isReplaceable: (ticket) => ticket.status === 'draft',
-    refreshDerivedRows: (transaction, records) => refreshTicketBalances(transaction, records.map(({ id }) => id)),
+    refreshDerivedRows: (transaction, records) =>
+      refreshTicketBalances(
+        transaction,
+        records.map(({ id }) => id),
+      ),
   }),
   payment: defineEntity({
- name: 'payment', table: payments, keyField: 'id',
- refreshDerivedRows: (transaction, records) => refreshTicketBalances(transaction, records.map(({ ticketId }) => ticketId)),
- }),
+    name: 'payment',
+    table: payments,
+    keyField: 'id',
+    refreshDerivedRows: (transaction, records) =>
+      refreshTicketBalances(
+        transaction,
+        records.map(({ ticketId }) => ticketId),
+      ),
+  }),
   reminder: defineEntity({
     name: 'reminder',
     table: reminders,

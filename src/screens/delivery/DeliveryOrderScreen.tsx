@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import PackageX from 'lucide-react-native/icons/package-x';
 import Truck from 'lucide-react-native/icons/truck';
@@ -23,10 +22,9 @@ import type { CheckoutMethod, Customer } from '../../domain/records';
 import { formatCount, formatInteger, joinDetails } from '../../domain/text';
 import { countItems } from '../../domain/ticketDraft';
 import { useSyncStatus } from '../../hooks/appContext';
+import { useGoBack } from '../../hooks/useGoBack';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import type { StackRoutes, StackScreenProps } from '../../navigation/routes';
-import { getCustomer } from '../../storage/customerRepository';
-import type { Reader } from '../../storage/database';
 import { getTicketDetails, type TicketDetails } from '../../storage/ticketRepository';
 import { CHECKOUT_METHOD_OPTIONS, DEFAULT_PAYMENT_METHOD } from '../tickets/ticket.model';
 import { describeOrderEffects } from './delivery.model';
@@ -34,24 +32,18 @@ import { useDeliveryOrderForm } from './useDeliveryOrderForm';
 
 const TITLE = 'Company delivery';
 
-interface OrderDetails {
-  details: TicketDetails;
-  customer: Customer | null;
-}
-
-async function loadOrderDetails(reader: Reader, ticketId: string): Promise<OrderDetails | null> {
-  const details = await getTicketDetails(reader, ticketId);
-  return details && { details, customer: await getCustomer(reader, details.ticket.customerId) };
-}
-
 export function DeliveryOrderScreen({ route }: StackScreenProps<'DeliveryOrder'>) {
   const { ticketId, payment } = route.params;
-  const query = useLocalQuery(loadOrderDetails, ticketId);
+  const query = useLocalQuery(getTicketDetails, ticketId);
   return (
     <QueryScreen title={TITLE} query={query}>
-      {({ details, customer }) =>
-        customer ? (
-          <DeliveryOrderForm details={details} customer={customer} initialPayment={payment} />
+      {(details) =>
+        details.customer ? (
+          <DeliveryOrderForm
+            details={details}
+            customer={details.customer}
+            initialPayment={payment}
+          />
         ) : (
           <DeletedCustomerScreen />
         )
@@ -150,7 +142,7 @@ function DeliveryOrderForm({ details, customer, initialPayment }: DeliveryOrderF
 }
 
 function DeletedCustomerScreen() {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   return (
     <Screen header={<StackHeader title={TITLE} />}>
       <MessageView
@@ -158,7 +150,7 @@ function DeletedCustomerScreen() {
         title="This customer was deleted"
         message="There is no address to deliver to."
       >
-        <Button label="Go back" variant="tonal" onPress={navigation.goBack} />
+        <Button label="Go back" variant="tonal" onPress={goBack} />
       </MessageView>
     </Screen>
   );

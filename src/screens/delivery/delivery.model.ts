@@ -4,6 +4,7 @@ import type { BadgeProps } from '../../components/Badge';
 import { createCompleteAddressField } from '../../domain/formFields';
 import type { Ticket } from '../../domain/records';
 import { formatCount } from '../../domain/text';
+import { calculateDeductedQuantity } from '../../domain/ticketStock';
 
 export const deliveryFormSchema = z.object({
   address: createCompleteAddressField('her'),
@@ -30,7 +31,7 @@ export function canSendForDelivery({ status, deliveryOrderStatus }: Ticket): boo
 
 /** Returns what sending does to the ticket and to her stock, in sentences. */
 export function describeOrderEffects(ticket: Ticket): string {
-  const deductedQuantity = -ticket.movements.reduce((sum, { delta }) => sum + delta, 0);
+  const deductedQuantity = calculateDeductedQuantity(ticket.movements);
   const backorderedQuantity = ticket.lines.reduce((sum, line) => sum + line.backorderedQuantity, 0);
   return [
     ticket.status === 'draft' && 'This completes the ticket.',

@@ -5,6 +5,7 @@ import { formatMoney } from '../../domain/money';
 import { formatFullName } from '../../domain/personName';
 import { formatPercent } from '../../domain/rate';
 import type { Ticket } from '../../domain/records';
+import { calculatePaidCents } from '../../domain/ticketBalance';
 import type { Invoice } from '../../storage/invoiceRepository';
 import { CHECKOUT_METHOD_LABELS } from '../tickets/ticket.model';
 
@@ -29,10 +30,6 @@ export function formatInvoiceDate(localDate: string): string {
 /** The current name, so that a corrected name reaches the invoice. */
 export function getBuyerName({ ticket, customer }: Invoice): string {
   return customer ? formatFullName(customer) : ticket.customerName;
-}
-
-export function calculatePaidCents({ payments }: Invoice): number {
-  return payments.reduce((sum, { amountCents }) => sum + amountCents, 0);
 }
 
 export function listChargeLines(ticket: Ticket): AmountLine[] {
@@ -68,7 +65,8 @@ export function listPaymentLines({ payments }: Invoice): AmountLine[] {
 
 export function getBalanceLine(invoice: Invoice): AmountLine {
   const isVoided = invoice.ticket.status === 'voided';
-  const balanceCents = (isVoided ? 0 : invoice.ticket.totalCents) - calculatePaidCents(invoice);
+  const balanceCents =
+    (isVoided ? 0 : invoice.ticket.totalCents) - calculatePaidCents(invoice.payments);
   if (balanceCents >= 0) return { label: 'Balance due', amount: formatMoney(balanceCents) };
   return { label: isVoided ? 'To refund' : 'Overpaid', amount: formatMoney(-balanceCents) };
 }

@@ -3,10 +3,10 @@ import { html, type Markup } from '../../domain/html';
 import { formatMoney } from '../../domain/money';
 import type { Ticket, TicketLine } from '../../domain/records';
 import { formatInteger, joinDetails } from '../../domain/text';
+import { calculatePaidCents } from '../../domain/ticketBalance';
 import type { Invoice } from '../../storage/invoiceRepository';
 import {
   type AmountLine,
-  calculatePaidCents,
   type CancellationNotice,
   formatInvoiceDate,
   getBalanceLine,
@@ -28,7 +28,7 @@ export function renderInvoiceHtml(invoice: Invoice): string {
   const { ticket, customer, seller } = invoice;
   const title = `Invoice ${ticket.number}`;
   const mark = STATUS_MARKS[ticket.status];
-  const isPaid = !mark && calculatePaidCents(invoice) >= ticket.totalCents;
+  const isPaid = !mark && calculatePaidCents(invoice.payments) >= ticket.totalCents;
   const notice = getCancellationNotice(invoice);
   const sellerDetails = [...formatAddressLines(seller.address), seller.phone, seller.email];
   const buyerDetails = customer

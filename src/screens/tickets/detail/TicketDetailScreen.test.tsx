@@ -67,13 +67,27 @@ it('takes a backorder from stock when it is handed over', async () => {
   expect(await getOnHand(phone)).toBe(3);
 });
 
-it('offers the shipment, the count and a partial handover when the count is too low', async () => {
-  await addSale(phone, { quantities: TWO_BALMS });
-  await addStock(phone, 1);
-  await openTicket();
-  await pressButton('Handed over Honey Lip Balm');
-  await screen.findByRole('button', { name: /^Add the shipment first/ });
-  await screen.findByRole('button', { name: /^Correct the count/ });
-  await pressButton(/^Hand over 1 now/);
-  expect(await screen.findByText('You owe Maria 1')).toBeOnTheScreen();
+describe('a handover with too few units on hand', () => {
+  beforeEach(async () => {
+    await addSale(phone, { quantities: TWO_BALMS });
+    await addStock(phone, 1);
+    await openTicket();
+    await pressButton('Handed over Honey Lip Balm');
+  });
+
+  it('can hand over the units that are on hand', async () => {
+    await pressButton(/^Hand over 1 now/);
+    expect(await screen.findByText('You owe Maria 1')).toBeOnTheScreen();
+  });
+
+  it('opens the scanner to add the shipment', async () => {
+    await pressButton(/^Add the shipment first/);
+    expect(await screen.findByRole('button', { name: 'Type the number' })).toBeOnTheScreen();
+  });
+
+  it("opens the line's inventory item to correct the count", async () => {
+    await pressButton(/^Correct the count/);
+    await screen.findByRole('button', { name: 'Set the count' });
+    expect(screen.getByText(new RegExp(`Item ${BALM_SKU}$`))).toBeOnTheScreen();
+  });
 });

@@ -1,11 +1,12 @@
 import { formatMoney } from '../../../domain/money';
 import type { Ticket } from '../../../domain/records';
 import { formatCount } from '../../../domain/text';
+import { calculateDeductedQuantity } from '../../../domain/ticketStock';
 import { getCustomerFirstName } from '../ticket.model';
 
 /** States what a void does to her stock, the customer's money and the company's order. */
 export function describeVoid(ticket: Ticket, paidCents: number): string {
-  const deductedQuantity = -ticket.movements.reduce((sum, { delta }) => sum + delta, 0);
+  const deductedQuantity = calculateDeductedQuantity(ticket.movements);
   const hasCompanyOrder = ['submitted', 'accepted'].includes(ticket.deliveryOrderStatus);
   const sentences = [
     deductedQuantity > 0
