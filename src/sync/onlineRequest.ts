@@ -3,8 +3,8 @@ import { ApiError, NetworkError, SessionExpiredError } from '../api/errors';
 import { RuleError } from '../domain/ruleError';
 import type { SyncScheduler } from './syncScheduler';
 
-const OFFLINE_MESSAGE =
-  'This needs a connection. Nothing was sent, so try again when you have signal.';
+// It cannot say that nothing was sent: an earlier request may have lost only its reply.
+const OFFLINE_MESSAGE = 'This needs a connection. Try again when you have signal.';
 const NO_REPLY_MESSAGE = "The connection dropped. Try again; it won't be sent twice.";
 const SERVER_FAILURE_MESSAGE =
   "The server had a problem. Try again in a moment; it won't be sent twice.";

@@ -4,6 +4,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useCallback } from 'react';
 
 import { Button } from '../../../components/Button';
+import { useConfirmation } from '../../../components/ConfirmationProvider';
 import { StackHeader } from '../../../components/Headers';
 import { QueryList } from '../../../components/QueryList';
 import { QueryScreen } from '../../../components/QueryScreen';
@@ -25,6 +26,7 @@ import { describeRequestError } from '../../../sync/onlineRequest';
 import { CHANNEL_LABELS, countStatuses } from '../message.model';
 import { DeviceTextActions } from './DeviceTextActions';
 import { RecipientResultRow } from './RecipientResultRow';
+import { getRetryConfirmation } from './retry.model';
 import { SendSummary } from './SendSummary';
 
 const POLL_INTERVAL_MS = 3_000;
@@ -57,6 +59,7 @@ function SendResults({
   navigation,
 }: SendDetail & Pick<ResultsProps, 'navigation'>) {
   const account = useAccount();
+  const confirmAction = useConfirmation();
   const goBack = useGoBack();
   const showSnackbar = useSnackbar();
   const query = useLocalQuery(listSendRecipients, send.id);
@@ -65,11 +68,13 @@ function SendResults({
   const nextRecipient = isFromDevice && query.data?.find(({ status }) => status === 'queued');
   usePolling(!isFromDevice && counts.queued > 0);
 
-  const [retryFailed, isRetrying] = useExclusiveAction(() =>
-    retryFailedMessages(account, send.id).catch((error: unknown) =>
+  const [retryFailed, isRetrying] = useExclusiveAction(async () => {
+    const confirmation = getRetryConfirmation(send.recipients);
+    if (confirmation && !(await confirmAction(confirmation))) return;
+    await retryFailedMessages(account, send.id).catch((error: unknown) =>
       showSnackbar(describeRequestError(error)),
-    ),
-  );
+    );
+  });
   const openCustomer = useCallback(
     (customerId: string) => navigation.navigate('CustomerDetail', { customerId }),
     [navigation],
