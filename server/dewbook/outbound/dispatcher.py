@@ -5,12 +5,13 @@ from collections.abc import Sequence
 from datetime import timedelta
 
 from pydantic import TypeAdapter
-from sqlmodel import Session, col, select
+from sqlmodel import Session, String, cast, col, select
 
 from dewbook.core.clock import get_current_time
 from dewbook.core.database import begin_transaction
 from dewbook.core.identifiers import derive_id
 from dewbook.core.resources import Resources
+from dewbook.customers.sync import CUSTOMER
 from dewbook.outbound.errors import PermanentDeliveryError, TemporaryDeliveryError
 from dewbook.outbound.kinds import MessageKind
 from dewbook.outbound.mime import build_email
@@ -18,6 +19,7 @@ from dewbook.outbound.models import OutboundMessageRow
 from dewbook.outbound.schemas import Attachment, DeliveryResult, EmailContent, SmsContent
 from dewbook.outbound.sms import SmsGateway
 from dewbook.outbound.smtp import send_email
+from dewbook.sync.models import TombstoneRow
 from dewbook.sync.service import write_records
 
 MAX_ATTEMPT_COUNT = 10
@@ -59,6 +61,13 @@ class Dispatcher:
         with begin_transaction(self._engine) as session:
             self._schedule_retry(session.get_one(OutboundMessageRow, key, with_for_update=True))
         return True
+
+    def cancel_messages_to_deleted_customers(self) -> None:
+        """Erase their content now, because the next attempt can be an hour away."""
+        with begin_transaction(self._engine) as session:
+            for row in _lock_rows_of_deleted_customers(session):
+                row.due_at = get_current_time()
+                _set_final_status(row, "skipped", "customer_deleted")
 
     def _attempt_delivery(self, session: Session, row: OutboundMessageRow) -> None:
         find_skip_code = self._kinds[row.kind].find_skip_code
@@ -118,6 +127,21 @@ def _lock_due_row(session: Session) -> OutboundMessageRow | None:
     due_at = col(OutboundMessageRow.due_at)
     query = select(OutboundMessageRow).where(due_at <= get_current_time()).order_by(due_at)
     return session.exec(query.limit(1).with_for_update(skip_locked=True)).first()
+
+
+def _lock_rows_of_deleted_customers(session: Session) -> Sequence[OutboundMessageRow]:
+    tombstone_query = select(TombstoneRow).where(
+        TombstoneRow.consultant_id == OutboundMessageRow.consultant_id,
+        TombstoneRow.entity == CUSTOMER.name,
+        col(TombstoneRow.entity_id) == cast(OutboundMessageRow.customer_id, String),
+    )
+    query = select(OutboundMessageRow).where(
+        # Implied by the status, but it lets PostgreSQL use the partial index.
+        col(OutboundMessageRow.due_at).is_not(None),
+        OutboundMessageRow.status == "queued",
+        tombstone_query.exists(),
+    )
+    return session.exec(query.with_for_update(skip_locked=True)).all()
 
 
 def _get_attachment(row: OutboundMessageRow) -> Attachment | None:

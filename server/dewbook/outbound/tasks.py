@@ -16,5 +16,12 @@ def register_outbound_tasks(celery_app: Celery, settings: Settings, dispatcher: 
                 return
         deliver_messages.delay()
 
+    @celery_app.task(name="outbound.cancel_messages_to_deleted_customers", shared=False)
+    def cancel_messages_to_deleted_customers() -> None:
+        dispatcher.cancel_messages_to_deleted_customers()
+
     # Picks up retries, and the messages whose task Redis lost.
     celery_app.add_periodic_task(settings.outbound_poll_seconds, deliver_messages.s())
+    celery_app.add_periodic_task(
+        settings.outbound_poll_seconds, cancel_messages_to_deleted_customers.s()
+    )

@@ -18,6 +18,7 @@ from dewbook.outbound.outbox import ChannelUnavailableError, Outbox, QuotaExceed
 from dewbook.outbound.schemas import Attachment, EmailContent, OutboundMessage
 from dewbook_dev.capture.smtp_receiver import find_free_port, run_smtp_receiver
 from tests.factories import create_id
+from tests.messaging import add_recipient
 from tests.polling import wait_until
 
 
@@ -59,6 +60,9 @@ class Harness:
         while dispatcher.process_next_message():
             pass
 
+    def cancel_messages_to_deleted_customers(self):
+        Dispatcher(self.resources, None, [self.kind]).cancel_messages_to_deleted_customers()
+
     def wait_for_result(self):
         (result,) = wait_until(lambda: self.process_messages() or self.results)
         return result.status, result.error_code
@@ -96,6 +100,28 @@ def test_content_is_erased_after_delivery(harness):
     harness.wait_for_result()
 
     assert (harness.get_row().content, harness.get_row().attachment_data) == (None, None)
+
+
+def test_deferred_message_is_erased_when_its_customer_is_deleted(harness, device):
+    harness.change_settings(outbound_retry_seconds=3600)
+    customer_id = add_recipient(device)["id"]
+    harness.queue_messages(replace(build_message("deferred.example.com"), customer_id=customer_id))
+    harness.process_messages()
+    device.delete_record("customer", customer_id)
+
+    harness.cancel_messages_to_deleted_customers()
+
+    assert harness.get_row().content is None
+    assert harness.wait_for_result() == ("skipped", "customer_deleted")
+
+
+def test_message_stays_queued_when_another_customer_is_deleted(harness, device):
+    harness.queue_messages(replace(build_message(), customer_id=add_recipient(device)["id"]))
+    device.delete_record("customer", add_recipient(device)["id"])
+
+    harness.cancel_messages_to_deleted_customers()
+
+    assert harness.get_row().status == "queued"
 
 
 def test_repeated_message_id_is_delivered_once(harness, captured):
