@@ -2,6 +2,8 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 /** Only purchases this recent count, so the cost does not grow with her history. */
 export const REORDER_HISTORY_DAYS = 365;
+/** A suggestion lapses this many intervals after the last purchase. */
+const LAPSE_INTERVAL_COUNT = 2;
 
 const MAX_CUSTOMER_COUNT = 3;
 /** Purchases closer together than this are one order in parts, not a habit. */
@@ -62,7 +64,7 @@ function wasDismissedEarlier(
 
 /** A product is due from one median interval after its last purchase until two have passed. */
 function buildSuggestion(
-  { dates, ...history }: PurchaseDates,
+  { customerId, productName, dates, dismissedOn }: PurchaseDates,
   today: string,
 ): ReorderSuggestion | null {
   const sortedDates = [...dates].sort();
@@ -72,10 +74,17 @@ function buildSuggestion(
     .map((date, index) => countDaysBetween(sortedDates[index] ?? date, date));
   const intervalDays = Math.round(getMedian(intervals));
   const elapsedDays = countDaysBetween(lastPurchaseDate, today);
-  const isDue = elapsedDays >= intervalDays && elapsedDays <= 2 * intervalDays;
+  const isDue = elapsedDays >= intervalDays && elapsedDays <= LAPSE_INTERVAL_COUNT * intervalDays;
   if (intervalDays < MIN_INTERVAL_DAYS || !isDue) return null;
-  const overdueDays = elapsedDays - intervalDays;
-  return { ...history, intervalDays, lastPurchaseDate, purchaseCount: dates.length, overdueDays };
+  return {
+    customerId,
+    productName,
+    dismissedOn,
+    intervalDays,
+    lastPurchaseDate,
+    purchaseCount: dates.length,
+    overdueDays: elapsedDays - intervalDays,
+  };
 }
 
 /** `Date.parse` reads a date as UTC, where all days are equally long. It is faster than date-fns. */

@@ -27,6 +27,13 @@ it('suggests a product that she bought twice', async () => {
   ]);
 });
 
+it.each([
+  ['2026-04-04', 1],
+  ['2026-04-05', 0],
+])('lapses after two intervals: on %s there are %i suggestions', async (date, expectedCount) => {
+  expect(await phone.read(listReorderSuggestions, date)).toHaveLength(expectedCount);
+});
+
 it('drops the suggestion when she buys today', async () => {
   await addSale(phone, { customerId });
   expect(await phone.read(listReorderSuggestions, TODAY)).toEqual([]);
