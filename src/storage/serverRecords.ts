@@ -85,6 +85,8 @@ export async function discardChanges(
 
 /** Queues every record and tombstone with its original timestamp, for a restored server. */
 export async function enqueueAllRecords(transaction: Transaction): Promise<void> {
+  // The records include their unsent changes, which must not arrive ahead of what they depend on.
+  await transaction.db.delete(pendingChanges).where(isUnresolved);
   const deletedRecords = await transaction.db.select().from(tombstones);
   for (const name of ENTITY_NAMES) {
     if (getEntity(name).isReadOnly) continue;

@@ -116,3 +116,16 @@ it('uploads what the server lost when it was restored from an older backup', asy
     4,
   ]);
 });
+
+it('applies an unsent sale after the stock that a restore lost', async () => {
+  await phone.sync();
+  const backup = execFileSync(...stack.getClientCommand('pg_dump', '--format=custom'));
+  await addStock(phone, 10);
+  await phone.sync();
+  await addSale(phone, { quantities: { [BALM_SKU]: 7 } });
+
+  execFileSync(...stack.getClientCommand('pg_restore', '--clean'), { input: backup });
+  stack.runPythonModule('dewbook.cli', 'sync-epoch', 'replace');
+  await phone.sync();
+  expect(await getOnHand(phone)).toBe(6);
+});

@@ -76,10 +76,12 @@ export class SyncEngine {
       payload,
       changedFields,
     }));
+    // The cursor lets a restored server refuse changes that depend on records it has lost.
+    const query = { since: await this.database.read(getCursor) };
     const sentAt = this.getCurrentTime();
     try {
       const { results } = await this.api.sendRequest((client, options) =>
-        client.POST('/sync/push', { ...options, body: { changes } }),
+        client.POST('/sync/push', { ...options, params: { query }, body: { changes } }),
       );
       this.batchSize.recordSuccess(this.getCurrentTime().getTime() - sentAt.getTime());
       await this.database.write((transaction) =>

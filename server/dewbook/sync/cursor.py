@@ -41,7 +41,8 @@ class PageRange:
         )
 
 
-def calculate_page_range(since: str | None, latest: Cursor, page_size: int) -> PageRange:
+def validate_cursor(since: str | None, latest: Cursor) -> Cursor:
+    """Return the cursor that `since` encodes, unless the database was restored after it."""
     start = _parse_cursor(since) if since else Cursor(latest.sync_epoch, 0, 0)
     if (
         start.sync_epoch != latest.sync_epoch
@@ -54,6 +55,11 @@ def calculate_page_range(since: str | None, latest: Cursor, page_size: int) -> P
             code="cursor_expired",
             field="since",
         )
+    return start
+
+
+def calculate_page_range(since: str | None, latest: Cursor, page_size: int) -> PageRange:
+    start = validate_cursor(since, latest)
     catalog_version = min(latest.catalog_version, start.catalog_version + page_size)
     remaining_size = page_size - (catalog_version - start.catalog_version)
     consultant_version = min(latest.consultant_version, start.consultant_version + remaining_size)

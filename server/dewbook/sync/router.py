@@ -6,7 +6,8 @@ from dewbook.auth.dependencies import ConsultantId
 from dewbook.core.database import begin_snapshot, begin_transaction
 from dewbook.core.limits import MAX_PULL_PAGE_SIZE
 from dewbook.core.resources import ResourcesDependency
-from dewbook.sync.pull import read_page_json
+from dewbook.sync.cursor import validate_cursor
+from dewbook.sync.pull import get_latest_cursor, read_page_json
 from dewbook.sync.schemas import PullResponse, PushRequest, PushResponse
 from dewbook.sync.service import push_changes
 
@@ -19,10 +20,18 @@ router = APIRouter(prefix="/sync", tags=["sync"])
 
 @router.post("/push")
 def push_records(
-    body: PushRequest, consultant_id: ConsultantId, resources: ResourcesDependency
+    body: PushRequest,
+    consultant_id: ConsultantId,
+    resources: ResourcesDependency,
+    since: str | None = None,
 ) -> PushResponse:
-    """Apply changes in order. Each one is accepted, superseded or rejected separately."""
+    """Apply changes in order. Each one is accepted, superseded or rejected separately.
+
+    `since` is the last pull's cursor. When it has expired, no change is applied.
+    """
     with begin_transaction(resources.engine) as session:
+        if since:
+            validate_cursor(since, get_latest_cursor(session, consultant_id=consultant_id))
         return push_changes(session, consultant_id=consultant_id, raw_changes=body.changes)
 
 

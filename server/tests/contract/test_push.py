@@ -1,7 +1,7 @@
 import pytest
 
 from tests.device import Device, build_upsert, create_account
-from tests.factories import build_customer, build_note, build_sale, get_timestamp
+from tests.factories import build_customer, build_note, build_sale, create_id, get_timestamp
 
 
 def test_pushed_customer_is_pulled_unchanged(device):
@@ -132,3 +132,14 @@ def test_equal_ids_of_two_consultants_are_separate_records(client, device):
     other_device.push_changes(change | {"payload": change["payload"] | {"firstName": "Mia"}})
     assert device.pull_record("customer")["firstName"] == "Maria"
     assert other_device.pull_record("customer")["firstName"] == "Mia"
+
+
+def test_push_with_an_expired_cursor_applies_nothing(device):
+    response = device.client.post(
+        "/sync/push",
+        params={"since": f"{create_id()}.0.0"},
+        json={"changes": [build_upsert("customer", build_customer())]},
+        headers=device.headers,
+    )
+    assert response.json()["code"] == "cursor_expired"
+    assert device.pull_records()["customer"] == []
