@@ -90,6 +90,7 @@ test('an import in progress', async ({ installApp }) => {
   await phone.openTab('More');
   await phone.tapButton(/^Import customers/);
   await chooseCsvFile(phone, generateCustomerCsv(20_000));
+  await expect(phone.getControl('button', 'Continue')).toBeVisible({ timeout: 90_000 });
   await phone.tapButton('Continue');
   await phone.tapButton('Import 20,000 customers');
   await captureScreen(phone, 'import-progress');
