@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 
 import { expoLinks } from './links';
 
-jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
+jest.mock('expo-linking', () => ({ openURL: jest.fn(), canOpenURL: jest.fn() }));
 jest.mock('expo-sms', () => ({ isAvailableAsync: jest.fn(), sendSMSAsync: jest.fn() }));
 jest.mock('expo-mail-composer', () => ({
   composeAsync: jest.fn(),
@@ -21,6 +21,7 @@ const TEXT = { phone: '(202) 555-0143', body: 'Hi' };
 beforeEach(() => {
   jest.resetAllMocks();
   openUrl.mockResolvedValue(true);
+  jest.mocked(Linking.canOpenURL).mockResolvedValue(false);
   jest.mocked(Sms.isAvailableAsync).mockResolvedValue(true);
 });
 
@@ -36,6 +37,12 @@ it.each([
 it('reports a phone without a dialer', async () => {
   openUrl.mockRejectedValue(new Error('No Activity found to handle Intent'));
   expect(await expoLinks.dialNumber('2025550143')).toBe(false);
+});
+
+it('treats a rejection with an installed dialer as a cancelled prompt only on iOS', async () => {
+  openUrl.mockRejectedValue(new Error('Unable to open URL'));
+  jest.mocked(Linking.canOpenURL).mockResolvedValue(true);
+  expect(await expoLinks.dialNumber('2025550143')).toBe(isIos);
 });
 
 it("encodes the address for the platform's map app", async () => {

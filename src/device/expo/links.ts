@@ -6,12 +6,15 @@ import { Platform, Share } from 'react-native';
 import { splitPhoneNumber } from '../../domain/phoneNumber';
 import type { Links } from '../links';
 
-/** `canOpenURL` needs manifest entries, so this opens the URL and handles the rejection. */
-function openUrl(url: string): Promise<boolean> {
-  return Linking.openURL(url).then(
-    () => true,
-    () => false,
-  );
+/** Resolves to false when no app handles `url`. */
+async function openUrl(url: string): Promise<boolean> {
+  try {
+    await Linking.openURL(url);
+    return true;
+  } catch {
+    // iOS also rejects when she cancels its call prompt. Android's check needs manifest entries.
+    return Platform.OS === 'ios' && Linking.canOpenURL(url).catch(() => false);
+  }
 }
 
 export const expoLinks: Links = {
