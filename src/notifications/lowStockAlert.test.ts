@@ -106,6 +106,14 @@ it('is silent when only the threshold changes', async () => {
   expect(notifications.shown).toEqual([]);
 });
 
+it('alerts for the first crossing after tracking resumes', async () => {
+  await phone.write(updateInventoryItems, [BALM_SKU], { isTracked: false });
+  await checkStock();
+  await phone.write(updateInventoryItems, [BALM_SKU], { isTracked: true });
+  await changeStock(-2);
+  expect(notifications.shown).toHaveLength(1);
+});
+
 it('is silent when the alert is turned off', async () => {
   await phone.write(updateProfile, { isLowStockAlertEnabled: false });
   await changeStock(-2);

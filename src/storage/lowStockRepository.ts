@@ -1,5 +1,3 @@
-import { eq } from 'drizzle-orm';
-
 import { isLowStock } from '../domain/stock';
 import type { Transaction } from './database';
 import { defineLocalValue, getLocalValue, setLocalValue } from './localValues';
@@ -7,7 +5,7 @@ import { inventoryItems } from './schema/inventory';
 import { getInventoryEntries, type InventoryEntry } from './stockLevelRepository';
 import { selectOnHand } from './stockRepository';
 
-/** The on-hand quantity of each tracked SKU at the previous check. */
+/** The on-hand quantity of each item at the previous check. An untracked item can be tracked again. */
 const CHECKED_QUANTITIES = defineLocalValue<[sku: string, onHand: number][]>(
   'checkedQuantities',
   [],
@@ -26,8 +24,7 @@ export async function claimThresholdCrossings(transaction: Transaction): Promise
       isTracked: inventoryItems.isTracked,
       onHand: selectOnHand(inventoryItems.sku),
     })
-    .from(inventoryItems)
-    .where(eq(inventoryItems.isTracked, true));
+    .from(inventoryItems);
   const hasChanged =
     items.length !== previousQuantities.size ||
     items.some(({ sku, onHand }) => previousQuantities.get(sku) !== onHand);
