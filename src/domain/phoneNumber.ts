@@ -14,3 +14,9 @@ export function splitPhoneNumber(text: string): { mainNumber: string; extension:
     NUMBER_WITH_EXTENSION.exec(text.normalize('NFKC')) ?? [];
   return { mainNumber: mainText.replace(/[^\d+]/g, ''), extension };
 }
+
+/** Returns the national digits of a complete international number, and other text unchanged. */
+export function removeCallingCode(text: string): string {
+  const phoneNumber = parsePhoneNumberFromString(text.normalize('NFKC'));
+  return phoneNumber?.isPossible() ? phoneNumber.nationalNumber : text;
+}

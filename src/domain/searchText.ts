@@ -39,3 +39,13 @@ export function getSearchTerms(query: string): string[] {
   const words = normalizeSearchText(query).split(' ').filter(Boolean);
   return words.map((word) => (/^\d+$/.test(word) ? word : ` ${word}`));
 }
+
+/** Returns the items whose key contains every term of `query`. */
+export function filterBySearchText<Item>(
+  items: readonly Item[],
+  query: string,
+  getSearchKey: (item: Item) => string,
+): Item[] {
+  const terms = getSearchTerms(query);
+  return items.filter((item) => terms.every((term) => getSearchKey(item).includes(term)));
+}

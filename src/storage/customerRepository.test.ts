@@ -15,7 +15,7 @@ async function searchFirstNames(searchText: string): Promise<string[]> {
   );
 }
 
-it.each(['ur', 'O’Neil', 'oneil', 'oneil urs', '(202) 555', '0143', 'ursula.o@'])(
+it.each(['ur', 'O’Neil', 'oneil', 'oneil urs', '(202) 555', '0143', '+12025550143', 'ursula.o@'])(
   'finds Úrsula by %j',
   async (searchText) => {
     await addCustomer(phone, {

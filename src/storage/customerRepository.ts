@@ -3,6 +3,7 @@ import { and, between, count, eq, gte, lt, ne, or, type SQL, sql } from 'drizzle
 import { type CustomerFilter, EMPTY_CUSTOMER_FILTER } from '../domain/customerFilter';
 import { type DateRange, toTimestampBounds } from '../domain/dateRange';
 import { type ContactPoints, DuplicateIndex, getPhoneSuffix } from '../domain/duplicateIndex';
+import { removeCallingCode } from '../domain/phoneNumber';
 import type { Customer } from '../domain/records';
 import type { Reader, Transaction } from './database';
 import {
@@ -70,7 +71,7 @@ export function matchCustomers({
 }: CustomerCriteria): SQL | undefined {
   const { tagIds, orderDateRange, profileDateRange } = filter;
   return and(
-    matchSearchText(customers.searchKey, searchText),
+    matchSearchText(customers.searchKey, removeCallingCode(searchText)),
     profileDateRange ? matchProfileDate(profileDateRange) : undefined,
     tagIds.length > 0 ? matchAnyTag(tagIds) : undefined,
     orderDateRange ? matchOrderDate(orderDateRange) : undefined,

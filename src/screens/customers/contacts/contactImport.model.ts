@@ -6,7 +6,8 @@ import type { DuplicateIndex } from '../../../domain/duplicateIndex';
 import { isValidEmail } from '../../../domain/formFields';
 import * as limits from '../../../domain/limits.generated';
 import type { Address, AnnualDate } from '../../../domain/records';
-import { getSearchTerms } from '../../../domain/searchText';
+import { removeCallingCode } from '../../../domain/phoneNumber';
+import { filterBySearchText } from '../../../domain/searchText';
 import { formatCount, formatInteger, joinDetails } from '../../../domain/text';
 import type { ImportedContact } from '../../../storage/contactImportRepository';
 
@@ -93,8 +94,11 @@ export function searchCandidates(
   candidates: readonly ImportCandidate[],
   searchText: string,
 ): ImportCandidate[] {
-  const terms = getSearchTerms(searchText);
-  return candidates.filter(({ searchKey }) => terms.every((term) => searchKey.includes(term)));
+  return filterBySearchText(
+    candidates,
+    removeCallingCode(searchText),
+    ({ searchKey }) => searchKey,
+  );
 }
 
 export function describeImport(importedCount: number, selectedCount: number): string {
