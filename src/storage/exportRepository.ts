@@ -1,15 +1,19 @@
 /** Reads whole tables as flat rows, in one statement each. */
-import { eq, getTableColumns, or, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 
 import type { Note } from '../domain/records';
 import { customerSummaryFields } from './customerRepository';
 import type { Reader } from './database';
 import { costCents } from './reportRepository';
 import { customers, notes } from './schema/customers';
-import { inventoryItems, movements, products } from './schema/inventory';
+import { movements, products } from './schema/inventory';
 import { payments, ticketLines, tickets } from './schema/tickets';
 import { selectScalar } from './sqlHelpers';
-import { selectOnHand } from './stockRepository';
+import {
+  findInventoryEntries,
+  findUncatalogedEntries,
+  type InventoryEntry,
+} from './stockLevelRepository';
 import { paidCents } from './ticketBalances';
 
 const ticketFields = {
@@ -83,22 +87,12 @@ export function listExportPayments({ db }: Reader) {
 }
 
 /** Lists the tracked items, and any other product that she has on hand. */
-export function listExportStock({ db }: Reader) {
-  const onHand = selectOnHand(products.sku);
-  return db
-    .select({
-      sku: products.sku,
-      name: products.name,
-      shade: products.shade,
-      category: products.category,
-      retailPriceCents: products.retailPriceCents,
-      onHand,
-      lowThreshold: inventoryItems.lowThreshold,
-    })
-    .from(products)
-    .leftJoin(inventoryItems, eq(inventoryItems.sku, products.sku))
-    .where(or(eq(inventoryItems.isTracked, true), sql`${onHand} > 0`))
-    .orderBy(products.category, products.name, products.sku);
+export async function listExportStock(reader: Reader): Promise<InventoryEntry[]> {
+  const entries = [
+    ...(await findInventoryEntries(reader, undefined)),
+    ...(await findUncatalogedEntries(reader, undefined)),
+  ];
+  return entries.filter(({ isTracked, onHand }) => isTracked || onHand > 0);
 }
 
 export function listExportMovements({ db }: Reader) {

@@ -1,5 +1,6 @@
-import { and, eq, not } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 
+import { buildSearchKey, filterBySearchText } from '../domain/searchText';
 import { calculateOrderQuantity, isLowStock } from '../domain/stock';
 import type { Reader } from './database';
 import { isSellable } from './productRepository';
@@ -8,11 +9,14 @@ import { matchSearchText } from './sqlHelpers';
 import {
   type Backorder,
   findInventoryEntries,
+  findUncatalogedEntries,
+  getBackorderedQuantities,
   getInventoryEntries,
   type InventoryEntry,
   listBackorders,
   stockLevelFields,
 } from './stockLevelRepository';
+import { selectOnHand } from './stockRepository';
 
 const SCOPE_CONDITIONS = {
   tracked: stockLevelFields.isTracked,
@@ -35,19 +39,25 @@ export interface InventorySummary {
   orderSkus: string[];
 }
 
-export function listInventory(
+/** The `tracked` scope ends with the items that are not in the catalog. */
+export async function listInventory(
   reader: Reader,
   { scope, searchText, limit }: { scope: InventoryScope; searchText: string; limit: number },
 ): Promise<InventoryEntry[]> {
   const condition = and(matchSearchText(products.searchKey, searchText), SCOPE_CONDITIONS[scope]);
-  return findInventoryEntries(reader, condition, limit);
+  const entries = await findInventoryEntries(reader, condition, limit);
+  if (scope !== 'tracked' || entries.length === limit) return entries;
+  const uncatalogedEntries = await findUncatalogedEntries(reader, SCOPE_CONDITIONS.tracked);
+  const matches = filterBySearchText(uncatalogedEntries, searchText, ({ name }) =>
+    buildSearchKey(name),
+  );
+  return [...entries, ...matches].slice(0, limit);
 }
 
 export async function hasTrackedItems(reader: Reader): Promise<boolean> {
-  return (await findInventoryEntries(reader, SCOPE_CONDITIONS.tracked, 1)).length > 0;
+  return (await listInventory(reader, { scope: 'tracked', searchText: '', limit: 1 })).length > 0;
 }
 
-/** Omits a SKU that is not in the catalog. */
 export async function listInventoryDetails(
   reader: Reader,
   skus: readonly string[],
@@ -68,46 +78,36 @@ export async function getInventoryDetails(
   return details ?? null;
 }
 
-export async function summarizeInventory({ db }: Reader): Promise<InventorySummary> {
-  // The query has a row for every product, and Drizzle's row mapping would take longer than it.
-  const rows = (await db
+export async function summarizeInventory(reader: Reader): Promise<InventorySummary> {
+  const backorderedBySku = await getBackorderedQuantities(reader);
+  // The query has a row for every item, and Drizzle's row mapping would take longer than it.
+  const rows = (await reader.db
     .select({
-      sku: products.sku,
-      retailPriceCents: products.retailPriceCents,
-      onHand: stockLevelFields.onHand,
-      lowThreshold: stockLevelFields.lowThreshold,
-      isTracked: stockLevelFields.isTracked,
-      manualOrderQuantity: stockLevelFields.manualOrderQuantity,
-      backorderedQuantity: stockLevelFields.backorderedQuantity,
+      sku: inventoryItems.sku,
+      priceCents: sql`coalesce(${products.retailPriceCents}, 0)`,
+      onHand: selectOnHand(inventoryItems.sku),
+      lowThreshold: inventoryItems.lowThreshold,
+      trackedFlag: inventoryItems.isTracked,
+      manualOrderQuantity: inventoryItems.manualOrderQuantity,
     })
-    .from(products)
-    .leftJoin(inventoryItems, eq(inventoryItems.sku, products.sku))
-    .values()) as [string, number, number, number, number, number, number][];
-  const levels = rows.map(
-    ([
-      sku,
-      retailPriceCents,
-      onHand,
-      lowThreshold,
-      trackedFlag,
-      manualOrderQuantity,
-      backorderedQuantity,
-    ]) => ({
-      sku,
-      retailPriceCents,
-      onHand,
-      lowThreshold,
-      isTracked: trackedFlag === 1,
-      manualOrderQuantity,
-      backorderedQuantity,
-    }),
-  );
-  const items = levels.filter(({ isTracked }) => isTracked);
-  return {
-    unitCount: items.reduce((sum, item) => sum + item.onHand, 0),
-    retailValueCents: items.reduce((sum, item) => sum + item.onHand * item.retailPriceCents, 0),
-    trackedCount: items.length,
-    lowStockCount: items.filter(isLowStock).length,
-    orderSkus: levels.filter((level) => calculateOrderQuantity(level) > 0).map(({ sku }) => sku),
-  };
+    .from(inventoryItems)
+    .leftJoin(products, eq(products.sku, inventoryItems.sku))
+    .values()) as [string, number, number, number, number, number][];
+
+  const totals = { unitCount: 0, retailValueCents: 0, trackedCount: 0, lowStockCount: 0 };
+  // A backordered SKU without an item has no stock, so it is on the order list.
+  const orderSkus = new Set(backorderedBySku.keys());
+  for (const [sku, priceCents, onHand, lowThreshold, trackedFlag, manualOrderQuantity] of rows) {
+    const isTracked = trackedFlag === 1;
+    const backorderedQuantity = backorderedBySku.get(sku) ?? 0;
+    const level = { onHand, lowThreshold, isTracked, manualOrderQuantity, backorderedQuantity };
+    if (calculateOrderQuantity(level) > 0) orderSkus.add(sku);
+    else orderSkus.delete(sku);
+    if (!isTracked) continue;
+    totals.unitCount += onHand;
+    totals.retailValueCents += onHand * priceCents;
+    totals.trackedCount += 1;
+    if (isLowStock(level)) totals.lowStockCount += 1;
+  }
+  return { ...totals, orderSkus: [...orderSkus] };
 }

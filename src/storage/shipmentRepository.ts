@@ -12,7 +12,7 @@ import { getMovementTime } from './stockRepository';
 
 export interface ShipmentDetails {
   shipment: Shipment;
-  /** A line's product is missing when its SKU is not in the catalog. */
+  /** A line's product is missing when its SKU is neither in the catalog nor stocked. */
   productsBySku: Record<string, InventoryDetails>;
 }
 
