@@ -2,7 +2,12 @@ import { addSale, addStock, BALM_SKU, getOnHand, LIPSTICK_SKU } from '../../dev/
 import { addTrackedItem, buildShipment, getOrderQuantity } from '../../dev/testing/stockFactories';
 import { createSyncedDevice, syncDevices, type TestDevice } from '../../dev/testing/testDevice';
 import { summarizeInventory } from './inventoryRepository';
-import { listOrderItems, setOrderQuantity, stepOrderQuantity } from './orderListRepository';
+import {
+  adjustItem,
+  listOrderItems,
+  setOrderQuantity,
+  stepOrderQuantity,
+} from './orderListRepository';
 import { voidTicket } from './saleRepository';
 import { applyShipment } from './shipmentRepository';
 import { updateInventoryItems } from './stockRepository';
@@ -45,6 +50,18 @@ it('leaves 2 to order when 3 arrive for 2 owed and 3 added by hand', async () =>
   await phone.write(applyShipment, buildShipment({ quantities: { [BALM_SKU]: 3 } }));
   expect(await getStock(phone)).toEqual({ onHand: 3, toOrder: 2 });
 });
+
+it.each([
+  { adjustmentReason: null, toOrder: 1 },
+  { adjustmentReason: 'recount', toOrder: 3 },
+] as const)(
+  'leaves $toOrder of 3 to order when 2 are added with the reason $adjustmentReason',
+  async ({ adjustmentReason, toOrder }) => {
+    await phone.write(setOrderQuantity, { sku: BALM_SKU, quantity: 3 });
+    await phone.write(adjustItem, { sku: BALM_SKU, delta: 2, adjustmentReason });
+    expect(await getStock(phone)).toEqual({ onHand: 2, toOrder });
+  },
+);
 
 it('lists an owed item before a manual addition', async () => {
   await phone.write(setOrderQuantity, { sku: BALM_SKU, quantity: 1 });

@@ -4,7 +4,7 @@ import { calculateOrderQuantity, calculateShortage, reduceManualOrder } from '..
 import type { Reader, Transaction } from './database';
 import { type InventoryDetails, listInventoryDetails } from './inventoryRepository';
 import { getInventoryEntries, type InventoryEntry } from './stockLevelRepository';
-import { editInventoryItems } from './stockRepository';
+import { adjustStock, editInventoryItems, type StockAdjustment } from './stockRepository';
 
 /** Returns the items of `skus` that have a shortage, then the others, each in catalog order. */
 export async function listOrderItems(
@@ -50,6 +50,16 @@ export async function recordReceipt(
     const manualOrderQuantity = entry ? reduceManualOrder(entry, quantitiesBySku.get(sku) ?? 0) : 0;
     return { isTracked: true, manualOrderQuantity };
   });
+}
+
+/** Adjusts one item. An addition without a reason is a receipt, so it reduces the order list. */
+export async function adjustItem(
+  transaction: Transaction,
+  adjustment: StockAdjustment,
+): Promise<void> {
+  if ('delta' in adjustment && adjustment.delta > 0 && !adjustment.adjustmentReason)
+    await recordReceipt(transaction, new Map([[adjustment.sku, adjustment.delta]]));
+  await adjustStock(transaction, [adjustment]);
 }
 
 async function requireEntry(transaction: Transaction, sku: string): Promise<InventoryEntry> {

@@ -144,6 +144,16 @@ describe('item detail', () => {
     await waitFor(async () => expect(await getOnHand(phone)).toBe(5));
   });
 
+  it('restores the order quantity when an addition is undone', async () => {
+    await phone.write(setOrderQuantity, { sku: BALM_SKU, quantity: 3 });
+    await openItem();
+    await pressButton('Add stock');
+    await pressButton('Save');
+    await screen.findByText('2 to order');
+    await pressButton('Undo');
+    expect(await screen.findByText('3 to order')).toBeOnTheScreen();
+  });
+
   it('requests the notification permission when a threshold is set', async () => {
     const { notifications } = await openItem();
     notifications.permission = 'requestable';

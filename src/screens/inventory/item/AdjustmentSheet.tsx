@@ -6,8 +6,10 @@ import { INPUT_KINDS } from '../../../components/form/FormTextField';
 import { ValueSheet } from '../../../components/form/ValueSheet';
 import { useSnackbar } from '../../../components/SnackbarProvider';
 import { useLocalWrite } from '../../../hooks/useLocalWrite';
+import type { Transaction } from '../../../storage/database';
+import { adjustItem } from '../../../storage/orderListRepository';
 import type { InventoryEntry } from '../../../storage/stockLevelRepository';
-import { adjustStock } from '../../../storage/stockRepository';
+import { adjustStock, updateInventoryItems } from '../../../storage/stockRepository';
 import { formatOnHand } from '../inventory.model';
 import {
   ADJUSTMENT_REASON_LABELS,
@@ -32,23 +34,27 @@ interface AdjustmentSheetProps {
 }
 
 export function AdjustmentSheet({ item, mode, onClose }: AdjustmentSheetProps) {
-  const { sku, onHand } = item;
+  const { sku, onHand, manualOrderQuantity } = item;
   const writeLocally = useLocalWrite();
   const showSnackbar = useSnackbar();
   const [reason, setReason] = useState<AdjustmentReason | null>(
     mode === 'count' ? 'recount' : null,
   );
 
+  /** Movements are immutable, so this adds the opposite one. The same reason nets out in reports. */
+  async function revertAdjustment(transaction: Transaction, delta: number): Promise<void> {
+    await adjustStock(transaction, [{ sku, delta: -delta, adjustmentReason: reason }]);
+    if (mode === 'add') await updateInventoryItems(transaction, [sku], { manualOrderQuantity });
+  }
+
   async function saveAdjustment(quantity: number): Promise<boolean> {
     const adjustment = toAdjustment(sku, mode, quantity, reason);
     const delta = 'delta' in adjustment ? adjustment.delta : quantity - onHand;
-    const { isSaved } = await writeLocally((transaction) => adjustStock(transaction, [adjustment]));
+    const { isSaved } = await writeLocally((transaction) => adjustItem(transaction, adjustment));
     if (!isSaved) return false;
-    // Movements are immutable, so Undo adds the opposite one. The same reason nets out in reports.
-    const reversal = { sku, delta: -delta, adjustmentReason: reason };
     showSnackbar(formatOnHand(onHand + delta), {
       label: 'Undo',
-      onPress: () => writeLocally((transaction) => adjustStock(transaction, [reversal])),
+      onPress: () => writeLocally((transaction) => revertAdjustment(transaction, delta)),
     });
     return true;
   }
