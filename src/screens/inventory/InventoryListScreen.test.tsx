@@ -217,6 +217,17 @@ describe('Count stock', () => {
     expect(screen.getByLabelText(BALM_LABEL)).toHaveDisplayValue('2.5');
   });
 
+  it('offers all products when the search matches nothing on her shelf', async () => {
+    await addStock(phone, 5, LIPSTICK_SKU);
+    await openInventory();
+    await pressButton('Count stock');
+    await screen.findByLabelText(LIPSTICK_LABEL);
+    await fillField(SEARCH_LABEL, 'honey lip balm');
+    await screen.findByText('Clear filters');
+    await pressControl('radio', 'All products');
+    expect(await screen.findByLabelText(BALM_LABEL)).toBeOnTheScreen();
+  });
+
   it('does not track an unstocked product that is counted as 0', async () => {
     await openInventory();
     await pressButton('Start counting');

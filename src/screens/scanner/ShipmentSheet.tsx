@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -7,12 +7,13 @@ import { useSnackbar } from '../../components/SnackbarProvider';
 import { Stepper } from '../../components/Stepper';
 import { MAX_QUANTITY } from '../../domain/limits.generated';
 import { formatProductName } from '../../domain/productText';
-import { countReceivedUnits, getReceivedQuantity } from '../../domain/shipment';
+import { countReceivedUnits, getReceivedQuantity, type ShipmentLine } from '../../domain/shipment';
 import { formatCount } from '../../domain/text';
 import { formatTrackingNumber } from '../../domain/trackingNumber';
 import { useServices } from '../../hooks/appContext';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useLocalWrite } from '../../hooks/useLocalWrite';
+import type { InventoryDetails } from '../../storage/inventoryRepository';
 import { applyShipment, type ShipmentDetails } from '../../storage/shipmentRepository';
 import { createStylesHook } from '../../theme/themeContext';
 import { describeIncomingLine } from './scanner.model';
@@ -26,7 +27,6 @@ interface ShipmentSheetProps {
 
 export function ShipmentSheet({ details, onApplied, onClose }: ShipmentSheetProps) {
   const { shipment, productsBySku } = details;
-  const styles = useStyles();
   const { haptics } = useServices();
   const writeLocally = useLocalWrite();
   const showSnackbar = useSnackbar();
@@ -34,7 +34,7 @@ export function ShipmentSheet({ details, onApplied, onClose }: ShipmentSheetProp
   const unitCount = countReceivedUnits(lines);
   const unitText = formatCount(unitCount, 'item');
 
-  function stepLine(lineIndex: number, delta: number): void {
+  const stepLine = useCallback((lineIndex: number, delta: number) => {
     setLines((currentLines) =>
       currentLines.map((line, index) => {
         if (index !== lineIndex) return line;
@@ -42,7 +42,7 @@ export function ShipmentSheet({ details, onApplied, onClose }: ShipmentSheetProp
         return { ...line, receivedQuantity: Math.min(MAX_QUANTITY, Math.max(0, quantity)) };
       }),
     );
-  }
+  }, []);
 
   const [confirmShipment, isSaving] = useExclusiveAction(async () => {
     const { isSaved } = await writeLocally((transaction) =>
@@ -69,31 +69,53 @@ export function ShipmentSheet({ details, onApplied, onClose }: ShipmentSheetProp
       }
     >
       <View>
-        {lines.map((line, index) => {
-          const product = productsBySku[line.sku];
-          return (
-            <View key={index} style={index > 0 && styles.divided}>
-              <View style={styles.row}>
-                <ShipmentLineRow
-                  line={line}
-                  product={product}
-                  subtitle={describeIncomingLine(line, product)}
-                  control={
-                    <Stepper
-                      itemName={product ? formatProductName(product) : `item ${line.sku}`}
-                      value={getReceivedQuantity(line)}
-                      onStep={(delta) => stepLine(index, delta)}
-                    />
-                  }
-                />
-              </View>
-            </View>
-          );
-        })}
+        {lines.map((line, index) => (
+          <EditableLine
+            key={index}
+            line={line}
+            lineIndex={index}
+            product={productsBySku[line.sku]}
+            onStep={stepLine}
+          />
+        ))}
       </View>
     </Sheet>
   );
 }
+
+interface EditableLineProps {
+  line: ShipmentLine;
+  lineIndex: number;
+  product: InventoryDetails | undefined;
+  onStep(lineIndex: number, delta: number): void;
+}
+
+const EditableLine = memo(function EditableLine({
+  line,
+  lineIndex,
+  product,
+  onStep,
+}: EditableLineProps) {
+  const styles = useStyles();
+  return (
+    <View style={lineIndex > 0 && styles.divided}>
+      <View style={styles.row}>
+        <ShipmentLineRow
+          line={line}
+          product={product}
+          subtitle={describeIncomingLine(line, product)}
+          control={
+            <Stepper
+              itemName={product ? formatProductName(product) : `item ${line.sku}`}
+              value={getReceivedQuantity(line)}
+              onStep={(delta) => onStep(lineIndex, delta)}
+            />
+          }
+        />
+      </View>
+    </View>
+  );
+});
 
 const useStyles = createStylesHook(({ colors, spacing }) => ({
   divided: { borderTopColor: colors.border, borderTopWidth: 1 },

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Package from 'lucide-react-native/icons/package';
-import { type ComponentRef, useRef, useState } from 'react';
+import { type ComponentRef, useCallback, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Button } from '../../../components/Button';
-import { TextField } from '../../../components/form/TextField';
 import { StackHeader } from '../../../components/Headers';
 import { IconButton } from '../../../components/IconButton';
 import { MessageView } from '../../../components/MessageView';
@@ -15,19 +15,19 @@ import { Screen } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useSnackbar } from '../../../components/SnackbarProvider';
-import { formatProductName } from '../../../domain/productText';
 import { formatCount } from '../../../domain/text';
-import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
 import { useLocalQuery, usePagedQuery } from '../../../hooks/useLocalQuery';
+import { useLocalWrite } from '../../../hooks/useLocalWrite';
 import {
   hasTrackedItems,
   type InventoryScope,
   listInventory,
 } from '../../../storage/inventoryRepository';
-import { formatOnHand, PRODUCT_SEARCH_PLACEHOLDER } from '../inventory.model';
+import { PRODUCT_SEARCH_PLACEHOLDER } from '../inventory.model';
+import { CountField } from './CountField';
 import { CountRow } from './CountRow';
-import { useStockCount } from './useStockCount';
+import { createStockCountStore } from './stockCountStore';
 
 const SCOPE_OPTIONS = [
   { value: 'tracked', label: 'My shelf' },
@@ -46,24 +46,31 @@ export function CountStockScreen() {
   );
 }
 
-/** One input serves every row, so the number pad stays open while the list recycles its rows. */
 function CountView({ initialScope }: { initialScope: InventoryScope }) {
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
+  const writeLocally = useLocalWrite();
+  const [store] = useState(() => createStockCountStore(writeLocally));
   const [scope, setScope] = useState(initialScope);
   const [searchText, setSearchText] = useState('');
   const source = usePagedQuery(listInventory, { scope, searchText });
   const products = source.query.data ?? [];
-  const { product, input, countedSkus, changeText, saveCount } = useStockCount(products);
+  const product = useStore(
+    store,
+    ({ input, selectedSku }) =>
+      input?.product ?? products.find(({ sku }) => sku === selectedSku) ?? products[0],
+  );
+  const countedSkus = useStore(store, (state) => state.countedSkus);
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
-  const releaseGuard = useDiscardGuard(input !== null);
 
-  async function saveAndSelect(sku: string | undefined): Promise<boolean> {
-    const isSaved = await saveCount(sku);
-    // The focus may be in the search field, or nowhere yet.
-    inputRef.current?.focus();
-    return isSaved;
-  }
+  const saveAndSelect = useCallback(
+    (sku: string | undefined) => {
+      // The focus may be in the search field, or nowhere yet.
+      inputRef.current?.focus();
+      return store.getState().saveCount(sku);
+    },
+    [store],
+  );
 
   async function saveAndAdvance(): Promise<void> {
     const nextIndex = products.findIndex(({ sku }) => sku === product?.sku) + 1;
@@ -74,11 +81,17 @@ function CountView({ initialScope }: { initialScope: InventoryScope }) {
   }
 
   const [finishCount] = useExclusiveAction(async () => {
-    if (!(await saveCount(product?.sku))) return;
-    releaseGuard();
-    navigation.goBack();
+    if (await store.getState().saveCount(product?.sku)) navigation.goBack();
   });
 
+  const scopeControl = (
+    <SegmentedControl
+      label="Products to count"
+      options={SCOPE_OPTIONS}
+      value={scope}
+      onChange={setScope}
+    />
+  );
   const subtitle =
     countedSkus.size > 0 ? `${formatCount(countedSkus.size, 'count')} saved` : 'Saves as you go';
   return (
@@ -98,36 +111,20 @@ function CountView({ initialScope }: { initialScope: InventoryScope }) {
             searchText={searchText}
             onSearch={setSearchText}
           />
+          {/* A list without a match has no header, and the product may be in the other scope. */}
+          {searchText !== '' && products.length === 0 && scopeControl}
         </>
       }
       footer={
         product && (
-          <TextField
-            ref={inputRef}
-            label={`How many ${formatProductName(product)}?`}
-            placeholder={`${formatOnHand(product.onHand)} now`}
-            value={input?.text ?? ''}
-            error={input?.error}
-            onChangeText={changeText}
-            inputMode="numeric"
-            blurOnSubmit={false}
-            onSubmitEditing={saveAndAdvance}
-            control={<Button label="Next" isCompact onPress={saveAndAdvance} />}
-          />
+          <CountField ref={inputRef} store={store} product={product} onNext={saveAndAdvance} />
         )
       }
     >
       <QueryList
         source={source}
         visibleKey={product?.sku}
-        listHeader={
-          <SegmentedControl
-            label="Products to count"
-            options={SCOPE_OPTIONS}
-            value={scope}
-            onChange={setScope}
-          />
-        }
+        listHeader={scopeControl}
         getKey={({ sku }) => sku}
         getSectionTitle={({ category }) => category}
         renderItem={(item) => (

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { ScrollRow } from '../../../components/Chip';
 import { ProductTile } from '../../../components/ProductTile';
 import { SectionTitle } from '../../../components/SectionTitle';
@@ -16,7 +18,10 @@ interface SuggestionStripProps {
   suggestions: Suggestions;
 }
 
-export function SuggestionStrip({ target, suggestions }: SuggestionStripProps) {
+export const SuggestionStrip = memo(function SuggestionStrip({
+  target,
+  suggestions,
+}: SuggestionStripProps) {
   const { haptics } = useServices();
   const writeLocally = useLocalWrite();
   const showSnackbar = useSnackbar();
@@ -52,4 +57,4 @@ export function SuggestionStrip({ target, suggestions }: SuggestionStripProps) {
       </ScrollRow>
     </>
   );
-}
+});
