@@ -1,7 +1,7 @@
 import { and, eq, not, sql } from 'drizzle-orm';
 
 import { buildSearchKey, filterBySearchText } from '../domain/searchText';
-import { calculateOrderQuantity, isLowStock } from '../domain/stock';
+import { calculateOrderQuantity } from '../domain/stock';
 import type { Reader } from './database';
 import { isSellable } from './productRepository';
 import { inventoryItems, products } from './schema/inventory';
@@ -34,7 +34,6 @@ export interface InventorySummary {
   unitCount: number;
   retailValueCents: number;
   trackedCount: number;
-  lowStockCount: number;
   /** The SKUs on the order list. */
   orderSkus: string[];
 }
@@ -94,7 +93,7 @@ export async function summarizeInventory(reader: Reader): Promise<InventorySumma
     .leftJoin(products, eq(products.sku, inventoryItems.sku))
     .values()) as [string, number, number, number, number, number][];
 
-  const totals = { unitCount: 0, retailValueCents: 0, trackedCount: 0, lowStockCount: 0 };
+  const totals = { unitCount: 0, retailValueCents: 0, trackedCount: 0 };
   // A backordered SKU without an item has no stock, so it is on the order list.
   const orderSkus = new Set(backorderedBySku.keys());
   for (const [sku, priceCents, onHand, lowThreshold, trackedFlag, manualOrderQuantity] of rows) {
@@ -107,7 +106,6 @@ export async function summarizeInventory(reader: Reader): Promise<InventorySumma
     totals.unitCount += onHand;
     totals.retailValueCents += onHand * priceCents;
     totals.trackedCount += 1;
-    if (isLowStock(level)) totals.lowStockCount += 1;
   }
   return { ...totals, orderSkus: [...orderSkus] };
 }
