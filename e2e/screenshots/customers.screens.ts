@@ -83,6 +83,7 @@ test('customer form', async ({ installApp }) => {
   await phone.tapButton('Cancel');
   await phone.fillField('Last name', 'Alvarez-Featherstonehaugh de la Cruz');
   await phone.tapButton('Save');
+  await expect(phone.getControl('button', 'Edit customer')).toBeVisible();
   await captureScreen(phone, 'customer-long-name');
   await phone.tapButton('Call');
   await captureScreen(phone, 'customer-phones');

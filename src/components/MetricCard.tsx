@@ -8,7 +8,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** Longer values use smaller type, so that three cards fit the screen's width. */
-const MAX_FIGURE_LENGTHS = { narrow: 6, regular: 9 };
+const MAX_FIGURE_LENGTHS = { narrow: 6, regular: 7 };
 
 interface MetricCardProps {
   value: string;
