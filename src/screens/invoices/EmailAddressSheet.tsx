@@ -35,7 +35,7 @@ export function EmailAddressSheet({
     >
       <Text color="textMuted">
         {failedEmail
-          ? `The last email to ${firstName} didn't go through. Correct her address, or send it again as it is.`
+          ? `The last email to ${firstName} may not have gone through. Correct her address, or send it again as it is.`
           : `${firstName} has no email address yet. It will be saved with her details.`}
       </Text>
     </ValueSheet>
