@@ -60,7 +60,7 @@ def demo_device(real_client):
 def send_request(client, account, demo_device):
     """Company requests address another account, because they can revoke its tokens."""
 
-    def send(method, path, *, path_values=None, body=None, **options):
+    def send_with_credentials(method, path, *, path_values=None, body=None, **options):
         values = (path_values or {}) | {"companyAccountId": account["companyAccountId"]}
         url = "/".join(
             quote(str(values.get(part[1:-1], "1")), safe="%") if part.startswith("{") else part
@@ -74,7 +74,7 @@ def send_request(client, account, demo_device):
         content = body if isinstance(body, bytes) else json.dumps(body, default=repr)
         return client.request(method, url, content=content, headers=headers, **options)
 
-    return send
+    return send_with_credentials
 
 
 def replace_each_value(value, replacement):

@@ -13,14 +13,14 @@ from tests.device import log_in
 
 @pytest.fixture
 def run_command(settings, capsys, monkeypatch):
-    def run(*argv, stdin=""):
+    def run_command(*argv, stdin=""):
         """Return the exit status and the output."""
         monkeypatch.setattr("sys.stdin", io.StringIO(stdin))
         status = run_cli(argv, settings)
         output = capsys.readouterr()
         return status, (output.out or output.err).strip()
 
-    return run
+    return run_command
 
 
 def request_with_key(client, key):
