@@ -90,7 +90,7 @@ async function discardRejections(
   const changes = await device.read(({ db }) => db.select().from(pendingChanges));
   const unresolvedChanges = changes.filter(({ status }) => status !== 'conflict');
   assert.deepEqual(
-    unresolvedChanges.map(({ errorField }) => errorField),
+    Array.from(unresolvedChanges, ({ errorField }) => errorField),
     Array(expectedCount).fill('email'),
     'rejected changes',
   );
