@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, useLongPressGesture } from 'react-native-gesture-handler';
 import Animated, {
@@ -52,10 +52,15 @@ export function TaskBubble({
   const { left, top, diameter, fontSize, textWidth } = frame;
   const size = { width: diameter, height: diameter };
   const [isDone, toggleDone] = useOptimisticToggle(isStoredDone, onChange);
+  // The release that ends a long press can still reach the button as a press.
+  const isLongPressRef = useRef(false);
   const longPress = useLongPressGesture({
     testID: text,
     runOnJS: true,
-    onActivate: () => onEdit(),
+    onActivate() {
+      isLongPressRef.current = true;
+      onEdit();
+    },
   });
   const driftStyle = useDrift(driftPeriodMs, !isDone);
 
@@ -80,7 +85,12 @@ export function TaskBubble({
           aria-checked={isDone}
           accessibilityActions={[{ name: 'edit', label: 'Edit' }]}
           onAccessibilityAction={onEdit}
-          onPress={toggleDone}
+          onPressIn={() => {
+            isLongPressRef.current = false;
+          }}
+          onPress={() => {
+            if (!isLongPressRef.current) void toggleDone();
+          }}
           style={[styles.target, size]}
         >
           <Animated.View style={[styles.content, size, driftStyle]}>
