@@ -49,6 +49,12 @@ export async function disconnectAccount({ sync, api }: Account): Promise<void> {
   api.close();
 }
 
+/** Reverses `disconnectAccount`. */
+export function reconnectAccount({ sync, api }: Account): void {
+  api.reopen();
+  sync.startAutomaticSync();
+}
+
 export async function closeAccount({ sync, database }: Account): Promise<void> {
   await sync.stopAutomaticSync();
   await database.close();

@@ -2,7 +2,8 @@ import { readdirSync } from 'node:fs';
 
 import { addCustomer, addSale } from '../../dev/testing/factories';
 import { listRecords } from '../../dev/testing/inspection';
-import { createSyncedDevice } from '../../dev/testing/testDevice';
+import { waitUntil } from '../../dev/testing/processes';
+import { createSyncedDevice, type TestDevice } from '../../dev/testing/testDevice';
 import { getDatabaseFileName } from './account';
 
 it('opens the stored account without a request', async () => {
@@ -86,6 +87,28 @@ it('keeps the database at sign-out when a change is unsent', async () => {
   await phone.accountManager.signOut();
   await phone.signIn();
   expect(await listRecords(phone, 'customer')).toHaveLength(1);
+});
+
+describe('after a sign-out that the secure store failed', () => {
+  let phone: TestDevice;
+
+  beforeEach(async () => {
+    phone = await createSyncedDevice();
+    jest.spyOn(phone.services.secureStore, 'deleteItem').mockRejectedValueOnce(new Error('locked'));
+    await expect(phone.accountManager.signOut()).rejects.toThrow('locked');
+  });
+
+  it('pushes a new change automatically', async () => {
+    await addCustomer(phone);
+    await waitUntil('the push', () => phone.network.requestedPaths.includes('/sync/push'));
+    expect(phone.accountManager.state.getState().status).toBe('signedIn');
+  });
+
+  it('refreshes an expired access token', async () => {
+    await phone.sync();
+    phone.network.failNextRequest('/sync/pull', 401, 'invalid_token');
+    expect(await phone.account.sync.syncNow()).toBe('synced');
+  });
 });
 
 it('continues the ticket numbers after a sign-out', async () => {

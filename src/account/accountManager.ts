@@ -12,6 +12,7 @@ import {
   disconnectAccount,
   getDatabaseFileName,
   openAccount,
+  reconnectAccount,
 } from './account';
 import {
   deleteInstallationId,
@@ -89,13 +90,21 @@ export class AccountManager {
     });
   }
 
-  /** Deletes the account's file unless it holds a change that the server has not accepted. */
+  /**
+   * Deletes the account's file unless it holds a change that the server has not accepted.
+   * Rejects, and stays signed in, when the secure store fails.
+   */
   signOut(): Promise<void> {
     return this.queue.enqueue(async () => {
       const account = this.getAccount();
       if (!account) return;
       await disconnectAccount(account);
-      await deleteSession(this.services);
+      try {
+        await deleteSession(this.services);
+      } catch (error) {
+        reconnectAccount(account);
+        throw error;
+      }
       this.setState({ status: 'signedOut' });
       // Offline, the server's session stays until it expires; this device has no token for it.
       account.api.revokeTokens().catch(() => undefined);

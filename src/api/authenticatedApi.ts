@@ -44,6 +44,10 @@ export class AuthenticatedApi {
     this.isClosed = true;
   }
 
+  reopen(): void {
+    this.isClosed = false;
+  }
+
   private refreshOnce(): Promise<void> {
     this.activeRefresh ??= this.refreshTokens().finally(() => {
       this.activeRefresh = null;
