@@ -142,3 +142,13 @@ it.each([
     expect(notifications.promptCount).toBe(promptCount);
   },
 );
+
+it('does not prompt again after a refusal, although Android would allow it', async () => {
+  notifications.permission = 'requestable';
+  notifications.promptResult = 'requestable';
+  for (const delta of [-2, 1, -1]) {
+    await addStock(phone, delta);
+    await sendLowStockAlert(phone.account, notifications, { canPrompt: true });
+  }
+  expect(notifications.promptCount).toBe(1);
+});

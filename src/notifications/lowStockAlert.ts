@@ -10,19 +10,17 @@ import { claimThresholdCrossings } from '../storage/lowStockRepository';
 import { getProfile } from '../storage/profileRepository';
 import { movements } from '../storage/schema/inventory';
 import type { InventoryEntry } from '../storage/stockLevelRepository';
+import { obtainPermission, type PromptOptions } from './notificationPermission';
 
 /** Lets the screen refresh first, and merges a burst of edits into one check. */
 const CHECK_DELAY_MS = 300;
 const MAX_LISTED_NAME_COUNT = 3;
 
-/**
- * Shows one notification for the items that crossed their thresholds since the previous call. It
- * needs no React tree. Set `canPrompt` only in the foreground, to request a missing permission.
- */
+/** Shows one notification for the items that crossed their thresholds since the previous call. */
 export async function sendLowStockAlert(
   { database, sync }: Account,
   notifications: Notifications,
-  { canPrompt = false } = {},
+  options: PromptOptions = {},
 ): Promise<void> {
   // Until the first sync is complete, the quantities are partial sums.
   if (sync.status.getState().lastSyncAt === null) return;
@@ -30,8 +28,7 @@ export async function sendLowStockAlert(
     const crossedItems = await claimThresholdCrossings(transaction);
     return (await getProfile(transaction)).isLowStockAlertEnabled ? crossedItems : [];
   });
-  if (!firstItem) return;
-  if (canPrompt) await notifications.requestPermission();
+  if (!firstItem || !(await obtainPermission(database, notifications, options))) return;
   await notifications.showNotification(
     otherItems.length === 0 ? buildItemAlert(firstItem) : buildDigest([firstItem, ...otherItems]),
   );

@@ -7,12 +7,9 @@ import { customers } from '../storage/schema/customers';
 import { reminders } from '../storage/schema/planning';
 import { profiles } from '../storage/schema/profile';
 import { tickets } from '../storage/schema/tickets';
-import {
-  announceWebOrders,
-  type NotificationServices,
-  refreshNotifications,
-  updateSchedule,
-} from './refreshNotifications';
+import { refreshNotifications } from './refreshNotifications';
+import { type NotificationServices, updateSchedule } from './updateSchedule';
+import { sendWebOrderAlerts } from './webOrderAlert';
 
 /** Collects the pages of a pull, or a burst of edits, into one update. */
 const COMMIT_DELAY_MS = 1_000;
@@ -21,8 +18,8 @@ const SCHEDULE_TABLE_NAMES = [customers, profiles, reminders].map(getTableName);
 /** Keeps notifications current while the app is open. Its operations run one at a time. */
 export class NotificationWatcher {
   private readonly queue = new TaskQueue();
-  private readonly announceAfterDelay = debounce(
-    () => this.runUpdate(announceWebOrders),
+  private readonly alertAfterDelay = debounce(
+    () => this.runUpdate(sendWebOrderAlerts),
     COMMIT_DELAY_MS,
   );
   private readonly rescheduleAfterDelay = debounce(
@@ -39,13 +36,13 @@ export class NotificationWatcher {
 
   start(): void {
     this.unsubscribe = this.database.subscribe((tableNames) => {
-      if (tableNames.has(getTableName(tickets))) this.announceAfterDelay();
+      if (tableNames.has(getTableName(tickets))) this.alertAfterDelay();
       if (SCHEDULE_TABLE_NAMES.some((name) => tableNames.has(name))) this.rescheduleAfterDelay();
     });
   }
 
   stop(): void {
-    this.announceAfterDelay.cancel();
+    this.alertAfterDelay.cancel();
     this.rescheduleAfterDelay.cancel();
     this.unsubscribe?.();
     this.unsubscribe = null;
@@ -57,7 +54,7 @@ export class NotificationWatcher {
 
   /** The system suspends timers in the background, so delayed work must start before that. */
   flush(): void {
-    this.announceAfterDelay.flush();
+    this.alertAfterDelay.flush();
     this.rescheduleAfterDelay.flush();
   }
 

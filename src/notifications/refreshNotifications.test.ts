@@ -127,7 +127,7 @@ describe('the permission prompt', () => {
     expect(notifications.promptCount).toBe(0);
   });
 
-  it('is followed by scheduling when she allows it', async () => {
+  it('is followed by scheduling when the permission is granted', async () => {
     await addCustomer(phone, { birthday: MARCH_10 });
     expect(await runRefresh({ canPrompt: true })).toHaveLength(1);
   });

@@ -15,7 +15,7 @@ import {
 import { getProfile } from '../storage/profileRepository';
 
 /** iOS keeps 64 pending notifications and drops the rest silently. */
-export const MAX_SCHEDULED_COUNT = 60;
+const MAX_SCHEDULED_COUNT = 60;
 const MAX_FOLLOW_UP_COUNT = 1_000;
 
 /** Returns the soonest notifications after `now`, in order. */
