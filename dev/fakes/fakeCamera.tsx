@@ -6,7 +6,7 @@ import { DARK_COLORS } from '../../src/theme/colors';
 import { FakePermissionGate } from './fakePermissionGate';
 
 /** The demo account's unapplied shipment, from `seed/incoming_shipment.py`. */
-export const DEMO_BARCODE = '1Z4M7V210392817465';
+const DEMO_BARCODE = '1Z4M7V210392817465';
 
 /** Its preview is a text field: pressing Enter in it scans the text as a barcode. */
 export class FakeCamera extends FakePermissionGate implements Camera {

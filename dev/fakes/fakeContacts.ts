@@ -7,7 +7,7 @@ export type FakeContact = Partial<Omit<DeviceContact, 'id'> & ContactDates>;
 /** A contact's ID is its index in `entries`. */
 export class FakeContacts extends FakePermissionGate implements Contacts {
   entries: FakeContact[] = SAMPLE_CONTACTS;
-  /** With limited access, how many of `entries` she has shared. */
+  /** With limited access, how many of `entries` are shared. */
   sharedCount: number | null = null;
   unreadableCount = 0;
   isFailing = false;

@@ -1,4 +1,4 @@
-import type { DocumentPicker, PickedDocument } from '../../src/device/documentPicker';
+import type { DocumentPicker, SpreadsheetFile } from '../../src/device/documentPicker';
 
 export interface ChosenFile {
   name: string;
@@ -9,7 +9,7 @@ export class FakeDocumentPicker implements DocumentPicker {
   /** Null simulates a canceled picker. */
   chosenFile: ChosenFile | null = null;
 
-  async pickSpreadsheet(maxByteCount: number): Promise<PickedDocument | null> {
+  async pickSpreadsheet(maxByteCount: number): Promise<SpreadsheetFile | null> {
     const file = await this.chooseFile();
     return file && { ...file, content: file.content.length > maxByteCount ? null : file.content };
   }

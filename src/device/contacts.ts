@@ -19,9 +19,9 @@ export interface ContactDates {
 }
 
 export interface Contacts extends PermissionGate {
-  /** True on iOS when she shared only some contacts, possibly none. */
+  /** True on iOS when the user has shared only some contacts, possibly none. */
   isAccessLimited(): Promise<boolean>;
-  /** Lets her share more contacts while access is limited. Resolves when the picker has closed. */
+  /** Opens the picker that extends limited access. Resolves when it has closed. */
   extendAccess(): Promise<void>;
   /** Passes every readable contact to `onPage`, a page at a time. */
   readContacts(onPage: (contacts: DeviceContact[]) => void): Promise<{ unreadableCount: number }>;

@@ -1,4 +1,4 @@
-/** `unknown`: the composer closed and the platform does not report whether she sent anything. */
+/** `cancelled`: nothing was sent. `unknown`: the platform does not report the outcome. */
 export type ComposeResult = 'sent' | 'cancelled' | 'unknown' | 'unavailable';
 
 /** Hands a task to another app. A result of false means that the phone has no app for it. */

@@ -19,7 +19,7 @@ function IosDatePicker({ mode, label, value, isDark, accentColor, onChange }: Da
 }
 
 /** Uses the imperative API, because the component reopens its dialog when its props change. */
-function AndroidDatePicker({ mode, value, onChange, onClose }: DatePickerProps) {
+export function AndroidDatePicker({ mode, value, onChange, onClose }: DatePickerProps) {
   const openDialog = useEffectEvent(() => {
     DateTimePickerAndroid.open({
       mode,
@@ -29,9 +29,14 @@ function AndroidDatePicker({ mode, value, onChange, onClose }: DatePickerProps) 
         onChange(date);
       },
       onDismiss: onClose,
+      onError: onClose,
     });
   });
-  useEffect(() => openDialog(), []);
+  useEffect(() => {
+    openDialog();
+    // `dismiss` rejects when the activity is gone, and the dialog with it.
+    return () => void DateTimePickerAndroid.dismiss(mode).catch(() => undefined);
+  }, [mode]);
   return null;
 }
 

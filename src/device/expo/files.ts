@@ -35,7 +35,7 @@ export const expoFiles: Files = {
 
   async openFile(file) {
     const cacheFile = await writeCacheFile(file);
-    // `canPreview` needs a manifest entry on Android, so this handles the rejection instead.
+    // `preview` rejects when no viewer handles the type.
     return cacheFile.preview({ mimeType: file.mimeType }).then(
       () => true,
       () => false,

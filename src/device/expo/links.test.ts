@@ -67,6 +67,11 @@ it('reports a phone that cannot send SMS', async () => {
   expect(await expoLinks.composeText(TEXT)).toBe('unavailable');
 });
 
+it('reports a rejection by the SMS composer as a missing app only on Android', async () => {
+  jest.mocked(Sms.sendSMSAsync).mockRejectedValue(new Error('Message could not be sent'));
+  expect(await expoLinks.composeText(TEXT)).toBe(isIos ? 'cancelled' : 'unavailable');
+});
+
 it('trusts the mail status "sent" only on iOS', async () => {
   composeMail.mockResolvedValue({ status: 'sent' });
   expect(await expoLinks.composeEmail(EMAIL)).toBe(isIos ? 'sent' : 'unknown');

@@ -12,7 +12,7 @@ async function openUrl(url: string): Promise<boolean> {
     await Linking.openURL(url);
     return true;
   } catch {
-    // iOS also rejects when she cancels its call prompt. Android's check needs manifest entries.
+    // iOS also rejects for a cancelled call prompt. Android's check needs manifest entries.
     return Platform.OS === 'ios' && Linking.canOpenURL(url).catch(() => false);
   }
 }
@@ -40,14 +40,15 @@ export const expoLinks: Links = {
     try {
       return (await Sms.sendSMSAsync(splitPhoneNumber(phone).mainNumber, body)).result;
     } catch {
-      return 'unavailable';
+      // Android rejects without a default SMS app; iOS rejects when its composer failed to send.
+      return Platform.OS === 'ios' ? 'cancelled' : 'unavailable';
     }
   },
 
   async composeEmail({ address, subject, body }) {
     try {
       const { status } = await MailComposer.composeAsync({ recipients: [address], subject, body });
-      // Android reports "sent" whatever she did.
+      // Android reports "sent" even for a discarded message.
       if (Platform.OS === 'android') return 'unknown';
       return status === MailComposer.MailComposerStatus.SENT ? 'sent' : 'cancelled';
     } catch {

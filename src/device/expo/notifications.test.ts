@@ -29,6 +29,7 @@ const BIRTHDAY: ScheduledNotification = {
 
 beforeEach(() => {
   jest.resetAllMocks();
+  jest.useFakeTimers({ now: new Date('2027-03-01T00:00:00.000Z') });
   library.getPermissionsAsync.mockResolvedValue({
     status: 'denied',
     granted: false,
@@ -56,6 +57,14 @@ it('schedules a one-off date trigger that carries the channel', async () => {
     identifier: 'dates:2027-03-10',
     trigger: { type: 'date', date: new Date('2027-03-10T15:00:00.000Z'), channelId: 'alerts' },
   });
+});
+
+it('postpones a trigger date that iOS would truncate into the past', async () => {
+  jest.setSystemTime(new Date('2027-03-10T14:59:59.900Z'));
+  await expoNotifications.scheduleNotification(BIRTHDAY);
+  expect(library.scheduleNotificationAsync.mock.lastCall[0].trigger.date).toEqual(
+    new Date('2027-03-10T15:00:01.900Z'),
+  );
 });
 
 it('lists a notification as it was scheduled when iOS reports an interval trigger', async () => {

@@ -1,3 +1,4 @@
+import { max } from 'date-fns/max';
 import * as ExpoNotifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -5,6 +6,8 @@ import type { LocalNotification, Notifications, ScheduledNotification } from '..
 import { createPermissionGate } from './permission';
 
 const CHANNEL_ID = 'alerts';
+/** iOS truncates a trigger date to seconds and throws unless it is in the future. */
+const MIN_TRIGGER_DELAY_MS = 2_000;
 
 /** `triggerAt` is stored as data, because iOS reads a date trigger back as a time interval. */
 type NotificationData = Partial<Pick<ScheduledNotification, 'target' | 'triggerAt'>>;
@@ -49,7 +52,7 @@ export const expoNotifications: Notifications = {
   scheduleNotification: (notification) =>
     submitRequest(notification, {
       type: ExpoNotifications.SchedulableTriggerInputTypes.DATE,
-      date: new Date(notification.triggerAt),
+      date: max([notification.triggerAt, Date.now() + MIN_TRIGGER_DELAY_MS]),
       channelId: CHANNEL_ID,
     }),
 

@@ -1,4 +1,5 @@
 import { printToFileAsync } from 'expo-print';
+import { Platform } from 'react-native';
 
 import { expoPrinting } from './printing';
 
@@ -14,13 +15,16 @@ jest.mock('expo-file-system', () => ({
   })),
 }));
 
-it("passes iOS the page margins, and keeps Android's font size setting out", async () => {
+it('applies the page margins once, and ignores the system font size', async () => {
   await expoPrinting.createPdf('<p>Invoice</p>');
-  expect(printToFileAsync).toHaveBeenLastCalledWith({
-    html: '<p>Invoice</p>',
-    margins: { top: 48, right: 48, bottom: 48, left: 48 },
-    textZoom: 100,
-  });
+  expect(printToFileAsync).toHaveBeenLastCalledWith(
+    Platform.OS === 'ios'
+      ? {
+          html: '<p>Invoice</p><style>@page { size: auto; margin: auto; }</style>',
+          margins: { top: 48, right: 48, bottom: 48, left: 48 },
+        }
+      : { html: '<p>Invoice</p>', textZoom: 100 },
+  );
 });
 
 it('returns the bytes and deletes the temporary file', async () => {
