@@ -1,9 +1,5 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
+import { waitUntil } from './processes';
 import { getTestApiUrl, nodeFetch } from './testAccount';
-
-const POLL_INTERVAL_MS = 100;
-const TIMEOUT_MS = 20_000;
 
 /** An email that the test server's SMTP receiver got, or a text that its SMS stand-in got. */
 export interface CapturedMessage {
@@ -26,12 +22,9 @@ export async function listCapturedMessages(recipient: string): Promise<CapturedM
   return (await nodeFetch(`${getTestApiUrl('real')}/test/captured-messages?${query}`)).json();
 }
 
-export async function waitForCapturedMessage(recipient: string): Promise<CapturedMessage> {
-  const deadline = Date.now() + TIMEOUT_MS;
-  while (Date.now() < deadline) {
-    const [message] = await listCapturedMessages(recipient);
-    if (message) return message;
-    await sleep(POLL_INTERVAL_MS);
-  }
-  throw new Error(`No message to ${recipient} arrived within ${TIMEOUT_MS} ms`);
+export function waitForCapturedMessage(recipient: string): Promise<CapturedMessage> {
+  return waitUntil(
+    `a message to ${recipient}`,
+    async () => (await listCapturedMessages(recipient))[0],
+  );
 }

@@ -7,11 +7,11 @@ import type { TestAccount } from './testAccount';
 import type { TestDevice } from './testDevice';
 
 type Schemas = components['schemas'];
-type Order = Schemas['CompanyDeliveryOrder'];
+type DeliveryOrder = Schemas['CompanyDeliveryOrder'];
 
-export async function listSubmittedOrders(account: TestAccount): Promise<Order[]> {
+export async function listSubmittedOrders(account: TestAccount): Promise<DeliveryOrder[]> {
   const path = `/delivery-orders?companyAccountId=${account.companyAccountId}`;
-  return (await requestCompanyPath<{ items: Order[] }>(account, 'GET', path)).items;
+  return (await requestCompanyPath<{ items: DeliveryOrder[] }>(account, 'GET', path)).items;
 }
 
 export async function decideSubmittedOrders(

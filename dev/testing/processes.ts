@@ -16,16 +16,18 @@ export async function findFreePort(): Promise<number> {
   return port;
 }
 
-export async function waitUntil(
+/** Polls `getValue`, and returns its first truthy result. */
+export async function waitUntil<Value>(
   description: string,
-  isSatisfied: () => Promise<boolean> | boolean,
-): Promise<void> {
+  getValue: () => Promise<Value | undefined> | Value | undefined,
+): Promise<Value> {
   const deadline = Date.now() + TIMEOUT_MS;
-  while (!(await isSatisfied())) {
-    if (Date.now() > deadline)
-      throw new Error(`Timed out after ${TIMEOUT_MS} ms waiting for ${description}`);
+  while (Date.now() <= deadline) {
+    const value = await getValue();
+    if (value) return value;
     await setTimeout(POLL_INTERVAL_MS);
   }
+  throw new Error(`Timed out after ${TIMEOUT_MS} ms waiting for ${description}`);
 }
 
 function isListening(port: number): Promise<boolean> {

@@ -23,7 +23,7 @@ export class ApiError extends Error {
   }
 }
 
-/** The refresh token was refused, so she must sign in again. */
+/** The refresh token was refused, so a new sign-in is required. */
 export class SessionExpiredError extends Error {
   override name = 'SessionExpiredError';
 }

@@ -1,13 +1,15 @@
 import { useEffect, useEffectEvent } from 'react';
-import { AppState } from 'react-native';
+
+import { watchAppState } from './appState';
 
 /** Calls `onForeground` each time the app returns to the foreground. */
 export function useForeground(onForeground: () => void): void {
   const handleForeground = useEffectEvent(onForeground);
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') handleForeground();
-    });
-    return () => subscription.remove();
-  }, []);
+  useEffect(
+    () =>
+      watchAppState((state) => {
+        if (state === 'active') handleForeground();
+      }),
+    [],
+  );
 }

@@ -1,15 +1,15 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
 import { watchLowStock } from '../notifications/lowStockAlert';
 import { useAccount, useServices } from './appContext';
+import { isAppInForeground } from './appState';
 
 /** Call it once, after the first sync. */
 export function useLowStockAlert(): void {
   const account = useAccount();
   const { notifications } = useServices();
   useEffect(
-    () => watchLowStock(account, notifications, () => AppState.currentState !== 'background'),
+    () => watchLowStock(account, notifications, isAppInForeground),
     [account, notifications],
   );
 }

@@ -1,10 +1,9 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
 
 import { toLocalDate } from '../domain/dates';
 import { useServices } from './appContext';
 import { useForeground } from './useForeground';
-
-const MINUTE_MS = 60_000;
 
 /** Returns the local date, and renders again at midnight or when the time zone changes it. */
 export function useToday(): string {
@@ -16,7 +15,10 @@ export function useToday(): string {
     function updateEachMinute(): void {
       const now = getCurrentTime();
       setToday(toLocalDate(now));
-      timer = setTimeout(updateEachMinute, MINUTE_MS - (now.getTime() % MINUTE_MS));
+      timer = setTimeout(
+        updateEachMinute,
+        millisecondsInMinute - (now.getTime() % millisecondsInMinute),
+      );
     }
     updateEachMinute();
     return () => clearTimeout(timer);

@@ -3,7 +3,7 @@ import { ApiError, NetworkError, SessionExpiredError } from '../api/errors';
 import { RuleError } from '../domain/ruleError';
 import type { SyncScheduler } from './syncScheduler';
 
-// It cannot say that nothing was sent: an earlier request may have lost only its reply.
+// This must not claim that nothing was sent: an earlier request may have lost only its reply.
 const OFFLINE_MESSAGE = 'This needs a connection. Try again when you have signal.';
 const NO_REPLY_MESSAGE = "The connection dropped. Try again; it won't be sent twice.";
 const SERVER_FAILURE_MESSAGE =
@@ -18,7 +18,7 @@ export async function requireSync(sync: SyncScheduler): Promise<void> {
     throw new RuleError(outcome === 'offline' ? OFFLINE_MESSAGE : SERVER_FAILURE_MESSAGE);
 }
 
-/** `messagesByCode` holds her message for each API error code that the request can return. */
+/** `messagesByCode` holds the user-facing message for each API error code that the request can return. */
 export async function runOnlineRequest<Data>(
   sync: SyncScheduler,
   messagesByCode: MessagesByCode,

@@ -36,7 +36,7 @@ async function openInvoice(phone: TestDevice) {
   return fakes;
 }
 
-function syncUntilEmailStatus(phone: TestDevice, status: string): Promise<void> {
+function syncUntilEmailStatus(phone: TestDevice, status: string): Promise<boolean> {
   return waitUntil(`the email status "${status}"`, async () => {
     await phone.sync();
     return (await listRecords(phone, 'ticket'))[0]?.invoiceEmailStatus === status;
