@@ -8,6 +8,7 @@ import type { IconGlyph } from '../components/Icon';
 import { IconTile, Row } from '../components/Row';
 import { Sheet } from '../components/Sheet';
 import { useSnackbar } from '../components/SnackbarProvider';
+import type { ComposeResult } from '../device/links';
 import { formatAddressLines } from '../domain/address';
 import type { Customer } from '../domain/records';
 import { useServices } from './appContext';
@@ -18,7 +19,12 @@ export type PhoneContact = Pick<Customer, 'firstName' | 'phones'> &
 
 export interface ContactActions {
   callCustomer(customer: PhoneContact): Promise<void>;
-  textCustomer(customer: PhoneContact, body?: string): Promise<void>;
+  /** Calls `onComposed` after the composer has closed. */
+  textCustomer(
+    customer: PhoneContact,
+    body?: string,
+    onComposed?: (result: ComposeResult) => void,
+  ): Promise<void>;
   emailCustomer(customer: Pick<Customer, 'email'>, subject?: string, body?: string): Promise<void>;
   openDirections(customer: Pick<Customer, 'address'>): Promise<void>;
   /** The screen must render this. It is the choice among several phone numbers. */
@@ -74,14 +80,16 @@ export function useContactActions(): ContactActions {
         },
       }),
 
-    async textCustomer({ firstName, phones, isSmsOptedOut }, body = '') {
+    async textCustomer({ firstName, phones, isSmsOptedOut }, body = '', onComposed) {
       if (isSmsOptedOut && !(await confirmText(firstName))) return;
       await requestPhone({
         title: `Text ${firstName}`,
         icon: MessageCircle,
         phones,
         async openApp(phone) {
-          if ((await links.composeText({ phone, body })) === 'unavailable') showMissingApp('texts');
+          const result = await links.composeText({ phone, body });
+          if (result === 'unavailable') showMissingApp('texts');
+          else onComposed?.(result);
         },
       });
     },
