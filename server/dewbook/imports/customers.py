@@ -82,7 +82,9 @@ def read_customers(
     rows, problems = parse_records(
         table, fields, lambda record: _parse_customer(record, dates, today)
     )
-    questions = (column.find_question() for column in dates.values())
+    questions = (
+        dates[field].find_question(index) for index, field in enumerate(fields) if field in dates
+    )
     return CustomerSpreadsheet(
         sheet_name=table.sheet_name,
         columns=describe_columns(table, fields),

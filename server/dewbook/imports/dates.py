@@ -47,11 +47,14 @@ class DateColumn:
         self._is_order_proven = len(proven_orders) == 1
         self._order = proven_orders.pop() if self._is_order_proven else answer
 
-    def find_question(self) -> DateQuestion | None:
+    def find_question(self, column_index: int) -> DateQuestion | None:
         for text, readings in self._readings_by_text.items():
             if len(readings) > 1 and not self._is_order_proven:
                 return DateQuestion(
-                    value=text, day_first=readings["dayFirst"], month_first=readings["monthFirst"]
+                    column_index=column_index,
+                    value=text,
+                    day_first=readings["dayFirst"],
+                    month_first=readings["monthFirst"],
                 )
         return None
 

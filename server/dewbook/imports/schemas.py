@@ -57,6 +57,7 @@ class RowProblem(ApiModel):
 class DateQuestion(ApiModel):
     """A date that is valid in both orders. Repeat the request with `dateOrder` to answer."""
 
+    column_index: int = Field(description="The column of `value`, as an index into `columns`.")
     value: str
     day_first: AnnualDate
     month_first: AnnualDate

@@ -49,10 +49,16 @@ def test_invalid_date_is_reported(text):
 def test_ambiguous_column_gets_a_question():
     question = read_customer_column("Birthday", "03/04/1990").date_question
     assert question.model_dump() == {
+        "columnIndex": 1,
         "value": "03/04/1990",
         "dayFirst": {"year": 1990, "month": 4, "day": 3},
         "monthFirst": {"year": 1990, "month": 3, "day": 4},
     }
+
+
+def test_ignored_column_gets_no_question():
+    spreadsheet = read_customer_column("Birthday", "03/04/1990", fields=["firstName", "ignored"])
+    assert spreadsheet.date_question is None
 
 
 def test_ambiguous_date_is_not_guessed():
