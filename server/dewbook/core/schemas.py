@@ -68,3 +68,7 @@ class Address(ApiModel):
     city: Name | None = None
     region: Name | None = None
     postal_code: Name | None = None
+
+    @property
+    def is_complete(self) -> bool:
+        return all([self.street, self.city, self.region, self.postal_code])

@@ -2,6 +2,7 @@
 
 from dewbook.core.errors import ConflictError, InvalidInputError
 from dewbook.core.identifiers import derive_id
+from dewbook.core.schemas import Address
 from dewbook.customers.schemas import Customer
 from dewbook.delivery_orders.schemas import (
     DeliveryDecision,
@@ -28,7 +29,7 @@ def create_order(unit: UnitOfWork, request: DeliveryOrderRequest) -> DeliveryOrd
     """Complete the ticket, return its stock and clear its backorders."""
     ticket = require_ticket(unit, request.ticket_id)
     _check_ticket_can_be_sent(ticket, request)
-    recipient = _build_recipient(require_customer(unit, ticket))
+    recipient = _build_recipient(require_customer(unit, ticket), request.address)
     order_id = derive_order_id(unit.consultant_id, request)
 
     if ticket.status == "draft":
@@ -100,10 +101,10 @@ def _check_ticket_can_be_sent(ticket: Ticket, request: DeliveryOrderRequest) -> 
         raise ConflictError(message, code="ticket_changed", field="totalCents")
 
 
-def _build_recipient(customer: Customer) -> DeliveryRecipient:
-    address = customer.address
-    if address is None or not all(address.model_dump().values()):
-        message = "The customer's address needs street, city, region and postalCode"
+def _build_recipient(customer: Customer, confirmed_address: Address | None) -> DeliveryRecipient:
+    address = confirmed_address or customer.address
+    if address is None or not address.is_complete:
+        message = "The delivery address needs street, city, region and postalCode"
         raise InvalidInputError(message, code="address_incomplete")
     return DeliveryRecipient(
         name=customer.full_name,

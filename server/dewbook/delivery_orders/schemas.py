@@ -17,8 +17,15 @@ from dewbook.tickets.schemas import PaymentMethod
 DeliveryOrderStatus = Literal["submitted", "accepted", "rejected"]
 
 
+class ConfirmedAddress(Address):
+    """The address that the consultant confirmed. The customer's may have changed since."""
+
+
 class DeliveryOrderRequest(TicketAttempt):
     total_cents: TotalCents = Field(description="The total that the consultant confirmed.")
+    address: ConfirmedAddress | None = Field(
+        default=None, description="Defaults to the customer's address."
+    )
     sale_date: date = Field(description="Her local date. Applies when the ticket is a draft.")
     payment_method: Literal[PaymentMethod, "later"] = Field(
         default="later", description="Pays the unpaid amount when the ticket is a draft."

@@ -53,6 +53,6 @@ def build_email_content(
 
 def _format_postal_address(sender: Profile) -> str:
     address = sender.address
-    if address is None or not all(address.model_dump().values()):
+    if address is None or not address.is_complete:
         raise SenderIncompleteError("The profile has no complete postal address", field="address")
     return f"{address.street}, {address.city}, {address.region} {address.postal_code}"

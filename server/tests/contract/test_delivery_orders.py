@@ -35,6 +35,23 @@ def test_order_has_the_recipient_and_the_lines(device):
     assert [(line["sku"], line["quantity"]) for line in order["lines"]] == [(SKU, 2)]
 
 
+def test_order_uses_the_confirmed_address_when_the_customer_has_another(device):
+    ticket = push_ticket(device, address=ADDRESS | {"street": "9 Oak Ave"})
+    assert submit_order(device, ticket, address=ADDRESS).json()["recipient"]["address"] == ADDRESS
+
+
+def test_incomplete_confirmed_address_is_refused(device):
+    response = submit_order(device, push_ticket(device), address=ADDRESS | {"city": None})
+    assert get_error(response) == (422, "address_incomplete")
+
+
+def test_order_of_a_deleted_customer_has_no_recipient(device):
+    ticket = push_ticket(device)
+    submit_order(device, ticket)
+    device.delete_record("customer", ticket["customerId"])
+    assert submit_order(device, ticket).json()["recipient"] is None
+
+
 def test_order_completes_a_draft_without_taking_stock(device):
     device.push_record("movement", build_movement(5))
     submit_order(device, push_ticket(device, build_draft(2)))

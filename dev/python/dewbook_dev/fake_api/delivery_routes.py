@@ -4,9 +4,11 @@ from fastapi import APIRouter
 
 from dewbook.core.errors import NotFoundError
 from dewbook.core.schemas import Uuid
+from dewbook.customers.sync import CUSTOMER
 from dewbook.delivery_orders import rules
 from dewbook.delivery_orders.schemas import DeliveryDecision, DeliveryOrder, DeliveryOrderRequest
-from dewbook.tickets.attempts import TicketAttempt
+from dewbook.tickets.attempts import TicketAttempt, require_ticket
+from dewbook_dev.fake_api.memory_store import MemoryStore
 from dewbook_dev.fake_api.state import State, Store
 
 router = APIRouter()
@@ -18,7 +20,7 @@ async def submit_delivery_order(body: DeliveryOrderRequest, store: Store) -> Del
     if order_id not in store.delivery_orders:
         with store.write_records() as unit:
             store.delivery_orders[order_id] = rules.create_order(unit, body)
-    return store.delivery_orders[order_id]
+    return _get_order(store, order_id)
 
 
 @router.post("/delivery-orders/fill-from-stock", status_code=HTTPStatus.NO_CONTENT)
@@ -36,5 +38,14 @@ async def decide_delivery_order(
         if order := store.delivery_orders.get(order_id):
             with store.write_records() as unit:
                 store.delivery_orders[order_id] = rules.apply_decision(unit, order, body)
-            return store.delivery_orders[order_id]
+            return _get_order(store, order_id)
     raise NotFoundError(f"No delivery order has the ID {order_id}")
+
+
+def _get_order(store: MemoryStore, order_id: str) -> DeliveryOrder:
+    """Erase the recipient of a deleted customer, as the real database's foreign key does."""
+    order = store.delivery_orders[order_id]
+    with store.write_records() as unit:
+        if unit.is_deleted(CUSTOMER, require_ticket(unit, order.ticket_id).customer_id):
+            order.recipient = None
+    return order
