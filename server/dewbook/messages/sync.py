@@ -1,5 +1,5 @@
 from dewbook.messages.models import MessageSendRow
-from dewbook.messages.schemas import MessageSend
+from dewbook.messages.schemas import MessageRecipient, MessageSend
 from dewbook.sync.entity import ACCEPTED, SUPERSEDED, MergeResult, SyncEntity, Upsert
 from dewbook.sync.unit_of_work import UnitOfWork
 
@@ -15,17 +15,20 @@ def merge_message_send(unit: UnitOfWork, upsert: Upsert[MessageSend]) -> MergeRe
         unit.put_record(MESSAGE_SEND, stored)
         return SUPERSEDED
 
-    # The first result for a recipient wins, so a stale phone cannot queue her again.
     incoming_by_id = {recipient.customer_id: recipient for recipient in incoming.recipients}
     stored.recipients = [
-        incoming_by_id.get(recipient.customer_id, recipient)
-        if recipient.status == "queued"
-        else recipient
+        _merge_recipient(recipient, incoming_by_id.get(recipient.customer_id, recipient))
         for recipient in stored.recipients
     ]
     stored.updated_at = max(stored.updated_at, incoming.updated_at)
     unit.put_record(MESSAGE_SEND, stored)
     return ACCEPTED
+
+
+def _merge_recipient(stored: MessageRecipient, incoming: MessageRecipient) -> MessageRecipient:
+    """The first result wins over a stale phone. A higher `retry_count` undoes a skip."""
+    is_skip_undone = stored.status == "skipped" and incoming.retry_count > stored.retry_count
+    return incoming if stored.status == "queued" or is_skip_undone else stored
 
 
 def _restore_send(send: MessageSend) -> MessageSend:
