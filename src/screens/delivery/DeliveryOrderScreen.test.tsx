@@ -69,6 +69,16 @@ it('completes a draft with the chosen payment and takes no stock', async () => {
   expect(await getOnHand(phone)).toBe(5);
 });
 
+it.each([
+  ['Card', /Paid by card: \$20\.00\./],
+  ['Later', /\$20\.00 to pay later\./],
+])("states a draft's payment choice %s in the confirmation", async (methodLabel, expectedText) => {
+  await openDeliveryForm(addDraft);
+  await pressControl('radio', methodLabel);
+  await pressButton('Send to company');
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
 it('sets the follow-ups of a draft that the order completes', async () => {
   const phone = await openDeliveryForm(addDraft);
   await sendOrder();

@@ -17,7 +17,6 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { formatMoney } from '../../domain/money';
-import { formatFullName } from '../../domain/personName';
 import type { CheckoutMethod, Customer } from '../../domain/records';
 import { formatCount, formatInteger, joinDetails } from '../../domain/text';
 import { countItems } from '../../domain/ticketDraft';
@@ -64,19 +63,17 @@ function DeliveryOrderForm({ details, customer, initialPayment }: DeliveryOrderF
   const [paymentMethod, setPaymentMethod] = useState<CheckoutMethod>(
     initialPayment?.paymentMethod ?? DEFAULT_PAYMENT_METHOD,
   );
+  const unpaidCents = ticket.status === 'draft' ? Math.max(0, ticket.totalCents - paidCents) : 0;
   const { control, sendOrder, isSending } = useDeliveryOrderForm(ticket, customer, {
-    paymentMethod,
-    paymentNote: initialPayment?.paymentNote ?? null,
+    method: paymentMethod,
+    note: initialPayment?.paymentNote ?? null,
+    amountCents: unpaidCents,
   });
-  const unpaidCents = ticket.totalCents - paidCents;
 
   return (
     <FormScreen
       header={
-        <StackHeader
-          title={TITLE}
-          subtitle={joinDetails(ticket.number, formatFullName(customer))}
-        />
+        <StackHeader title={TITLE} subtitle={joinDetails(ticket.number, ticket.customerName)} />
       }
       footer={
         <Button label="Send to company" icon={Truck} isLoading={isSending} onPress={sendOrder} />
@@ -113,7 +110,7 @@ function DeliveryOrderForm({ details, customer, initialPayment }: DeliveryOrderF
         color="textMuted"
       >{`This is saved as ${customer.firstName}'s address.`}</Text>
 
-      {ticket.status === 'draft' && unpaidCents > 0 && (
+      {unpaidCents > 0 && (
         <>
           <SectionTitle title={`Payment of ${formatMoney(unpaidCents)}`} />
           <SegmentedControl

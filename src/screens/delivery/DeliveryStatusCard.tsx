@@ -13,6 +13,7 @@ import { Text } from '../../components/Text';
 import type { Ticket } from '../../domain/records';
 import { useAccount } from '../../hooks/appContext';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useTicketRequest } from '../../hooks/useTicketRequest';
 import { createStylesHook } from '../../theme/themeContext';
 import { ORDER_STATUS_TEXTS } from './delivery.model';
@@ -20,6 +21,7 @@ import { ORDER_STATUS_TEXTS } from './delivery.model';
 /** Renders nothing for a ticket without a delivery order. */
 export function DeliveryStatusCard({ ticket }: { ticket: Ticket }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const status = ticket.deliveryOrderStatus;
   if (status === 'none') return null;
   const { badge, summary } = ORDER_STATUS_TEXTS[status];
@@ -27,7 +29,7 @@ export function DeliveryStatusCard({ ticket }: { ticket: Ticket }) {
   return (
     <Card>
       <Row
-        leading={<IconTile icon={Truck} tone={badge.tone} />}
+        leading={!isNarrow && <IconTile icon={Truck} tone={badge.tone} />}
         title="Company delivery"
         subtitle={summary}
         trailing={<Badge {...badge} />}

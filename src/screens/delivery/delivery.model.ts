@@ -1,14 +1,25 @@
 import * as z from 'zod/mini';
 
 import type { BadgeProps } from '../../components/Badge';
+import { formatAddressLines } from '../../domain/address';
 import { createCompleteAddressField } from '../../domain/formFields';
-import type { Ticket } from '../../domain/records';
+import { formatMoney } from '../../domain/money';
+import type { Address, CheckoutMethod, Ticket } from '../../domain/records';
 import { formatCount } from '../../domain/text';
 import { calculateDeductedQuantity } from '../../domain/ticketStock';
+import { describePayment } from '../tickets/ticket.model';
 
 export const deliveryFormSchema = z.object({
   address: createCompleteAddressField('her'),
 });
+
+/** The payment that an order records when it completes a draft. */
+export interface OrderPayment {
+  method: CheckoutMethod;
+  note: string | null;
+  /** 0 for a completed ticket, because its order records no payment. */
+  amountCents: number;
+}
 
 type OrderStatus = Exclude<Ticket['deliveryOrderStatus'], 'none'>;
 
@@ -43,4 +54,21 @@ export function describeOrderEffects(ticket: Ticket): string {
   ]
     .filter(Boolean)
     .join(' ');
+}
+
+/** Returns the message of the confirmation before an order is sent. */
+export function describeOrder(ticket: Ticket, address: Address, payment: OrderPayment): string {
+  return [
+    `To ${formatAddressLines(address).join(', ')}.`,
+    payment.amountCents > 0 && `${describeOrderPayment(payment)}.`,
+    `${describeOrderEffects(ticket)} Only the company can cancel it.`,
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
+
+function describeOrderPayment({ method, note, amountCents }: OrderPayment): string {
+  return method === 'later'
+    ? describePayment(amountCents, undefined)
+    : `${describePayment(0, { method, note })}: ${formatMoney(amountCents)}`;
 }

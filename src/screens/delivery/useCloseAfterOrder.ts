@@ -1,10 +1,10 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import { useSnackbar } from '../../components/SnackbarProvider';
 import type { Ticket } from '../../domain/records';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useLocalWrite } from '../../hooks/useLocalWrite';
-import { scheduleFollowUps } from '../../storage/followUpRepository';
+import { scheduleDeliveryFollowUps } from '../../storage/deliveryFollowUpRepository';
 
 export const ORDER_SENT_MESSAGE = 'Sent to the company';
 
@@ -13,12 +13,11 @@ export function useCloseAfterOrder(ticket: Ticket, attempt: number): void {
   const goBack = useGoBack();
   const showSnackbar = useSnackbar();
   const writeLocally = useLocalWrite();
-  const [wasDraft] = useState(ticket.status === 'draft');
   const isSubmitted = ticket.deliveryAttemptCount >= attempt;
 
   const closeScreen = useEffectEvent(() => {
     showSnackbar(ORDER_SENT_MESSAGE);
-    if (wasDraft) void writeLocally((transaction) => scheduleFollowUps(transaction, ticket));
+    void writeLocally(scheduleDeliveryFollowUps);
     goBack();
   });
 

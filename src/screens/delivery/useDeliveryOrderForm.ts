@@ -5,9 +5,8 @@ import { useForm } from 'react-hook-form';
 import { postDeliveryOrder } from '../../api/deliveryApi';
 import { useConfirmation } from '../../components/ConfirmationProvider';
 import { useSnackbar } from '../../components/SnackbarProvider';
-import { formatAddressLines } from '../../domain/address';
 import { toAddressInput } from '../../domain/formFields';
-import type { CheckoutMethod, Customer, Ticket } from '../../domain/records';
+import type { Customer, Ticket } from '../../domain/records';
 import { useAccount } from '../../hooks/appContext';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
@@ -15,14 +14,11 @@ import { useLocalWrite } from '../../hooks/useLocalWrite';
 import { useTicketRequest } from '../../hooks/useTicketRequest';
 import { useToday } from '../../hooks/useToday';
 import { updateCustomer } from '../../storage/customerRepository';
-import { deliveryFormSchema, describeOrderEffects } from './delivery.model';
+import { recordSentDraft } from '../../storage/deliveryFollowUpRepository';
+import { deliveryFormSchema, describeOrder, type OrderPayment } from './delivery.model';
 import { ORDER_SENT_MESSAGE, useCloseAfterOrder } from './useCloseAfterOrder';
 
-export function useDeliveryOrderForm(
-  ticket: Ticket,
-  customer: Customer,
-  payment: { paymentMethod: CheckoutMethod; paymentNote: string | null },
-) {
+export function useDeliveryOrderForm(ticket: Ticket, customer: Customer, payment: OrderPayment) {
   const { api } = useAccount();
   const today = useToday();
   const confirmAction = useConfirmation();
@@ -44,7 +40,8 @@ export function useDeliveryOrderForm(
       attempt,
       totalCents: ticket.totalCents,
       saleDate: today,
-      ...payment,
+      paymentMethod: payment.method,
+      paymentNote: payment.note,
     };
     if (await runRequest(() => postDeliveryOrder(api, body))) showSnackbar(ORDER_SENT_MESSAGE);
   });
@@ -52,13 +49,14 @@ export function useDeliveryOrderForm(
   const sendOrder = handleSubmit(async ({ address }) => {
     const isConfirmed = await confirmAction({
       title: 'Send this order?',
-      message: `The company ships it to ${formatAddressLines(address).join(', ')}. ${describeOrderEffects(ticket)} Only the company can cancel it.`,
+      message: describeOrder(ticket, address, payment),
       confirmLabel: 'Send order',
     });
     if (!isConfirmed) return;
-    const { isSaved } = await writeLocally((transaction) =>
-      updateCustomer(transaction, { customerId: customer.id, changes: { address } }),
-    );
+    const { isSaved } = await writeLocally(async (transaction) => {
+      await updateCustomer(transaction, { customerId: customer.id, changes: { address } });
+      if (ticket.status === 'draft') await recordSentDraft(transaction, ticket.id);
+    });
     if (!isSaved) return;
     reset({ address });
     await submitOrder();
