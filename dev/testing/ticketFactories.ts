@@ -6,13 +6,13 @@ import { BALM_SKU } from './factories';
 import { listRecords } from './inspection';
 import type { TestDevice } from './testDevice';
 
-/** W-1001 from Priya Shah: one lip balm at 10.00, with 0.84 of tax instead of the app's 0.83. */
+/** By default W-1001, from Priya Shah: one lip balm at 10.00, with 0.84 of tax instead of the app's 0.83. */
 export async function addWebOrder(
   device: TestDevice,
-  { isPrepaid }: { isPrepaid: boolean },
+  { isPrepaid, orderNumber = '1001' }: { isPrepaid: boolean; orderNumber?: string },
 ): Promise<Ticket> {
   await placeWebOrder(device.testAccount, {
-    orderNumber: '1001',
+    orderNumber,
     lines: [{ sku: BALM_SKU, quantity: 1, unitPriceCents: 1000 }],
     taxRatePpm: 82_500,
     taxCents: 84,
@@ -20,8 +20,9 @@ export async function addWebOrder(
     payment: isPrepaid ? { method: 'card', amountCents: 1084 } : null,
   });
   await device.sync();
-  const order = (await listRecords(device, 'ticket')).find(({ number }) => number === 'W-1001');
-  if (!order) throw new Error('The pull did not return ticket W-1001');
+  const ticketNumber = `W-${orderNumber}`;
+  const order = (await listRecords(device, 'ticket')).find(({ number }) => number === ticketNumber);
+  if (!order) throw new Error(`The pull did not return ticket ${ticketNumber}`);
   return order;
 }
 

@@ -1,6 +1,12 @@
+import { addDraft, addSale, BALM_SKU } from '../../dev/testing/factories';
 import { createTestAccount } from '../../dev/testing/testAccount';
+import { createSyncedDevice, disposeTestDevices } from '../../dev/testing/testDevice';
+import { deleteCustomer } from '../../src/storage/customerRepository';
+import { deleteDraft } from '../../src/storage/draftRepository';
 import { test } from '../support/phone';
 import { captureScreen } from '../support/screenshot';
+
+test.afterEach(disposeTestDevices);
 
 test('a sale', async ({ installApp }) => {
   const phone = await installApp(await createTestAccount({ dataset: 'demo' }));
@@ -57,7 +63,14 @@ test('the ticket list, a web order and balances', async ({ installApp }) => {
   await phone.tapButton(/W-2087/);
   await phone.getControl('button', /^Complete/).waitFor();
   await captureScreen(phone, 'ticket-web-order');
-  await phone.tapButton('Close');
+  await phone.tapButton(/^Complete/);
+  await phone.getControl('button', 'Done').waitFor();
+  await captureScreen(phone, 'ticket-web-order-complete');
+  await phone.tapButton('Done');
+  await phone.fillField('Ticket number or name', 'zzz');
+  await phone.getText('Nothing matches').waitFor();
+  await captureScreen(phone, 'ticket-list-no-match');
+  await phone.tapButton('Clear filters');
   await phone.tapButton('Filter tickets');
   await phone.tapControl('checkbox', 'Sale date: This year');
   await phone.tapControl('switch', 'Unpaid only');
@@ -92,6 +105,7 @@ test('a new account with a long name and a large amount', async ({ installApp })
   await phone.fillField('Price each', '12345.67');
   await phone.tapButton('Save');
   await phone.tapControl('radio', 'Other');
+  await phone.getControl('button', /^Add a note/).waitFor();
   await captureScreen(phone, 'ticket-editor-long');
   await phone.tapControl('radio', 'Later');
   await phone.tapButton(/^Complete/);
@@ -109,4 +123,32 @@ test('a new account with a long name and a large amount', async ({ installApp })
   await phone.getControl('button', 'Save payment').waitFor({ state: 'hidden' });
   await phone.tapButton('Back');
   await captureScreen(phone, 'ticket-balances-empty');
+});
+
+test('errors, deletions on another device and the offline list', async ({ installApp }) => {
+  const tablet = await createSyncedDevice();
+  const sale = await addSale(tablet);
+  await tablet.write(deleteCustomer, sale.customerId);
+  const draft = await addDraft(tablet, { quantities: { [BALM_SKU]: 2 }, discountCents: 1500 });
+  await tablet.sync();
+  const phone = await installApp(tablet.testAccount);
+  await phone.signIn();
+  await phone.tapButton('Web orders: 0');
+  await captureScreen(phone, 'ticket-web-orders-empty');
+  await phone.tapButton('Show all tickets');
+  await phone.tapButton(/Draft$/);
+  await phone.tapButton('One less Honey Lip Balm');
+  await phone.getText('The discount is more than the subtotal').waitFor();
+  await captureScreen(phone, 'ticket-discount-error');
+
+  await tablet.write(deleteDraft, draft.id);
+  await tablet.sync();
+  await phone.getText('This is no longer here').waitFor();
+  await captureScreen(phone, 'ticket-deleted');
+  await phone.tapButton('Back');
+  await phone.setOffline(true);
+  await captureScreen(phone, 'ticket-list-offline');
+  await phone.tapButton(/Completed$/);
+  await phone.getText('No longer in your book').waitFor();
+  await captureScreen(phone, 'ticket-deleted-customer');
 });

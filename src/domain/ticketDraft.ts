@@ -9,6 +9,8 @@ export type AmountChanges = Partial<
   Pick<Ticket, 'lines' | 'discountCents' | 'discountRatePpm' | 'taxRatePpm' | 'shippingCents'>
 >;
 
+export type LineChanges = Partial<Pick<TicketLine, 'quantity' | 'unitPriceCents'>>;
+
 export function reviseAmounts(draft: Ticket, changes: AmountChanges): Ticket {
   const revised = { ...draft, ...changes };
   if (revised.discountRatePpm !== null) {
@@ -66,11 +68,7 @@ export function restoreLine(draft: Ticket, line: TicketLine, index: number): Tic
   return reviseAmounts(draft, { lines });
 }
 
-export function updateLine(
-  draft: Ticket,
-  lineId: string,
-  changes: Partial<Pick<TicketLine, 'quantity' | 'unitPriceCents'>>,
-): Ticket {
+export function updateLine(draft: Ticket, lineId: string, changes: LineChanges): Ticket {
   const lines = draft.lines.map((line) => (line.id === lineId ? { ...line, ...changes } : line));
   return reviseAmounts(draft, { lines: lines.filter((line) => line.quantity > 0) });
 }

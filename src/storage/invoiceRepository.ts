@@ -1,10 +1,8 @@
 import type { Customer, Payment, Profile, Ticket } from '../domain/records';
-import { getCustomer } from './customerRepository';
 import type { Reader } from './database';
 import { defineLocalValue, getLocalValue } from './localValues';
-import { listPayments } from './paymentRepository';
 import { getProfile } from './profileRepository';
-import { getRecord } from './recordStore';
+import { getTicketDetails, type TicketDetails } from './ticketRepository';
 
 /** The company's terms as of the last pull, with their placeholders. Empty when it has none. */
 export const INVOICE_TERMS = defineLocalValue('invoiceTerms', '');
@@ -19,14 +17,15 @@ export interface Invoice {
   termsTemplate: string;
 }
 
-export async function getInvoice(reader: Reader, ticketId: string): Promise<Invoice | null> {
-  const ticket = await getRecord(reader, 'ticket', ticketId);
-  if (!ticket) return null;
+/** A ticket's details, with the seller and the terms that make them an `Invoice`. */
+export type InvoiceDetails = TicketDetails & Pick<Invoice, 'seller' | 'termsTemplate'>;
+
+export async function getInvoice(reader: Reader, ticketId: string): Promise<InvoiceDetails | null> {
+  const details = await getTicketDetails(reader, ticketId);
+  if (!details) return null;
   return {
-    ticket,
-    customer: await getCustomer(reader, ticket.customerId),
+    ...details,
     seller: await getProfile(reader),
-    payments: await listPayments(reader, ticketId),
     termsTemplate: await getLocalValue(reader, INVOICE_TERMS),
   };
 }

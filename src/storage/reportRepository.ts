@@ -8,6 +8,7 @@ import { getRecords } from './recordStore';
 import { payments, ticketLines, tickets } from './schema/tickets';
 import { selectScalar } from './sqlHelpers';
 import { paidCents } from './ticketBalances';
+import { currentCustomerName } from './ticketRepository';
 
 export interface SalesTotals {
   ticketCount: number;
@@ -53,7 +54,7 @@ export interface RankingQuery {
 }
 
 /** The sales before tax of the `tickets` row in the enclosing query. */
-export const salesCents = sql<number>`${tickets.subtotalCents} - ${tickets.discountCents}`;
+const salesCents = sql<number>`${tickets.subtotalCents} - ${tickets.discountCents}`;
 
 /** The stored cost of the lines of the `tickets` row in the enclosing query. */
 export const costCents = selectScalar<number>(
@@ -138,8 +139,8 @@ export function listTopCustomers(
   return db
     .select({
       customerId: tickets.customerId,
-      // With `max`, SQLite takes the name from the row that has the maximum: her latest ticket.
-      name: tickets.customerName,
+      // With `max`, SQLite takes a deleted customer's name from the row of her latest ticket.
+      name: currentCustomerName,
       lastSaleDate: sql<string>`max(${tickets.saleDate})`,
       ticketCount: count(),
       salesCents: customerSalesCents,

@@ -9,11 +9,13 @@ import {
 import { findTableScans } from '../../dev/testing/inspection';
 import { createSyncedDevice, type TestDevice } from '../../dev/testing/testDevice';
 import { addWebOrder } from '../../dev/testing/ticketFactories';
+import type { Ticket } from '../domain/records';
 import { listCustomerBalances } from './balanceRepository';
+import { deleteCustomer, updateCustomer } from './customerRepository';
 import { getSuggestions } from './purchaseHistoryRepository';
 import { listRecentCustomers } from './recentCustomerRepository';
 import { voidTicket } from './saleRepository';
-import { listTickets, type TicketFilter } from './ticketRepository';
+import { getTicketDetails, listTickets, type TicketFilter } from './ticketRepository';
 
 let phone: TestDevice;
 
@@ -51,6 +53,41 @@ it.each<[TicketFilter, string[]]>([
   await addDraft(phone, { customerId: await addCustomer(phone, { lastName: "O'Neil" }) });
   await addWebOrder(phone, { isPrepaid: false });
   expect(await listNumbers(filter)).toEqual(expectedNumbers);
+});
+
+describe('after the customer is renamed', () => {
+  let sale: Ticket;
+
+  beforeEach(async () => {
+    sale = await addSale(phone);
+    const changes = { lastName: 'Okafor', phones: ['202-555-0143'] };
+    await phone.write(updateCustomer, { customerId: sale.customerId, changes });
+  });
+
+  it.each(['maria okafor', 'alvarez'])('finds the ticket by %j', async (searchText) => {
+    expect(await listNumbers({ searchText })).toEqual(['A-0001']);
+  });
+
+  it('does not match a ticket number against her phone number', async () => {
+    expect(await listNumbers({ searchText: '0143' })).toEqual([]);
+  });
+
+  it('lists the ticket under the current name', async () => {
+    expect(await phone.read(listTickets, { limit: 1 })).toMatchObject([
+      { customerName: 'Maria Okafor' },
+    ]);
+  });
+
+  it("has the current name in the ticket's details", async () => {
+    expect((await phone.read(getTicketDetails, sale.id))?.ticket.customerName).toBe('Maria Okafor');
+  });
+
+  it('lists the name at the time of sale once she is deleted', async () => {
+    await phone.write(deleteCustomer, sale.customerId);
+    expect(await phone.read(listTickets, { limit: 1 })).toMatchObject([
+      { customerName: 'Maria Alvarez' },
+    ]);
+  });
 });
 
 it('lists the latest buyer first, and customers without an order last', async () => {

@@ -1,5 +1,6 @@
-import { and, between, count, desc, eq, gt, gte, lte, type SQL, sql } from 'drizzle-orm';
+import { and, between, count, desc, eq, gt, gte, lte, or, type SQL, sql } from 'drizzle-orm';
 
+import { formatFullName } from '../domain/personName';
 import type { Customer, Payment, PaymentMethod, Ticket, TicketStatus } from '../domain/records';
 import { calculatePaidCents } from '../domain/ticketBalance';
 import { isUnpaid } from './balanceRepository';
@@ -7,8 +8,9 @@ import type { Reader } from './database';
 import { listPayments } from './paymentRepository';
 import { getStockedProducts, type StockedProduct } from './productRepository';
 import { getRecord } from './recordStore';
+import { customers } from './schema/customers';
 import { payments, ticketLines, tickets } from './schema/tickets';
-import { matchSearchText } from './sqlHelpers';
+import { matchSearchText, selectScalar } from './sqlHelpers';
 import { paidCents } from './ticketBalances';
 
 export interface TicketSummary extends Pick<
@@ -51,6 +53,7 @@ export interface TicketQuery extends TicketFilter {
 }
 
 export interface TicketDetails {
+  /** For display: its `customerName` is the customer's current name, unless she is deleted. */
   ticket: Ticket;
   /** Null when the customer is deleted. */
   customer: Customer | null;
@@ -65,13 +68,38 @@ export interface SalesSummary {
   totalCents: number;
 }
 
+/** The current name of the enclosing query's customer, or the ticket's copy when she is deleted. */
+export const currentCustomerName = sql<string>`coalesce(${selectScalar(
+  sql`select ${customers.firstName} || coalesce(' ' || ${customers.lastName}, '') from ${customers} where ${customers.id} = ${tickets.customerId}`,
+)}, ${tickets.customerName})`;
+
+/** Matches the ticket's number, and its customer's name both at the time of sale and now. */
+function matchTicketText(searchText: string): SQL | undefined {
+  const isTicketMatch = matchSearchText(tickets.searchKey, searchText);
+  // A customer's key includes her phone numbers, which a ticket number must not match.
+  if (!isTicketMatch || /\d/.test(searchText)) return isTicketMatch;
+  // Comparing `rowid` lets SQLite reject a ticket from its index entry alone.
+  return or(
+    isTicketMatch,
+    sql`${tickets}.rowid in (select ${tickets}.rowid from ${customers} cross join ${tickets} on ${tickets.customerId} = ${customers.id} where ${matchSearchText(customers.searchKey, searchText)})`,
+  );
+}
+
 function matchFilter(filter: TicketFilter): SQL | undefined {
-  const { status, customerId, startDate, endDate, source, paymentMethod, sku } = filter;
-  const { deliveryOrderStatus } = filter;
+  const {
+    status,
+    customerId,
+    startDate,
+    endDate,
+    source,
+    deliveryOrderStatus,
+    paymentMethod,
+    sku,
+  } = filter;
   // Repeating the status that `isUnpaid` implies would make SQLite search every completed ticket.
   const isStatusImplied = filter.isUnpaid && status === 'completed';
   return and(
-    matchSearchText(tickets.searchKey, filter.searchText ?? ''),
+    matchTicketText(filter.searchText ?? ''),
     status && !isStatusImplied ? eq(tickets.status, status) : undefined,
     source && eq(tickets.source, source),
     deliveryOrderStatus && eq(tickets.deliveryOrderStatus, deliveryOrderStatus),
@@ -95,7 +123,7 @@ export function listTickets({ db }: Reader, query: TicketQuery): Promise<TicketS
       id: tickets.id,
       number: tickets.number,
       customerId: tickets.customerId,
-      customerName: tickets.customerName,
+      customerName: currentCustomerName,
       status: tickets.status,
       source: tickets.source,
       saleDate: tickets.saleDate,
@@ -151,9 +179,10 @@ export async function loadTicketDetails(reader: Reader, ticket: Ticket): Promise
     ticket.lines.map(({ sku }) => sku),
   );
   const ticketPayments = await listPayments(reader, ticket.id);
+  const customer = await getRecord(reader, 'customer', ticket.customerId);
   return {
-    ticket,
-    customer: await getRecord(reader, 'customer', ticket.customerId),
+    ticket: customer ? { ...ticket, customerName: formatFullName(customer) } : ticket,
+    customer,
     productsBySku: Object.fromEntries(products.map((product) => [product.sku, product])),
     payments: ticketPayments,
     paidCents: calculatePaidCents(ticketPayments),

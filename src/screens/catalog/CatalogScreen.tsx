@@ -1,9 +1,7 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
 import { useCallback, useState } from 'react';
 
 import { Chip, ScrollRow } from '../../components/Chip';
 import { StackHeader } from '../../components/Headers';
-import { MessageView } from '../../components/MessageView';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
@@ -15,6 +13,7 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { listCategories } from '../../storage/catalogRepository';
 import { PRODUCT_SEARCH_PLACEHOLDER } from '../inventory/inventory.model';
 import { listGridRows } from './catalog.model';
+import { EmptyCatalogView } from './EmptyCatalogView';
 import { FamilyCard } from './FamilyCard';
 
 export function CatalogScreen({ navigation, route }: StackScreenProps<'Catalog'>) {
@@ -76,13 +75,7 @@ export function CatalogScreen({ navigation, route }: StackScreenProps<'Catalog'>
           </Stack>
         )}
         onClearFilters={searchText || category ? clearFilters : undefined}
-        emptyView={
-          <MessageView
-            icon={BookOpen}
-            title="No products yet"
-            message="Your company's catalog appears here as soon as they publish it."
-          />
-        }
+        emptyView={<EmptyCatalogView />}
       />
     </Screen>
   );

@@ -8,11 +8,13 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { getVariantLabel } from '../../domain/productText';
 import { formatCount } from '../../domain/text';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { ProductFamily } from '../../storage/catalogRepository';
 import { createStylesHook } from '../../theme/themeContext';
 import { formatFamilyPrice, getStockBadge, hasSwatches } from './catalog.model';
 
 const MAX_SWATCH_COUNT = 5;
+const IMAGE_HEIGHTS = { narrow: 92, regular: 122 };
 
 interface FamilyCardProps {
   family: ProductFamily;
@@ -21,6 +23,7 @@ interface FamilyCardProps {
 
 export const FamilyCard = memo(function FamilyCard({ family, onOpen }: FamilyCardProps) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const [product] = family;
   const badge = getStockBadge(family);
   const price = formatFamilyPrice(family);
@@ -35,7 +38,11 @@ export const FamilyCard = memo(function FamilyCard({ family, onOpen }: FamilyCar
         onPress={() => onOpen(product.sku)}
         style={styles.content}
       >
-        <ProductImage product={product} height={122} width="100%" />
+        <ProductImage
+          product={product}
+          height={IMAGE_HEIGHTS[isNarrow ? 'narrow' : 'regular']}
+          width="100%"
+        />
         <View style={styles.details}>
           <Text variant="label" numberOfLines={3}>
             {product.name}

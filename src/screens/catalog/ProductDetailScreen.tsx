@@ -15,6 +15,7 @@ import { Text } from '../../components/Text';
 import { formatMoney } from '../../domain/money';
 import { calculateOrderQuantity, isLowStock } from '../../domain/stock';
 import { joinDetails } from '../../domain/text';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import type { StackScreenProps } from '../../navigation/routes';
 import { getProductFamily, type ProductFamily } from '../../storage/catalogRepository';
@@ -24,24 +25,27 @@ import { OrderQuantitySheet } from '../inventory/OrderQuantitySheet';
 import { AddToTicketButton } from './AddToTicketButton';
 import { VariantPicker } from './VariantPicker';
 
+const IMAGE_HEIGHTS = { narrow: 132, regular: 240 };
+
 export function ProductDetailScreen({ route }: StackScreenProps<'ProductDetail'>) {
   const { sku, target } = route.params;
   const query = useLocalQuery(getProductFamily, sku);
   return (
     <QueryScreen title="Product" query={query}>
-      {(family) => <ProductView key={sku} family={family} initialSku={sku} target={target} />}
+      {(family) => <ProductPage key={sku} family={family} initialSku={sku} target={target} />}
     </QueryScreen>
   );
 }
 
-interface ProductViewProps {
+interface ProductPageProps {
   family: ProductFamily;
   initialSku: string;
   target: DraftTarget | undefined;
 }
 
-function ProductView({ family, initialSku, target }: ProductViewProps) {
+function ProductPage({ family, initialSku, target }: ProductPageProps) {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const [selectedSku, setSelectedSku] = useState(initialSku);
   const [isOrdering, setIsOrdering] = useState(false);
   const product = family.find(({ sku }) => sku === selectedSku) ?? family[0];
@@ -52,7 +56,12 @@ function ProductView({ family, initialSku, target }: ProductViewProps) {
       header={<StackHeader title={product.category} subtitle={`Item ${product.sku}`} />}
       footer={
         <Stack direction="row" gap="sm">
-          <Button label="Add to order list" variant="tonal" onPress={() => setIsOrdering(true)} />
+          <Button
+            label={isNarrow ? 'Order' : 'Add to order list'}
+            accessibilityLabel="Add to order list"
+            variant="tonal"
+            onPress={() => setIsOrdering(true)}
+          />
           <Stack flex={1}>
             <AddToTicketButton product={product} target={target} />
           </Stack>
@@ -60,7 +69,11 @@ function ProductView({ family, initialSku, target }: ProductViewProps) {
       }
     >
       <ScrollContent>
-        <ProductImage product={product} height={200} width="100%" />
+        <ProductImage
+          product={product}
+          height={IMAGE_HEIGHTS[isNarrow ? 'narrow' : 'regular']}
+          width="100%"
+        />
         <Stack gap="none">
           <Text role="heading" variant="title">
             {product.name}
@@ -76,7 +89,6 @@ function ProductView({ family, initialSku, target }: ProductViewProps) {
         {family.length > 1 && (
           <VariantPicker family={family} selectedSku={product.sku} onSelect={setSelectedSku} />
         )}
-        {product.description ? <Text>{product.description}</Text> : null}
         <Card>
           <Row
             leading={<IconTile icon={Package} />}
@@ -87,6 +99,7 @@ function ProductView({ family, initialSku, target }: ProductViewProps) {
             onPress={() => navigation.navigate('InventoryItem', { sku: product.sku })}
           />
         </Card>
+        {product.description ? <Text>{product.description}</Text> : null}
       </ScrollContent>
       {isOrdering && <OrderQuantitySheet item={product} onClose={() => setIsOrdering(false)} />}
     </Screen>

@@ -4,35 +4,33 @@ import Mail from 'lucide-react-native/icons/mail';
 
 import { Badge } from '../../components/Badge';
 import { IconTile, Row } from '../../components/Row';
+import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { getInvoice, type Invoice } from '../../storage/invoiceRepository';
+import type { Invoice } from '../../storage/invoiceRepository';
 import { EmailAddressSheet } from './EmailAddressSheet';
 import { EMAIL_FAILURE_ADVICE, getEmailBadge } from './emailStatus.model';
 import { useInvoiceEmail } from './useInvoiceEmail';
 
-const EMAIL_ROW_PROPS = { leading: <IconTile icon={Mail} />, title: 'Email invoice' };
-
-export function EmailInvoiceRow({ ticketId }: { ticketId: string }) {
-  const invoice = useLocalQuery(getInvoice, ticketId).data;
-  return invoice ? <LoadedEmailRow invoice={invoice} /> : <Row {...EMAIL_ROW_PROPS} />;
-}
-
-function LoadedEmailRow({ invoice }: { invoice: Invoice }) {
+export function EmailInvoiceRow({ invoice }: { invoice: Invoice }) {
   const { startEmail, isUploading, addressSheetProps } = useInvoiceEmail(invoice);
   const { ticket, customer } = invoice;
   const badge = getEmailBadge(ticket, isUploading);
   return (
     <>
       <Row
-        {...EMAIL_ROW_PROPS}
+        leading={<IconTile icon={Mail} />}
+        title="Email invoice"
         subtitle={
           customer ? (customer.email ?? 'Add her email address') : 'This customer was deleted'
         }
-        trailing={badge && <Badge {...badge} />}
-        hasChevron={!badge}
+        hasChevron
         onPress={startEmail}
       >
+        {badge && (
+          <Stack direction="row">
+            <Badge {...badge} />
+          </Stack>
+        )}
         {ticket.invoiceEmailStatus === 'failed' && !isUploading && (
           <Text variant="caption" color="error">
             {EMAIL_FAILURE_ADVICE}

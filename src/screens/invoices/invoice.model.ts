@@ -3,11 +3,14 @@ import { calculateCancellationDeadline } from '../../domain/cancellationDeadline
 import { formatLocalDate, toLocalDate } from '../../domain/dates';
 import { formatMoney } from '../../domain/money';
 import { formatFullName } from '../../domain/personName';
-import { formatPercent } from '../../domain/rate';
 import type { Ticket } from '../../domain/records';
 import { calculatePaidCents } from '../../domain/ticketBalance';
 import type { Invoice } from '../../storage/invoiceRepository';
-import { CHECKOUT_METHOD_LABELS } from '../tickets/ticket.model';
+import {
+  CHECKOUT_METHOD_LABELS,
+  formatDiscountLabel,
+  formatTaxLabel,
+} from '../tickets/ticket.model';
 
 /** Printed where a detail is missing, so that she can write it in. */
 const BLANK_VALUE = '_'.repeat(24);
@@ -36,17 +39,12 @@ export function listChargeLines(ticket: Ticket): AmountLine[] {
   const lines = [{ label: 'Subtotal', amount: formatMoney(ticket.subtotalCents) }];
   if (ticket.discountCents > 0) {
     lines.push({
-      label: ticket.discountRatePpm
-        ? `Discount ${formatPercent(ticket.discountRatePpm)}`
-        : 'Discount',
+      label: formatDiscountLabel(ticket),
       // A draft's discount can exceed its subtotal, and the excess is not applied.
       amount: `−${formatMoney(Math.min(ticket.discountCents, ticket.subtotalCents))}`,
     });
   }
-  lines.push({
-    label: `Tax ${formatPercent(ticket.taxRatePpm)}`,
-    amount: formatMoney(ticket.taxCents),
-  });
+  lines.push({ label: formatTaxLabel(ticket), amount: formatMoney(ticket.taxCents) });
   if (ticket.shippingCents > 0)
     lines.push({ label: 'Shipping', amount: formatMoney(ticket.shippingCents) });
   return lines;

@@ -53,10 +53,14 @@ export function createInvoiceStyles(footerText: string): Markup {
     .terms p { margin-bottom: 0.7em; white-space: pre-line; }
     .watermark { position: fixed; top: 38%; width: 100%; text-align: center; font: 700 110pt/1 ${SANS_FONTS}; text-transform: uppercase; white-space: nowrap; opacity: 0.07; transform: rotate(-28deg); }
     @media screen {
-      body { padding: 20px 16px; font-size: 14px; }
-      h1 { font-size: 2.1em; }
-      header { flex-direction: column; align-items: flex-start; }
-      header .reference { text-align: left; }
+      body { padding: 16px 14px; font-size: 14px; }
+      h1 { font-size: 1.7em; }
+      header { align-items: center; gap: 0.4em; padding-bottom: 0.8em; }
+      header .title { gap: 0.5em; }
+      header .reference, .status, .parties, .remark { font-size: 12px; }
+      .status { padding: 0.2em 0.6em; }
+      .parties { gap: 1em; margin: 1.2em 0; }
+      .parties section { flex-basis: auto; }
       .totals { width: 100%; }
       .lines .number { padding-left: 1em; }
       .lines .wide-only, .watermark { display: none; }

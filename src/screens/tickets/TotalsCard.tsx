@@ -8,47 +8,51 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatMoney } from '../../domain/money';
-import { formatPercent } from '../../domain/rate';
 import type { Ticket } from '../../domain/records';
 import { getDiscountError } from '../../domain/ticketDraft';
 import { createStylesHook } from '../../theme/themeContext';
+import { formatDiscountLabel, formatTaxLabel } from './ticket.model';
 
-export type AmountName = 'discount' | 'tax' | 'shipping';
+export type ChargeName = 'discount' | 'tax' | 'shipping';
 
 interface TotalsCardProps {
   ticket: Ticket;
-  /** Makes the discount, tax and shipping rows buttons. */
-  onEdit?(amountName: AmountName): void;
+  /** Makes the discount, tax and shipping rows buttons, which show even at zero. */
+  onEdit?(chargeName: ChargeName): void;
   /** More `AmountRow`s. */
   children?: ReactNode;
 }
 
 export function TotalsCard({ ticket, onEdit, children }: TotalsCardProps) {
   const styles = useStyles();
-  const { discountCents, discountRatePpm } = ticket;
+  const { discountCents, shippingCents } = ticket;
   const discountError = getDiscountError(ticket);
-  const bindEdit = (amountName: AmountName) => onEdit && (() => onEdit(amountName));
+  const bindEdit = (chargeName: ChargeName) => onEdit && (() => onEdit(chargeName));
   return (
     <Card style={styles.card}>
       <View style={onEdit && styles.subtotalAboveButtons}>
         <AmountRow label="Subtotal" amount={formatMoney(ticket.subtotalCents)} />
       </View>
-      <AmountRow
-        label={discountRatePpm ? `Discount ${formatPercent(discountRatePpm)}` : 'Discount'}
-        amount={`${discountCents > 0 ? '−' : ''}${formatMoney(discountCents)}`}
-        onPress={bindEdit('discount')}
-      />
+      {(onEdit || discountCents > 0) && (
+        <AmountRow
+          label={formatDiscountLabel(ticket)}
+          amount={`${discountCents > 0 ? '−' : ''}${formatMoney(discountCents)}`}
+          onPress={bindEdit('discount')}
+        />
+      )}
       {discountError && <FieldError message={discountError} />}
       <AmountRow
-        label={`Tax ${formatPercent(ticket.taxRatePpm)}`}
+        label={formatTaxLabel(ticket)}
         amount={formatMoney(ticket.taxCents)}
         onPress={bindEdit('tax')}
       />
-      <AmountRow
-        label="Shipping"
-        amount={formatMoney(ticket.shippingCents)}
-        onPress={bindEdit('shipping')}
-      />
+      {(onEdit || shippingCents > 0) && (
+        <AmountRow
+          label="Shipping"
+          amount={formatMoney(shippingCents)}
+          onPress={bindEdit('shipping')}
+        />
+      )}
       {children}
     </Card>
   );

@@ -2,6 +2,7 @@ import type { BadgeProps } from '../../components/Badge';
 import type { Option } from '../../components/SegmentedControl';
 import { formatMoney } from '../../domain/money';
 import { splitFullName } from '../../domain/personName';
+import { formatPercent } from '../../domain/rate';
 import type { CheckoutMethod, Payment, PaymentMethod, Ticket } from '../../domain/records';
 import { formatCount } from '../../domain/text';
 import { calculateBalanceDueCents } from '../../domain/ticketBalance';
@@ -51,4 +52,12 @@ export function describePayment(
 
 export function describeOmittedLines(omittedLineCount: number): string {
   return `Left off ${formatCount(omittedLineCount, 'discontinued product')} that you have run out of.`;
+}
+
+export function formatDiscountLabel({ discountRatePpm }: Pick<Ticket, 'discountRatePpm'>): string {
+  return discountRatePpm ? `Discount ${formatPercent(discountRatePpm)}` : 'Discount';
+}
+
+export function formatTaxLabel({ taxRatePpm }: Pick<Ticket, 'taxRatePpm'>): string {
+  return `Tax ${formatPercent(taxRatePpm)}`;
 }

@@ -10,13 +10,16 @@ import { formatRelativeDate, toLocalDate } from '../../../domain/dates';
 import { formatMoney } from '../../../domain/money';
 import type { Payment } from '../../../domain/records';
 import { capitalizeText, joinDetails } from '../../../domain/text';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useLocalWrite } from '../../../hooks/useLocalWrite';
 import { useToday } from '../../../hooks/useToday';
 import { deletePayment } from '../../../storage/paymentRepository';
+import { PaymentMethodTile } from '../PaymentMethodTile';
 import { CHECKOUT_METHOD_LABELS } from '../ticket.model';
 
 export function PaymentSection({ payments }: { payments: Payment[] }) {
   const today = useToday();
+  const isNarrow = useIsNarrow();
   const confirmAction = useConfirmation();
   const writeLocally = useLocalWrite();
 
@@ -37,6 +40,7 @@ export function PaymentSection({ payments }: { payments: Payment[] }) {
         {payments.map((payment) => (
           <Row
             key={payment.id}
+            leading={!isNarrow && <PaymentMethodTile method={payment.method} />}
             title={joinDetails(CHECKOUT_METHOD_LABELS[payment.method], payment.note)}
             subtitle={capitalizeText(formatRelativeDate(toLocalDate(payment.paidAt), today))}
             trailing={<Text variant="amount">{formatMoney(payment.amountCents)}</Text>}

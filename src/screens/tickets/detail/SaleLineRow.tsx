@@ -68,9 +68,10 @@ function BackorderRow({ ticket, line, product }: SaleLineRowProps) {
 const useStyles = createStylesHook(({ spacing }) => ({
   backorder: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.sm,
+    gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingBottom: spacing.md,
   },

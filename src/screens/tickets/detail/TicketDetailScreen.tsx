@@ -1,9 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Copy from 'lucide-react-native/icons/copy';
-import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { useEffect, useState } from 'react';
 
-import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { RowGroup } from '../../../components/Card';
 import { StackHeader } from '../../../components/Headers';
@@ -11,32 +9,30 @@ import { QueryScreen } from '../../../components/QueryScreen';
 import { IconTile, Row } from '../../../components/Row';
 import { Screen, ScrollContent } from '../../../components/Screen';
 import { SectionTitle } from '../../../components/SectionTitle';
-import { formatLocalDate, toLocalDate } from '../../../domain/dates';
 import { formatMoney } from '../../../domain/money';
 import { formatCount } from '../../../domain/text';
-import { calculateBalanceDueCents, calculateRefundDueCents } from '../../../domain/ticketBalance';
+import { calculateBalanceDueCents } from '../../../domain/ticketBalance';
 import { countItems } from '../../../domain/ticketDraft';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { getTicketDetails, type TicketDetails } from '../../../storage/ticketRepository';
+import { getInvoice, type InvoiceDetails } from '../../../storage/invoiceRepository';
 import { canSendForDelivery } from '../../delivery/delivery.model';
 import { DeliveryStatusCard } from '../../delivery/DeliveryStatusCard';
 import { SendForDeliveryRow } from '../../delivery/SendForDeliveryRow';
 import { EmailInvoiceRow, PreviewInvoiceRow } from '../../invoices/InvoiceRows';
-import { getCustomerFirstName } from '../ticket.model';
 import { TicketBadges } from '../TicketBadges';
 import { AmountRow, TotalsCard } from '../TotalsCard';
-import { CustomerCard } from './CustomerCard';
+import { BuyerCard } from './BuyerCard';
 import { PaymentSection } from './PaymentSection';
 import { PaymentSheet } from './PaymentSheet';
 import { SaleLineRow } from './SaleLineRow';
+import { TicketBanners } from './TicketBanners';
+import { formatTicketDate } from './ticketDetail.model';
 import { useCopyTicket } from './useCopyTicket';
 import { useVoidTicket } from './useVoidTicket';
 
-const DATE_PATTERN = 'MMM d, yyyy';
-
 export function TicketDetailScreen({ navigation, route }: StackScreenProps<'TicketDetail'>) {
-  const query = useLocalQuery(getTicketDetails, route.params.ticketId);
+  const query = useLocalQuery(getInvoice, route.params.ticketId);
   const ticket = query.data?.ticket;
   useEffect(() => {
     if (ticket?.status !== 'draft' || !navigation.isFocused()) return;
@@ -45,12 +41,12 @@ export function TicketDetailScreen({ navigation, route }: StackScreenProps<'Tick
 
   return (
     <QueryScreen title="Ticket" query={query}>
-      {(details) => <TicketDetail {...details} />}
+      {(details) => <TicketDetail details={details} />}
     </QueryScreen>
   );
 }
 
-function TicketDetail(details: TicketDetails) {
+function TicketDetail({ details }: { details: InvoiceDetails }) {
   const { ticket, customer, productsBySku, payments, paidCents } = details;
   const [isPaymentSheetOpen, setIsPaymentSheetOpen] = useState(false);
   const openCopy = useCopyTicket(ticket.id);
@@ -60,10 +56,7 @@ function TicketDetail(details: TicketDetails) {
   return (
     <Screen
       header={
-        <StackHeader
-          title={ticket.number}
-          subtitle={formatLocalDate(ticket.saleDate, DATE_PATTERN)}
-        >
+        <StackHeader title={ticket.number} subtitle={formatTicketDate(ticket.saleDate)}>
           <TicketBadges ticket={ticket} paidCents={paidCents} />
         </StackHeader>
       }
@@ -77,9 +70,9 @@ function TicketDetail(details: TicketDetails) {
       }
     >
       <ScrollContent>
-        <TicketBanners {...details} />
+        <TicketBanners ticket={ticket} paidCents={paidCents} />
         <DeliveryStatusCard ticket={ticket} />
-        <CustomerCard ticket={ticket} customer={customer} />
+        <BuyerCard ticket={ticket} customer={customer} />
         <SectionTitle title={formatCount(countItems(ticket), 'item')} />
         <RowGroup>
           {ticket.lines.map((line) => (
@@ -100,7 +93,7 @@ function TicketDetail(details: TicketDetails) {
         </TotalsCard>
         {payments.length > 0 && <PaymentSection payments={payments} />}
         <RowGroup>
-          {customer && <EmailInvoiceRow ticketId={ticket.id} />}
+          {customer && <EmailInvoiceRow invoice={details} />}
           <PreviewInvoiceRow ticketId={ticket.id} title="Preview or share invoice" />
           {customer && canSendForDelivery(ticket) && <SendForDeliveryRow ticketId={ticket.id} />}
           {customer && (
@@ -125,37 +118,5 @@ function TicketDetail(details: TicketDetails) {
         />
       )}
     </Screen>
-  );
-}
-
-function TicketBanners({ ticket, paidCents }: TicketDetails) {
-  const refundDueCents = calculateRefundDueCents(ticket, paidCents);
-  const refundText = formatMoney(refundDueCents);
-  const firstName = getCustomerFirstName(ticket);
-  return (
-    <>
-      {ticket.voidedAt && (
-        <Banner
-          icon={Ban}
-          title={`Voided ${formatLocalDate(toLocalDate(ticket.voidedAt), DATE_PATTERN)}.`}
-          message="It no longer counts as a sale."
-        />
-      )}
-      {refundDueCents > 0 && (
-        <Banner
-          icon={HandCoins}
-          tone="warning"
-          {...(ticket.status === 'voided'
-            ? {
-                title: `Refund ${refundText} to ${firstName}.`,
-                message: 'Remove the payment below once you have.',
-              }
-            : {
-                title: `Overpaid by ${refundText}.`,
-                message: `Refund it to ${firstName}, or remove a payment that was recorded twice.`,
-              })}
-        />
-      )}
-    </>
   );
 }

@@ -1,8 +1,34 @@
+import { formatLocalDate } from '../../../domain/dates';
 import { formatMoney } from '../../../domain/money';
 import type { Ticket } from '../../../domain/records';
 import { formatCount } from '../../../domain/text';
+import { calculateRefundDueCents } from '../../../domain/ticketBalance';
 import { calculateDeductedQuantity } from '../../../domain/ticketStock';
 import { getCustomerFirstName } from '../ticket.model';
+
+export function formatTicketDate(localDate: string): string {
+  return formatLocalDate(localDate, 'MMM d, yyyy');
+}
+
+/** Returns null when no refund is due. */
+export function describeRefund(
+  ticket: Ticket,
+  paidCents: number,
+): { title: string; message: string } | null {
+  const refundDueCents = calculateRefundDueCents(ticket, paidCents);
+  if (refundDueCents === 0) return null;
+  const refundText = formatMoney(refundDueCents);
+  const firstName = getCustomerFirstName(ticket);
+  return ticket.status === 'voided'
+    ? {
+        title: `Refund ${refundText} to ${firstName}.`,
+        message: 'Remove the payment below once you have.',
+      }
+    : {
+        title: `Overpaid by ${refundText}.`,
+        message: `Refund it to ${firstName}, or remove a payment that was recorded twice.`,
+      };
+}
 
 /** States what a void does to her stock, the customer's money and the company's order. */
 export function describeVoid(ticket: Ticket, paidCents: number): string {

@@ -9,6 +9,7 @@ import { useSnackbar } from '../../../components/SnackbarProvider';
 import { Stack } from '../../../components/Stack';
 import { formatMoney } from '../../../domain/money';
 import type { Ticket } from '../../../domain/records';
+import { isPrepaidWebOrder } from '../../../domain/ticketBalance';
 import { getDiscountError } from '../../../domain/ticketDraft';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { paymentNoteField } from '../paymentFields';
@@ -41,12 +42,14 @@ export function CheckoutBar({ ticket, paidCents, editDraft, onComplete }: Checko
     <>
       {!isPaid && <PaymentChoice ticket={ticket} editDraft={editDraft} />}
       <Stack direction="row" gap="sm">
-        <Button
-          label={isNarrow ? 'Save' : 'Save draft'}
-          accessibilityLabel="Save draft"
-          variant="tonal"
-          onPress={closeDraft}
-        />
+        {!isPrepaidWebOrder(ticket, paidCents) && (
+          <Button
+            label={isNarrow ? 'Save' : 'Save draft'}
+            accessibilityLabel="Save draft"
+            variant="tonal"
+            onPress={closeDraft}
+          />
+        )}
         <Stack flex={1}>
           <Button
             label={`Complete · ${isPaid ? 'Paid' : formatMoney(ticket.totalCents - paidCents)}`}

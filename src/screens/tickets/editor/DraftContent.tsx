@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import { RowGroup } from '../../../components/Card';
 import { SectionTitle } from '../../../components/SectionTitle';
@@ -9,10 +9,10 @@ import { countItems } from '../../../domain/ticketDraft';
 import type { TicketDetails } from '../../../storage/ticketRepository';
 import { SendForDeliveryRow } from '../../delivery/SendForDeliveryRow';
 import { PreviewInvoiceRow } from '../../invoices/InvoiceRows';
-import { type AmountName, AmountRow, TotalsCard } from '../TotalsCard';
-import { AmountSheet } from './AmountSheet';
+import { AmountRow, type ChargeName, TotalsCard } from '../TotalsCard';
+import { ChargeSheet } from './ChargeSheet';
 import { DeleteDraftButton } from './DeleteDraftButton';
-import { LineRow } from './LineRow';
+import { DraftLineRow } from './DraftLineRow';
 import { LineSheet } from './LineSheet';
 import type { EditDraft } from './useDraftEditor';
 
@@ -23,16 +23,20 @@ interface DraftContentProps {
 }
 
 /** The lines and amounts of a draft that has at least one line. */
-export function DraftContent({ details, isReadOnly, editDraft }: DraftContentProps) {
+export const DraftContent = memo(function DraftContent({
+  details,
+  isReadOnly,
+  editDraft,
+}: DraftContentProps) {
   const { ticket, productsBySku, paidCents } = details;
   const [openLine, setOpenLine] = useState<TicketLine | null>(null);
-  const [openAmountName, setOpenAmountName] = useState<AmountName | null>(null);
+  const [openChargeName, setOpenChargeName] = useState<ChargeName | null>(null);
   return (
     <>
       <SectionTitle title={formatCount(countItems(ticket), 'item')} />
       <RowGroup>
         {ticket.lines.map((line) => (
-          <LineRow
+          <DraftLineRow
             key={line.id}
             line={line}
             product={productsBySku[line.sku]}
@@ -42,7 +46,7 @@ export function DraftContent({ details, isReadOnly, editDraft }: DraftContentPro
           />
         ))}
       </RowGroup>
-      <TotalsCard ticket={ticket} onEdit={isReadOnly ? undefined : setOpenAmountName}>
+      <TotalsCard ticket={ticket} onEdit={isReadOnly ? undefined : setOpenChargeName}>
         {paidCents > 0 && (
           <>
             <AmountRow label="Total" amount={formatMoney(ticket.totalCents)} isEmphasized />
@@ -61,14 +65,14 @@ export function DraftContent({ details, isReadOnly, editDraft }: DraftContentPro
       {openLine && (
         <LineSheet line={openLine} editDraft={editDraft} onClose={() => setOpenLine(null)} />
       )}
-      {openAmountName && (
-        <AmountSheet
-          amountName={openAmountName}
+      {openChargeName && (
+        <ChargeSheet
+          chargeName={openChargeName}
           ticket={ticket}
           editDraft={editDraft}
-          onClose={() => setOpenAmountName(null)}
+          onClose={() => setOpenChargeName(null)}
         />
       )}
     </>
   );
-}
+});

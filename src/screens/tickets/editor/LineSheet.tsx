@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import Trash from 'lucide-react-native/icons/trash';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod/mini';
 
@@ -10,7 +11,7 @@ import { moneyField, quantityField } from '../../../domain/formFields';
 import { formatMoneyInput } from '../../../domain/money';
 import { formatProductName } from '../../../domain/productText';
 import type { TicketLine } from '../../../domain/records';
-import { updateLine } from '../../../domain/ticketDraft';
+import { type LineChanges, updateLine } from '../../../domain/ticketDraft';
 import type { EditDraft } from './useDraftEditor';
 
 const lineSchema = z.object({ unitPriceCents: moneyField, quantity: quantityField });
@@ -29,14 +30,29 @@ export function LineSheet({ line, editDraft, onClose }: LineSheetProps) {
     },
     resolver: zodResolver(lineSchema),
   });
-  const saveLine = handleSubmit(async (changes) => {
+
+  async function changeLine(changes: LineChanges): Promise<void> {
     if (await editDraft((draft) => updateLine(draft, line.id, changes))) onClose();
-  });
+  }
+
+  const saveLine = handleSubmit(changeLine);
   return (
     <Sheet
       title={formatProductName(line)}
       onClose={onClose}
-      footer={<Button label="Save" onPress={saveLine} />}
+      footer={
+        <Stack direction="row" gap="sm">
+          <Button
+            label="Remove"
+            icon={Trash}
+            variant="danger"
+            onPress={() => changeLine({ quantity: 0 })}
+          />
+          <Stack flex={1}>
+            <Button label="Save" onPress={saveLine} />
+          </Stack>
+        </Stack>
+      }
     >
       <Stack direction="row">
         <FormTextField

@@ -1,6 +1,6 @@
-import Package from 'lucide-react-native/icons/package';
 import PackageSearch from 'lucide-react-native/icons/package-search';
 import { useEffect, useState } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '../../../components/Button';
 import { StackHeader } from '../../../components/Headers';
@@ -19,7 +19,9 @@ import type { StackScreenProps } from '../../../navigation/routes';
 import type { Reader } from '../../../storage/database';
 import { type DraftTarget, getTicketOrBlankDraft } from '../../../storage/draftRepository';
 import { listSellableProducts } from '../../../storage/productRepository';
-import { ProductOption } from './ProductOption';
+import { EmptyCatalogView } from '../../catalog/EmptyCatalogView';
+import { PRODUCT_SEARCH_PLACEHOLDER } from '../../inventory/inventory.model';
+import { PickerProductRow } from './PickerProductRow';
 import { useAddProduct } from './useAddProduct';
 import { useDraftEditor } from './useDraftEditor';
 
@@ -62,14 +64,16 @@ function ProductPicker({ target, draft, hasStock }: PickerData & { target: Draft
   const [isInStockOnly, setIsInStockOnly] = useState(hasStock);
   const products = usePagedQuery(listSellableProducts, { searchText, isInStockOnly });
   const itemCount = countItems(draft);
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
 
   return (
     <Screen
       header={
         <>
-          <StackHeader title="Add products" subtitle={draft.customerName} />
+          {/* On a small phone the title would take the height of one result above the keyboard. */}
+          {!isKeyboardVisible && <StackHeader title="Add products" subtitle={draft.customerName} />}
           <SearchField
-            placeholder="Product, shade or item number"
+            placeholder={PRODUCT_SEARCH_PLACEHOLDER}
             searchText={searchText}
             onSearch={setSearchText}
           />
@@ -93,7 +97,7 @@ function ProductPicker({ target, draft, hasStock }: PickerData & { target: Draft
         getKey={({ sku }) => sku}
         getSectionTitle={({ category }) => category}
         renderItem={(product) => (
-          <ProductOption
+          <PickerProductRow
             product={product}
             line={draft.lines.find(({ sku }) => sku === product.sku)}
             onAdd={addProduct}
@@ -108,14 +112,14 @@ function ProductPicker({ target, draft, hasStock }: PickerData & { target: Draft
               title={searchText ? 'Not in your stock' : 'Nothing in stock'}
               message="You can still sell it now and hand it over when it arrives."
             >
-              <Button label="Look in all products" onPress={() => setIsInStockOnly(false)} />
+              <Button
+                label="Look in all products"
+                variant="tonal"
+                onPress={() => setIsInStockOnly(false)}
+              />
             </MessageView>
           ) : (
-            <MessageView
-              icon={Package}
-              title="No products yet"
-              message="Your company's catalog appears here as soon as they publish it."
-            />
+            <EmptyCatalogView />
           )
         }
       />

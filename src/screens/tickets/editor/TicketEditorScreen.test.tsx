@@ -153,6 +153,15 @@ it('restores a removed line with its edited price on Undo', async () => {
   expect(await screen.findByRole('button', { name: 'Complete · $7.50' })).toBeOnTheScreen();
 });
 
+it('removes a line of any quantity from its sheet, with Undo', async () => {
+  await openDraft({ quantities: { [BALM_SKU]: 12 } });
+  await pressButton(/^Honey Lip Balm/);
+  await pressButton('Remove');
+  await screen.findByText('What would she like?');
+  await pressButton('Undo');
+  expect(await screen.findByText('12 items')).toBeOnTheScreen();
+});
+
 it('deletes a draft after a confirmation', async () => {
   await openDraft();
   await pressButton('Delete draft');

@@ -15,8 +15,8 @@ import { isPrepaidWebOrder } from '../../../domain/ticketBalance';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
 import { useLocalWrite } from '../../../hooks/useLocalWrite';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { deleteDraftIfEmpty } from '../../../storage/draftRepository';
 import { type EditorData, loadEditorData } from '../../../storage/draftEditorRepository';
+import { deleteDraftIfEmpty } from '../../../storage/draftRepository';
 import { CheckoutBar } from './CheckoutBar';
 import { DraftContent } from './DraftContent';
 import { EditorHeader } from './EditorHeader';
@@ -30,7 +30,9 @@ export function TicketEditorScreen({ navigation, route }: StackScreenProps<'Tick
   const { ticketId } = route.params;
   useEffect(
     () =>
-      navigation.addListener('beforeRemove', () => {
+      navigation.addListener('beforeRemove', ({ data }) => {
+        // Only the editor of a completed ticket is replaced.
+        if (data.action.type === 'REPLACE') return;
         void writeLocally((transaction) => deleteDraftIfEmpty(transaction, ticketId));
       }),
     [navigation, ticketId, writeLocally],
@@ -97,7 +99,7 @@ function TicketEditor({ details, suggestions }: EditorData) {
           <MessageView
             icon={ShoppingBag}
             title="What would she like?"
-            message="The ticket saves itself from the first product on."
+            message="Add a product. The ticket saves itself as you go."
           >
             <Button
               label="Browse products"

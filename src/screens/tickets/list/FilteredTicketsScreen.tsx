@@ -5,16 +5,14 @@ import { StackHeader } from '../../../components/Headers';
 import { MessageView } from '../../../components/MessageView';
 import { Screen } from '../../../components/Screen';
 import { formatCount } from '../../../domain/text';
-import { useGoBack } from '../../../hooks/useGoBack';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { countTickets } from '../../../storage/ticketRepository';
 import { TicketList } from './TicketList';
 
 /** The tickets behind a count or a figure on another screen. */
-export function FilteredTicketsScreen({ route }: StackScreenProps<'FilteredTickets'>) {
+export function FilteredTicketsScreen({ navigation, route }: StackScreenProps<'FilteredTickets'>) {
   const { title, query: filter, emptyTitle = 'No tickets here' } = route.params;
-  const goBack = useGoBack();
   const { data: ticketCount } = useLocalQuery(countTickets, filter);
   const subtitle = ticketCount ? formatCount(ticketCount, 'ticket') : undefined;
   return (
@@ -27,7 +25,11 @@ export function FilteredTicketsScreen({ route }: StackScreenProps<'FilteredTicke
             title={emptyTitle}
             message="The Tickets tab has all of your tickets."
           >
-            <Button label="Go back" variant="tonal" onPress={goBack} />
+            <Button
+              label="Show all tickets"
+              variant="tonal"
+              onPress={() => navigation.popTo('Tabs', { screen: 'Tickets' })}
+            />
           </MessageView>
         }
       />

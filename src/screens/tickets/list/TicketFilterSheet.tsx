@@ -16,7 +16,7 @@ import { formatCount } from '../../../domain/text';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
 import { listRecentCustomers } from '../../../storage/recentCustomerRepository';
 import { countTickets } from '../../../storage/ticketRepository';
-import { type ListFilters, NO_SHEET_FILTERS, toTicketFilter } from './ticketList.model';
+import { type ListFilters, INITIAL_SHEET_FILTERS, toTicketFilter } from './ticketList.model';
 
 const SUGGESTED_CUSTOMER_COUNT = 8;
 
@@ -37,7 +37,7 @@ export function TicketFilterSheet({
       onClose={onClose}
       footer={
         <Stack direction="row" gap="sm">
-          <Button label="Reset" variant="tonal" onPress={() => onChange(NO_SHEET_FILTERS)} />
+          <Button label="Reset" variant="tonal" onPress={() => onChange(INITIAL_SHEET_FILTERS)} />
           <Stack flex={1}>
             <Button
               label={`Show ${ticketCount === undefined ? 'tickets' : formatCount(ticketCount, 'ticket')}`}

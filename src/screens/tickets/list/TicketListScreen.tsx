@@ -25,14 +25,19 @@ import { countTicketsByStatus, summarizeSales } from '../../../storage/ticketRep
 import { useStartTicket } from '../useStartTicket';
 import { TicketFilterSheet } from './TicketFilterSheet';
 import { TicketList } from './TicketList';
-import { listFilterChips, type ListFilters, NO_FILTERS, toTicketFilter } from './ticketList.model';
+import {
+  listFilterChips,
+  type ListFilters,
+  INITIAL_LIST_FILTERS,
+  toTicketFilter,
+} from './ticketList.model';
 
 const STATUSES: TicketStatus[] = ['draft', 'completed', 'voided'];
 
 export function TicketListScreen({ navigation }: TabScreenProps<'Tickets'>) {
   const today = useToday();
   const startTicket = useStartTicket();
-  const [filters, setFilters] = useState(NO_FILTERS);
+  const [filters, setFilters] = useState(INITIAL_LIST_FILTERS);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { data: counts } = useLocalQuery(countTicketsByStatus);
   const { data: monthSales } = useLocalQuery(summarizeSales, getPresetRange('This month', today));
@@ -75,7 +80,7 @@ export function TicketListScreen({ navigation }: TabScreenProps<'Tickets'>) {
             <>
               <Stack direction="row" gap="sm" align="center">
                 <SearchField
-                  placeholder="Ticket number or customer"
+                  placeholder="Ticket number or name"
                   searchText={filters.searchText}
                   onSearch={searchTickets}
                 />
@@ -118,7 +123,7 @@ export function TicketListScreen({ navigation }: TabScreenProps<'Tickets'>) {
     >
       <TicketList
         filter={toTicketFilter(filters)}
-        onClearFilters={isFiltered ? () => setFilters(NO_FILTERS) : undefined}
+        onClearFilters={isFiltered ? () => setFilters(INITIAL_LIST_FILTERS) : undefined}
         hasFloatingButton
         emptyView={
           <MessageView

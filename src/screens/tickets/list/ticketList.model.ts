@@ -17,8 +17,12 @@ export interface FilterChip {
 }
 
 /** The filters that the filter sheet sets, in their inactive state. */
-export const NO_SHEET_FILTERS = { isUnpaid: false, dateRange: null, customer: null };
-export const NO_FILTERS: ListFilters = { searchText: '', status: null, ...NO_SHEET_FILTERS };
+export const INITIAL_SHEET_FILTERS = { isUnpaid: false, dateRange: null, customer: null };
+export const INITIAL_LIST_FILTERS: ListFilters = {
+  searchText: '',
+  status: null,
+  ...INITIAL_SHEET_FILTERS,
+};
 
 export function toTicketFilter(filters: ListFilters): TicketFilter {
   return {

@@ -9,7 +9,7 @@ import { formatMoney, formatMoneyInput } from '../../../domain/money';
 import { formatPercentInput } from '../../../domain/rate';
 import type { Ticket } from '../../../domain/records';
 import { type AmountChanges, reviseAmounts } from '../../../domain/ticketDraft';
-import type { AmountName } from '../TotalsCard';
+import type { ChargeName } from '../TotalsCard';
 import type { EditDraft } from './useDraftEditor';
 
 const DISCOUNT_KINDS = [
@@ -17,17 +17,17 @@ const DISCOUNT_KINDS = [
   { value: true, label: 'Percent' },
 ];
 
-interface AmountSheetProps {
-  amountName: AmountName;
+interface ChargeSheetProps {
+  chargeName: ChargeName;
   ticket: Ticket;
   editDraft: EditDraft;
   onClose(): void;
 }
 
-export function AmountSheet({ amountName, ticket, editDraft, onClose }: AmountSheetProps) {
+export function ChargeSheet({ chargeName, ticket, editDraft, onClose }: ChargeSheetProps) {
   const saveAmounts = (changes: AmountChanges) =>
     editDraft((draft) => reviseAmounts(draft, changes));
-  switch (amountName) {
+  switch (chargeName) {
     case 'discount':
       return <DiscountSheet ticket={ticket} onSave={saveAmounts} onClose={onClose} />;
     case 'tax':

@@ -5,7 +5,7 @@ import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Row';
 import type { TicketDetails } from '../../../storage/ticketRepository';
 
-export function CustomerCard({ ticket, customer }: Pick<TicketDetails, 'ticket' | 'customer'>) {
+export function BuyerCard({ ticket, customer }: Pick<TicketDetails, 'ticket' | 'customer'>) {
   const navigation = useNavigation();
   const openCustomer = () =>
     navigation.navigate('CustomerDetail', { customerId: ticket.customerId });

@@ -16,7 +16,7 @@ import type { StockedProduct } from '../../../storage/productRepository';
 import { SwipeToRemove } from './SwipeToRemove';
 import type { EditDraft } from './useDraftEditor';
 
-interface LineRowProps {
+interface DraftLineRowProps {
   line: TicketLine;
   product: StockedProduct | undefined;
   isReadOnly: boolean;
@@ -24,13 +24,13 @@ interface LineRowProps {
   onOpen(line: TicketLine): void;
 }
 
-export const LineRow = memo(function LineRow({
+export const DraftLineRow = memo(function DraftLineRow({
   line,
   product,
   isReadOnly,
   editDraft,
   onOpen,
-}: LineRowProps) {
+}: DraftLineRowProps) {
   const isNarrow = useIsNarrow();
   const content = {
     title: line.name,
@@ -57,7 +57,7 @@ export const LineRow = memo(function LineRow({
   );
 });
 
-export function LineStepper({ line, editDraft }: Pick<LineRowProps, 'line' | 'editDraft'>) {
+export function LineStepper({ line, editDraft }: Pick<DraftLineRowProps, 'line' | 'editDraft'>) {
   return (
     <Stepper
       itemName={formatProductName(line)}

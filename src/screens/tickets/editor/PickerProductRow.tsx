@@ -12,10 +12,11 @@ import type { TicketLine } from '../../../domain/records';
 import { joinDetails } from '../../../domain/text';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import type { StockedProduct } from '../../../storage/productRepository';
-import { LineStepper, StockNote } from './LineRow';
+import { formatOnHand } from '../../inventory/inventory.model';
+import { LineStepper, StockNote } from './DraftLineRow';
 import type { EditDraft } from './useDraftEditor';
 
-interface ProductOptionProps {
+interface PickerProductRowProps {
   product: StockedProduct;
   /** The draft's line for this product. */
   line: TicketLine | undefined;
@@ -23,16 +24,16 @@ interface ProductOptionProps {
   editDraft: EditDraft;
 }
 
-export const ProductOption = memo(function ProductOption({
+export const PickerProductRow = memo(function PickerProductRow({
   product,
   line,
   onAdd,
   editDraft,
-}: ProductOptionProps) {
+}: PickerProductRowProps) {
   const isNarrow = useIsNarrow();
   const { onHand } = product;
   const priceText = formatMoney(line?.unitPriceCents ?? product.retailPriceCents);
-  const stockText = onHand > 0 ? `${onHand} on hand` : 'None on hand';
+  const stockText = formatOnHand(onHand);
   return (
     <Card>
       <Row
