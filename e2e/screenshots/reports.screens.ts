@@ -19,6 +19,8 @@ test('reports and export', async ({ installApp }) => {
   await phone.openTab('More');
   await phone.tapButton(/^Reports/);
   await captureScreen(phone, 'reports');
+  await phone.getText('How they paid').evaluate((title) => title.scrollIntoView());
+  await captureScreen(phone, 'reports-payments');
   await phone.getControl('button', /^Personal use/).scrollIntoViewIfNeeded();
   await captureScreen(phone, 'reports-end');
   await phone.tapButton(/^Demos/);

@@ -9,7 +9,7 @@ import { listStockUseTotals, STOCK_USE_REASONS } from '../../storage/stockUseRep
 import { type Report, STOCK_USE_LABELS } from '../reports/report.model';
 import { defineMoneyColumn } from './exportColumns';
 
-type SummaryRow = Pick<Report, 'totals' | 'paymentTotals' | 'stockUseTotals'> & { label: string };
+type PeriodTotals = Pick<Report, 'totals' | 'paymentTotals' | 'stockUseTotals'> & { label: string };
 
 const MONTH_COUNT = 12;
 const PAYMENT_HEADERS: Record<PaymentMethod, string> = {
@@ -19,7 +19,7 @@ const PAYMENT_HEADERS: Record<PaymentMethod, string> = {
   other: 'Paid another way',
 };
 
-const COLUMNS: CsvColumn<SummaryRow>[] = [
+const COLUMNS: CsvColumn<PeriodTotals>[] = [
   ['Month', ({ label }) => label],
   ['Tickets', ({ totals }) => totals.ticketCount],
   defineMoneyColumn('Subtotal', ({ totals }) => totals.subtotalCents),
@@ -31,36 +31,36 @@ const COLUMNS: CsvColumn<SummaryRow>[] = [
   defineMoneyColumn('Shipping charged', ({ totals }) => totals.shippingCents),
   defineMoneyColumn('Total charged', ({ totals }) => totals.totalCents),
   ...Object.entries(PAYMENT_HEADERS).map(([method, header]) =>
-    defineMoneyColumn<SummaryRow>(
+    defineMoneyColumn<PeriodTotals>(
       header,
       (row) => row.paymentTotals.find((total) => total.method === method)?.amountCents ?? 0,
     ),
   ),
   defineMoneyColumn('Still owed', ({ totals }) => totals.balanceDueCents),
   ...STOCK_USE_REASONS.map((reason) =>
-    defineMoneyColumn<SummaryRow>(
-      `${STOCK_USE_LABELS[reason]} at cost`,
+    defineMoneyColumn<PeriodTotals>(
+      `${STOCK_USE_LABELS[reason]} at current cost`,
       (row) => row.stockUseTotals.find((total) => total.reason === reason)?.costCents ?? 0,
     ),
   ),
 ];
 
 export async function buildYearSummaryCsv(reader: Reader, year: string): Promise<string> {
-  const rows: SummaryRow[] = [];
+  const rows: PeriodTotals[] = [];
   for (let month = 1; month <= MONTH_COUNT; month += 1) {
     const range = getPresetRange('This month', `${year}-${String(month).padStart(2, '0')}-01`);
-    rows.push(await loadSummaryRow(reader, formatLocalDate(range.startDate, 'MMMM'), range));
+    rows.push(await loadPeriodTotals(reader, formatLocalDate(range.startDate, 'MMMM'), range));
   }
   const yearRange = getPresetRange('This year', `${year}-01-01`);
-  rows.push(await loadSummaryRow(reader, `Total ${year}`, yearRange));
+  rows.push(await loadPeriodTotals(reader, `Total ${year}`, yearRange));
   return formatCsv(COLUMNS, rows);
 }
 
-async function loadSummaryRow(
+async function loadPeriodTotals(
   reader: Reader,
   label: string,
   range: DateRange,
-): Promise<SummaryRow> {
+): Promise<PeriodTotals> {
   return {
     label,
     totals: await getSalesTotals(reader, range),

@@ -1,5 +1,4 @@
 /** The full lists behind the report's sections. */
-import { useNavigation } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ComponentProps, ReactElement } from 'react';
 
@@ -13,13 +12,14 @@ import { Screen } from '../../components/Screen';
 import type { DateRange } from '../../domain/dateRange';
 import { formatReportRange } from '../../domain/reportPeriod';
 import { formatCount, joinDetails } from '../../domain/text';
+import { useGoBack } from '../../hooks/useGoBack';
 import { useLocalQuery, usePagedQuery } from '../../hooks/useLocalQuery';
 import { useToday } from '../../hooks/useToday';
 import type { StackScreenProps } from '../../navigation/routes';
 import { listBestSellers, listTopCustomers } from '../../storage/reportRepository';
 import { listUsedProducts } from '../../storage/stockUseRepository';
 import { STOCK_USE_LABELS } from './report.model';
-import { AmountRow, BestSellerRow, TopCustomerRow } from './ReportRows';
+import { BestSellerRow, FigureRow, TopCustomerRow } from './ReportRows';
 
 export function BestSellersScreen({ route }: StackScreenProps<'BestSellers'>) {
   const { range } = route.params;
@@ -51,12 +51,13 @@ export function StockUseScreen({ navigation, route }: StackScreenProps<'StockUse
   const { range, reason } = route.params;
   return (
     <ReportList
-      title={`${STOCK_USE_LABELS[reason]}, at cost`}
+      title={STOCK_USE_LABELS[reason]}
+      note="At today’s cost"
       range={range}
       source={{ query: useLocalQuery(listUsedProducts, { range, reason }) }}
       getKey={({ product }) => product.sku}
       renderRow={({ product, quantity, costCents }) => (
-        <AmountRow
+        <FigureRow
           leading={<ProductImage product={product} />}
           title={product.name}
           subtitle={joinDetails(product.shade, formatCount(quantity, 'item'))}
@@ -70,15 +71,24 @@ export function StockUseScreen({ navigation, route }: StackScreenProps<'StockUse
 
 interface ReportListProps<Item> {
   title: string;
+  /** Follows the dates in the subtitle. */
+  note?: string;
   range: DateRange;
   source: ComponentProps<typeof QueryList<Item>>['source'];
   getKey(item: Item): string;
   renderRow(item: Item): ReactElement;
 }
 
-function ReportList<Item>({ title, range, source, getKey, renderRow }: ReportListProps<Item>) {
-  const navigation = useNavigation();
-  const subtitle = formatReportRange(range, useToday(), 'MMMM');
+function ReportList<Item>({
+  title,
+  note,
+  range,
+  source,
+  getKey,
+  renderRow,
+}: ReportListProps<Item>) {
+  const goBack = useGoBack();
+  const subtitle = joinDetails(formatReportRange(range, useToday(), 'MMMM'), note);
   return (
     <Screen header={<StackHeader title={title} subtitle={subtitle} />}>
       <QueryList
@@ -89,9 +99,9 @@ function ReportList<Item>({ title, range, source, getKey, renderRow }: ReportLis
           <MessageView
             icon={ChartColumn}
             title="Nothing on these dates"
-            message="Choose another period in Reports."
+            message="Only completed tickets and stock adjustments count."
           >
-            <Button label="Go back" variant="tonal" onPress={navigation.goBack} />
+            <Button label="Choose another period" variant="tonal" onPress={goBack} />
           </MessageView>
         }
       />

@@ -7,16 +7,16 @@ import { formatMoney } from '../../domain/money';
 import { formatProductName } from '../../domain/productText';
 import { formatCount, formatInteger, joinDetails } from '../../domain/text';
 import type { BestSeller, TopCustomer } from '../../storage/reportRepository';
-import { useOpenTickets } from './useOpenTickets';
+import { useOpenReportTickets } from './useOpenReportTickets';
 
-export function AmountRow({ amountCents, ...rowProps }: RowProps & { amountCents: number }) {
+export function FigureRow({ amountCents, ...rowProps }: RowProps & { amountCents: number }) {
   return <Row {...rowProps} trailing={<Text variant="amount">{formatMoney(amountCents)}</Text>} />;
 }
 
 export function BestSellerRow({ entry, range }: { entry: BestSeller; range: DateRange }) {
-  const openTickets = useOpenTickets(range);
+  const openTickets = useOpenReportTickets(range);
   return (
-    <AmountRow
+    <FigureRow
       leading={<ProductImage product={entry.product} />}
       title={entry.name}
       subtitle={joinDetails(entry.shade, `${formatInteger(entry.quantity)} sold`)}
@@ -27,9 +27,9 @@ export function BestSellerRow({ entry, range }: { entry: BestSeller; range: Date
 }
 
 export function TopCustomerRow({ entry, range }: { entry: TopCustomer; range: DateRange }) {
-  const openTickets = useOpenTickets(range);
+  const openTickets = useOpenReportTickets(range);
   return (
-    <AmountRow
+    <FigureRow
       leading={<Avatar name={entry.name} />}
       title={entry.name}
       subtitle={formatCount(entry.ticketCount, 'ticket')}

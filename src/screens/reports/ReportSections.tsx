@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 
 import { RowGroup } from '../../components/Card';
+import { IconTile } from '../../components/Row';
 import { SectionTitle } from '../../components/SectionTitle';
 import { formatCount } from '../../domain/text';
+import { PaymentMethodTile } from '../tickets/PaymentMethodTile';
 import { CHECKOUT_METHOD_LABELS } from '../tickets/ticket.model';
 import { type Report, STOCK_USE_LABELS } from './report.model';
-import { AmountRow, BestSellerRow, TopCustomerRow } from './ReportRows';
-import { useOpenTickets } from './useOpenTickets';
+import { BestSellerRow, FigureRow, TopCustomerRow } from './ReportRows';
+import { useOpenReportTickets } from './useOpenReportTickets';
 
 type SectionProps = { report: Report };
 
@@ -37,15 +40,16 @@ export function RankingSections({ report: { range, bestSellers, topCustomers } }
 }
 
 export function PaymentSection({ report: { range, paymentTotals, totals } }: SectionProps) {
-  const openTickets = useOpenTickets(range);
+  const openTickets = useOpenReportTickets(range);
   if (paymentTotals.length === 0 && totals.balanceDueCents === 0) return null;
   return (
     <>
       <SectionTitle title="How they paid" />
       <RowGroup>
         {paymentTotals.map(({ method, ticketCount, amountCents }) => (
-          <AmountRow
+          <FigureRow
             key={method}
+            leading={<PaymentMethodTile method={method} />}
             title={CHECKOUT_METHOD_LABELS[method]}
             subtitle={formatCount(ticketCount, 'ticket')}
             amountCents={amountCents}
@@ -53,7 +57,8 @@ export function PaymentSection({ report: { range, paymentTotals, totals } }: Sec
           />
         ))}
         {totals.balanceDueCents > 0 && (
-          <AmountRow
+          <FigureRow
+            leading={<IconTile icon={HandCoins} tone="warning" />}
             title="Owed to you"
             subtitle="Not paid yet"
             amountCents={totals.balanceDueCents}
@@ -66,25 +71,25 @@ export function PaymentSection({ report: { range, paymentTotals, totals } }: Sec
 }
 
 export function CostSection({ report: { range, totals } }: SectionProps) {
-  const openTickets = useOpenTickets(range);
+  const openTickets = useOpenReportTickets(range);
   return (
     <>
       <SectionTitle title="Discounts and costs" />
       <RowGroup>
-        <AmountRow
+        <FigureRow
           title="Discounts"
           subtitle="Already taken off your sales"
           amountCents={totals.discountCents}
           onPress={() => openTickets('Discounts', { hasDiscount: true })}
         />
-        <AmountRow
+        <FigureRow
           title="Cost of products sold"
           subtitle="At your wholesale price"
           amountCents={totals.costCents}
           onPress={() => openTickets('Cost of products sold')}
         />
         {totals.shippingCents > 0 && (
-          <AmountRow
+          <FigureRow
             title="Shipping charged"
             subtitle="Not part of sales or profit"
             amountCents={totals.shippingCents}
@@ -101,10 +106,10 @@ export function StockUseSection({ report: { range, stockUseTotals } }: SectionPr
   if (stockUseTotals.length === 0) return null;
   return (
     <>
-      <SectionTitle title="Stock used, at cost" />
+      <SectionTitle title="Stock used, at today’s cost" />
       <RowGroup>
         {stockUseTotals.map(({ reason, quantity, costCents }) => (
-          <AmountRow
+          <FigureRow
             key={reason}
             title={STOCK_USE_LABELS[reason]}
             subtitle={formatCount(quantity, 'item')}

@@ -5,11 +5,13 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatMoney } from '../../domain/money';
 import type { ReportPeriod } from '../../domain/reportPeriod';
+import { formatCount } from '../../domain/text';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useToday } from '../../hooks/useToday';
 import { createStylesHook } from '../../theme/themeContext';
 import { getComparisonBadge, type Report } from './report.model';
 import { SalesChart } from './SalesChart';
-import { useOpenTickets } from './useOpenTickets';
+import { useOpenReportTickets } from './useOpenReportTickets';
 
 const TITLE = 'Sales before tax';
 
@@ -20,21 +22,34 @@ interface SalesCardProps {
 
 export function SalesCard({ report, onSelectPeriod }: SalesCardProps) {
   const styles = useStyles();
-  const openTickets = useOpenTickets(report.range);
-  const amountText = formatMoney(report.totals.salesCents);
-  const badge = getComparisonBadge(report.totals.salesCents, report.comparison, useToday());
+  const openTickets = useOpenReportTickets(report.range);
+  const isNarrow = useIsNarrow();
+  const { salesCents, ticketCount } = report.totals;
+  const amountText = formatMoney(salesCents);
+  const badge = getComparisonBadge(salesCents, report.comparison, useToday());
+  // A narrow screen has no room for the metric card with this count.
+  const ticketCountText = isNarrow && formatCount(ticketCount, 'ticket');
   return (
     <Card isPadded>
       <Touchable
-        aria-label={`${TITLE}: ${amountText}, ${badge.label}`}
+        aria-label={[`${TITLE}: ${amountText}`, badge?.label, ticketCountText]
+          .filter(Boolean)
+          .join(', ')}
         onPress={() => openTickets(TITLE)}
       >
-        <Text variant="caption" color="textMuted">
-          {TITLE}
-        </Text>
-        <Stack direction="row" gap="xs" align="center" style={styles.figure}>
+        <Stack direction="row" gap="xs" align="center" style={styles.line}>
+          <Text variant="caption" color="textMuted">
+            {TITLE}
+          </Text>
+          {badge && <Badge {...badge} />}
+        </Stack>
+        <Stack direction="row" gap="xs" align="baseline" style={styles.line}>
           <Text variant="title">{amountText}</Text>
-          <Badge {...badge} />
+          {ticketCountText && (
+            <Text variant="caption" color="textMuted">
+              {ticketCountText}
+            </Text>
+          )}
         </Stack>
       </Touchable>
       <SalesChart
@@ -48,5 +63,5 @@ export function SalesCard({ report, onSelectPeriod }: SalesCardProps) {
 }
 
 const useStyles = createStylesHook(() => ({
-  figure: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  line: { minHeight: 20, flexWrap: 'wrap', justifyContent: 'space-between' },
 }));

@@ -4,11 +4,12 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatMoney } from '../../domain/money';
 import { formatReportRange } from '../../domain/reportPeriod';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useToday } from '../../hooks/useToday';
 import { createStylesHook } from '../../theme/themeContext';
-import type { SalesBar } from './report.model';
+import { formatBarAmount, type SalesBar } from './report.model';
 
-const MAX_BAR_HEIGHT = 124;
+const MAX_BAR_HEIGHTS = { narrow: 84, regular: 112 };
 const MIN_BAR_HEIGHT = 4;
 
 interface SalesChartProps {
@@ -19,11 +20,13 @@ interface SalesChartProps {
 export function SalesChart({ bars, onPressBar }: SalesChartProps) {
   const styles = useStyles();
   const today = useToday();
+  const maxBarHeight = MAX_BAR_HEIGHTS[useIsNarrow() ? 'narrow' : 'regular'];
   const maxSalesCents = Math.max(1, ...bars.map((bar) => bar.salesCents));
   return (
     <View style={styles.chart}>
       {bars.map((bar) => {
-        const height = Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * bar.salesCents) / maxSalesCents);
+        const height = Math.max(MIN_BAR_HEIGHT, (maxBarHeight * bar.salesCents) / maxSalesCents);
+        const isSelected = bar.isCurrent && bar.period !== undefined;
         return (
           <Touchable
             key={bar.range.startDate}
@@ -31,12 +34,20 @@ export function SalesChart({ bars, onPressBar }: SalesChartProps) {
             onPress={() => onPressBar(bar)}
             style={styles.column}
           >
-            <View style={styles.track}>
-              <View style={[styles.bar, bar.isCurrent && styles.currentBar, { height }]} />
-            </View>
+            {bar.salesCents > 0 && (
+              <Text
+                variant="badge"
+                color={isSelected ? 'primary' : 'textMuted'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
+                {formatBarAmount(bar.salesCents)}
+              </Text>
+            )}
+            <View style={[styles.bar, bar.isCurrent && styles.currentBar, { height }]} />
             <Text
-              variant={bar.isCurrent && bar.period ? 'captionStrong' : 'caption'}
-              color={bar.isCurrent && bar.period ? 'text' : 'textMuted'}
+              variant={isSelected ? 'captionStrong' : 'caption'}
+              color={isSelected ? 'text' : 'textMuted'}
               numberOfLines={1}
               adjustsFontSizeToFit
             >
@@ -49,11 +60,16 @@ export function SalesChart({ bars, onPressBar }: SalesChartProps) {
   );
 }
 
-const useStyles = createStylesHook(({ colors, spacing }) => ({
+const useStyles = createStylesHook(({ colors, sizes, spacing }) => ({
   // The negative margin keeps six columns 44 dp wide on a 320 dp screen.
   chart: { flexDirection: 'row', marginHorizontal: -spacing.sm, marginTop: spacing.xs },
-  column: { flex: 1, alignItems: 'center', gap: spacing.sm },
-  track: { width: spacing.xxl, height: MAX_BAR_HEIGHT, justifyContent: 'flex-end' },
-  bar: { borderRadius: spacing.sm, backgroundColor: colors.primaryTint },
+  column: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+  },
+  bar: { width: spacing.xxl, borderRadius: spacing.sm, backgroundColor: colors.primaryTint },
   currentBar: { backgroundColor: colors.primary },
 }));

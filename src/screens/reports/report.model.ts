@@ -78,14 +78,31 @@ export async function loadReport(
   };
 }
 
-/** Returns a badge such as "+12% on Feb 1–9". */
+/** Whether neither the period nor any other bar of its chart has something to show. */
+export function isReportEmpty({ totals, bars, stockUseTotals }: Report): boolean {
+  return (
+    totals.ticketCount === 0 &&
+    stockUseTotals.length === 0 &&
+    bars.every(({ salesCents }) => salesCents === 0)
+  );
+}
+
+/** Rounds to a label that fits above a bar: "$929", "$1.2k" or "$19k". */
+export function formatBarAmount(cents: number): string {
+  const dollars = Math.round(cents / 100);
+  if (dollars < 1000) return `$${dollars}`;
+  const fractionDigitCount = dollars < 10_000 ? 1 : 0;
+  return `$${Number((dollars / 1000).toFixed(fractionDigitCount))}k`;
+}
+
+/** Returns a badge such as "+12% on Feb 1–9", or null when the earlier period has no sales. */
 export function getComparisonBadge(
   salesCents: number,
   comparison: Report['comparison'],
   today: string,
-): BadgeProps {
+): BadgeProps | null {
+  if (comparison.salesCents === 0) return null;
   const rangeText = formatReportRange(comparison.range, today);
-  if (comparison.salesCents === 0) return { label: `No sales for ${rangeText}`, tone: 'neutral' };
   const percent = Math.round(
     (100 * Math.abs(salesCents - comparison.salesCents)) / comparison.salesCents,
   );
