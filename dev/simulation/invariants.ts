@@ -58,18 +58,19 @@ function checkConfirmedWrites(model: Model, records: Records): void {
   }
 }
 
-function checkStock(model: Model, records: Records): void {
-  const shipments = selectRecords(records, 'shipment');
-  const aggregates = [...shipments, ...selectRecords(records, 'ticket')];
+export function calculateOnHand(records: Records, sku: string): number {
+  const aggregates = [...selectRecords(records, 'shipment'), ...selectRecords(records, 'ticket')];
   const movements = [
     ...selectRecords(records, 'movement'),
     ...aggregates.flatMap((aggregate) => aggregate.movements),
   ];
+  return sumDeltas(movements.filter((movement) => movement.sku === sku));
+}
+
+function checkStock(model: Model, records: Records): void {
+  const shipments = selectRecords(records, 'shipment');
   for (const sku of SKUS) {
-    assert.ok(
-      sumDeltas(movements.filter((movement) => movement.sku === sku)) >= 0,
-      `on hand of ${sku} is not negative`,
-    );
+    assert.ok(calculateOnHand(records, sku) >= 0, `on hand of ${sku} is not negative`);
   }
   for (const [id, requestedDelta] of model.adjustmentDeltas) {
     const delta = (records[`movement:${id}`] as Movement | undefined)?.delta ?? NaN;

@@ -5,6 +5,7 @@ import assert from 'node:assert/strict';
 import { RuleError } from '../../src/domain/ruleError';
 import { pendingChanges } from '../../src/storage/schema/sync';
 import { discardChanges } from '../../src/storage/serverRecords';
+import { getOnHand } from '../testing/factories';
 import { dumpRecords } from '../testing/inspection';
 import { createTestAccount } from '../testing/testAccount';
 import {
@@ -16,10 +17,10 @@ import {
 import { BOOK_ACTIONS } from './bookActions';
 import { COMPANY_ACTIONS } from './companyActions';
 import { createFaultActions } from './faultActions';
-import { checkInvariants } from './invariants';
+import { calculateOnHand, checkInvariants } from './invariants';
 import { Model } from './model';
 import { SALE_ACTIONS } from './saleActions';
-import type { Action } from './step';
+import { type Action, SKUS } from './step';
 
 const DEVICE_COUNT = 3;
 
@@ -111,6 +112,9 @@ async function runSchedule(steps: Step[]): Promise<void> {
   for (const [index, device] of devices.entries()) {
     await discardRejections(device, model.invalidChangeCounts[index]);
     assert.deepEqual(await dumpRecords(device), serverRecords);
+    for (const sku of SKUS) {
+      assert.equal(await getOnHand(device, sku), calculateOnHand(serverRecords, sku), 'on hand');
+    }
   }
   checkInvariants(model, serverRecords);
 }

@@ -3,7 +3,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 /** Only purchases this recent count, so the cost does not grow with her history. */
 export const REORDER_HISTORY_DAYS = 365;
 /** A suggestion lapses this many intervals after the last purchase. */
-const LAPSE_INTERVAL_COUNT = 2;
+export const LAPSE_INTERVAL_COUNT = 2;
 
 const MAX_CUSTOMER_COUNT = 3;
 /** Purchases closer together than this are one order in parts, not a habit. */

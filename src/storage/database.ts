@@ -1,3 +1,4 @@
+import { getTableName } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import type { CoreServices } from '../device/deviceServices';
@@ -7,6 +8,7 @@ import { TaskQueue } from '../domain/taskQueue';
 import { CLOCK_OFFSET_MS, getLocalValue } from './localValues';
 import { migrateDatabase } from './migrate';
 import { runTransaction } from './runTransaction';
+import { movements, movementSums } from './schema/inventory';
 
 // Drizzle quotes every table name, so these patterns find the tables of a statement.
 const READ_TABLE_PATTERN = /\b(?:from|join) "(\w+)"/gi;
@@ -17,6 +19,10 @@ export const CONNECTION_PRAGMAS = [
   // FULL makes a confirmed sale survive a power loss.
   'PRAGMA synchronous = FULL',
   'PRAGMA cache_size = -32000',
+  // A statement that writes many rows keeps an undo journal, which need not be a file.
+  'PRAGMA temp_store = MEMORY',
+  // Without it, a row that `insert or replace` removes does not fire the delete trigger.
+  'PRAGMA recursive_triggers = ON',
   // Each page of a first sync rewrites most index pages; fewer checkpoints copy them less often.
   'PRAGMA wal_autocheckpoint = 8000',
   'PRAGMA journal_size_limit = 4000000',
@@ -105,6 +111,8 @@ export class Database {
         return operation({ ...reader, now, createId: this.context.createId });
       });
       const tableNames = this.findTableNames(WRITTEN_TABLE_PATTERN);
+      // A trigger writes the sums, so no statement names their table.
+      if (tableNames.has(getTableName(movements))) tableNames.add(getTableName(movementSums));
       if (tableNames.size > 0) this.listeners.forEach((listener) => listener(tableNames));
       return result;
     });

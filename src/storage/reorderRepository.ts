@@ -3,6 +3,7 @@ import { and, eq, gte, lt, sql } from 'drizzle-orm';
 import { addLocalDays } from '../domain/dates';
 import { deriveId } from '../domain/identifiers';
 import {
+  LAPSE_INTERVAL_COUNT,
   pickReorderSuggestions,
   REORDER_HISTORY_DAYS,
   type ReorderSuggestion,
@@ -14,7 +15,7 @@ import { saveRecord } from './localWrites';
 import { customers } from './schema/customers';
 import { reorderDismissals } from './schema/planning';
 import { ticketLines, tickets } from './schema/tickets';
-import { matchAnyValue } from './sqlHelpers';
+import { matchAnyValue, selectScalar } from './sqlHelpers';
 
 export interface CustomerReorder extends ReorderSuggestion {
   customer: Contact;
@@ -30,20 +31,25 @@ export async function listReorderSuggestions(
     gte(tickets.saleDate, addLocalDays(today, -REORDER_HISTORY_DAYS)),
     lt(tickets.saleDate, today),
   );
-  const repeatCustomerIds = sql`select ${tickets.customerId} from ${tickets} where ${isRecentSale} group by 1 having count(*) > 1`;
+  const firstDay = sql`julianday(min(${tickets.saleDate}))`;
+  const lastDay = sql`julianday(max(${tickets.saleDate}))`;
+  // No interval exceeds the span of a group's dates, so every other group has lapsed.
+  const canBeDue = sql`count(*) > 1 and julianday(${today}) - ${lastDay} <= ${LAPSE_INTERVAL_COUNT} * (${lastDay} - ${firstDay})`;
+  const repeatCustomerIds = sql`select ${tickets.customerId} from ${tickets} where ${isRecentSale} group by 1 having ${canBeDue}`;
   const histories = await db
     .select({
       customerId: tickets.customerId,
       productName: ticketLines.name,
-      dates: sql`group_concat(distinct ${tickets.saleDate})`.mapWith((text: string) =>
-        text.split(','),
+      dates: sql`group_concat(${tickets.saleDate})`.mapWith((text: string) => [
+        ...new Set(text.split(',')),
+      ]),
+      dismissedOn: selectScalar<string | null>(
+        sql`select ${reorderDismissals.dismissedOn} from ${reorderDismissals} where ${reorderDismissals.customerId} = ${customers.id}`,
       ),
-      dismissedOn: reorderDismissals.dismissedOn,
     })
     .from(customers)
     .crossJoin(tickets)
     .innerJoin(ticketLines, eq(ticketLines.ticketId, tickets.id))
-    .leftJoin(reorderDismissals, eq(reorderDismissals.customerId, customers.id))
     .where(
       and(
         sql`${customers.id} in (${repeatCustomerIds})`,
@@ -53,7 +59,7 @@ export async function listReorderSuggestions(
     )
     // By name, so that another shade of the same product counts as a reorder.
     .groupBy(customers.id, ticketLines.name)
-    .having(sql`min(${tickets.saleDate}) < max(${tickets.saleDate})`)
+    .having(canBeDue)
     .orderBy(customers.id, ticketLines.name);
 
   const suggestions = pickReorderSuggestions(histories, today);

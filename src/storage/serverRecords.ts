@@ -3,10 +3,10 @@ import { and, eq, notExists, type SQL } from 'drizzle-orm';
 
 import type { components } from '../api/schema.generated';
 import type { EntityName, PulledRecords } from '../domain/records';
-import { enqueueChanges, isUnresolved } from './changeQueue';
+import { isUnresolved } from './changeQueue';
 import type { Transaction } from './database';
-import { ENTITY_NAMES, getEntity } from './entities';
-import { findRecords, getRecordKey, removeRecords, storeRecords } from './recordStore';
+import { ENTITY_NAMES } from './entities';
+import { getRecordKey, removeRecords, storeRecords } from './recordStore';
 import { pendingChanges, retainedRecords, tombstones } from './schema/sync';
 import { matchAnyValue, upsertRows } from './sqlHelpers';
 
@@ -29,7 +29,8 @@ export async function applyPulledRecords(
     .from(pendingChanges)
     .where(isUnresolved);
 
-  for (const name of ENTITY_NAMES) {
+  // With payments before their tickets, a paid ticket never gets a balance row to delete again.
+  for (const name of [...ENTITY_NAMES].reverse()) {
     const versions: ServerVersion[] = [
       ...(records[name] ?? []).map((record) => ({ entityId: getRecordKey(name, record), record })),
       ...pulledTombstones
@@ -81,26 +82,6 @@ export async function discardChanges(
     transaction,
     and(eq(retainedRecords.entity, entity), eq(retainedRecords.entityId, entityId)),
   );
-}
-
-/** Queues every record and tombstone with its original timestamp, for a restored server. */
-export async function enqueueAllRecords(transaction: Transaction): Promise<void> {
-  // The records include their unsent changes, which must not arrive ahead of what they depend on.
-  await transaction.db.delete(pendingChanges).where(isUnresolved);
-  const deletedRecords = await transaction.db.select().from(tombstones);
-  for (const name of ENTITY_NAMES) {
-    if (getEntity(name).isReadOnly) continue;
-    const upserts = (await findRecords(transaction, name)).map((record) => ({
-      key: getRecordKey(name, record),
-      previous: record,
-      record,
-      changedFields: Object.keys(record),
-    }));
-    const deletes = deletedRecords
-      .filter(({ entity }) => entity === name)
-      .map(({ entityId }) => ({ key: entityId, previous: null, record: null, changedFields: [] }));
-    await enqueueChanges(transaction, name, [...deletes, ...upserts]);
-  }
 }
 
 async function restoreRetainedRecords(transaction: Transaction, condition?: SQL): Promise<void> {

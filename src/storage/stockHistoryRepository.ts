@@ -1,8 +1,8 @@
-import { and, desc, eq, isNotNull, ne, or, sum } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, ne, or } from 'drizzle-orm';
 
 import type { Movement } from '../domain/records';
 import type { Reader } from './database';
-import { movements } from './schema/inventory';
+import { movements, movementSums } from './schema/inventory';
 import { tickets } from './schema/tickets';
 
 export interface HistoryEntry {
@@ -31,11 +31,7 @@ export async function listStockHistory(
     // At equal times, additions count as earlier than removals.
     .orderBy(desc(movements.occurredAt), movements.delta, movements.id)
     .limit(limit);
-  const total = await db
-    .select({ quantity: sum(movements.delta).mapWith(Number) })
-    .from(movements)
-    .where(eq(movements.sku, sku))
-    .get();
+  const total = await db.select().from(movementSums).where(eq(movementSums.sku, sku)).get();
 
   let balance = total?.quantity ?? 0;
   return rows.map((row) => {

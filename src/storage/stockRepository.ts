@@ -5,7 +5,7 @@ import type { InventoryItem, Movement } from '../domain/records';
 import type { Reader, Transaction } from './database';
 import { saveRecords } from './localWrites';
 import { getRecords } from './recordStore';
-import { movements } from './schema/inventory';
+import { movements, movementSums } from './schema/inventory';
 import { matchAnyValue, selectScalar } from './sqlHelpers';
 
 export type ItemSettings = Omit<InventoryItem, 'sku' | 'updatedAt'>;
@@ -17,25 +17,27 @@ const DEFAULT_ITEM_SETTINGS: ItemSettings = {
 };
 
 /**
- * The on-hand quantity of `sku` in the enclosing query. The sum is negative only between pulling
- * another device's sale and pushing this device's, which the server then reduces.
+ * The sum is negative only between pulling another device's sale and pushing this device's, which
+ * the server then reduces.
  */
+const onHandQuantity = sql<number>`max(0, ${movementSums.quantity})`;
+
+/** The on-hand quantity of `sku` in the enclosing query. */
 export function selectOnHand(sku: SQLWrapper): SQL<number> {
   return selectScalar<number>(
-    sql`select max(0, coalesce(sum(${movements.delta}), 0)) from ${movements} where ${movements.sku} = ${sku}`,
+    sql`coalesce((select ${onHandQuantity} from ${movementSums} where ${movementSums.sku} = ${sku}), 0)`,
   );
 }
 
-/** Returns the on-hand quantity by SKU. A SKU without movements has no entry. */
+/** Returns the on-hand quantity by SKU. A SKU that never had a movement has no entry. */
 export async function getOnHandQuantities(
   { db }: Reader,
   skus: readonly string[],
 ): Promise<Map<string, number>> {
   const rows = await db
-    .select({ sku: movements.sku, onHand: sql<number>`max(0, sum(${movements.delta}))` })
-    .from(movements)
-    .where(matchAnyValue(movements.sku, skus))
-    .groupBy(movements.sku);
+    .select({ sku: movementSums.sku, onHand: onHandQuantity })
+    .from(movementSums)
+    .where(matchAnyValue(movementSums.sku, skus));
   return new Map(rows.map(({ sku, onHand }) => [sku, onHand]));
 }
 

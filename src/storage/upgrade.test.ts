@@ -39,6 +39,21 @@ it.each(SCHEMA_VERSIONS)('keeps every row of a version %d database', async (vers
   expect(await runQueries(connection, queries)).toEqual(expectedRows);
 });
 
+it('derives the movement sums of a version 1 database', async () => {
+  const connection = await openEmptyFile();
+  await migrateDatabase(connection, MIGRATIONS.slice(0, 1));
+  await connection.executeQuery(
+    `insert into movements (id, sku, delta, reason, occurred_at, updated_at)
+     values ('1', 'A', 5, 'manual', '', ''), ('2', 'A', -2, 'sale', '', ''), ('3', 'B', 1, 'manual', '', '')`,
+    [],
+  );
+  await migrateDatabase(connection);
+  expect(await connection.executeQuery('select * from movement_sums order by sku', [])).toEqual([
+    ['A', 3],
+    ['B', 1],
+  ]);
+});
+
 it('keeps every row and the version when a migration fails midway', async () => {
   const connection = await openEmptyFile();
   await migrateDatabase(connection);

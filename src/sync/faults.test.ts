@@ -6,7 +6,7 @@ import { dumpRecords, listRecords } from '../../dev/testing/inspection';
 import { type PrivateStack, startPrivateStack } from '../../dev/testing/privateStack';
 import { waitUntil } from '../../dev/testing/processes';
 import { createSyncedDevice, syncDevices, type TestDevice } from '../../dev/testing/testDevice';
-import { deleteCustomer, updateCustomer } from '../storage/customerRepository';
+import { deleteCustomer, getCustomer, updateCustomer } from '../storage/customerRepository';
 import { adjustStock } from '../storage/stockRepository';
 
 let stack: PrivateStack;
@@ -31,6 +31,15 @@ async function expectOneSaleOnServer(): Promise<void> {
   expect([(await listRecords(newPhone, 'ticket')).length, await getOnHand(newPhone)]).toEqual([
     1, 3,
   ]);
+}
+
+function createBackup(): Buffer {
+  return execFileSync(...stack.getClientCommand('pg_dump', '--format=custom'));
+}
+
+function restoreBackup(backup: Buffer): void {
+  execFileSync(...stack.getClientCommand('pg_restore', '--clean'), { input: backup });
+  stack.runPythonModule('dewbook.cli', 'sync-epoch', 'replace');
 }
 
 /** Starts a sync and holds its push between writing the records and committing. */
@@ -92,7 +101,7 @@ it('uploads what the server lost when it was restored from an older backup', asy
   const renamedId = await addCustomer(phone, { firstName: 'Renamed later' });
   const deletedId = await addCustomer(phone, { firstName: 'Deleted later' });
   await phone.sync();
-  const backup = execFileSync(...stack.getClientCommand('pg_dump', '--format=custom'));
+  const backup = createBackup();
 
   await phone.write(updateCustomer, { customerId: renamedId, changes: { firstName: 'Mia' } });
   await phone.write(deleteCustomer, deletedId);
@@ -103,8 +112,7 @@ it('uploads what the server lost when it was restored from an older backup', asy
   await syncDevices(tablet, phone);
   const recordKeys = Object.keys(await dumpRecords(phone));
 
-  execFileSync(...stack.getClientCommand('pg_restore', '--clean'), { input: backup });
-  stack.runPythonModule('dewbook.cli', 'sync-epoch', 'replace');
+  restoreBackup(backup);
   await syncDevices(phone, tablet);
 
   const newPhone = await createSyncedDevice(phone.testAccount);
@@ -119,13 +127,29 @@ it('uploads what the server lost when it was restored from an older backup', asy
 
 it('applies an unsent sale after the stock that a restore lost', async () => {
   await phone.sync();
-  const backup = execFileSync(...stack.getClientCommand('pg_dump', '--format=custom'));
+  const backup = createBackup();
   await addStock(phone, 10);
   await phone.sync();
   await addSale(phone, { quantities: { [BALM_SKU]: 7 } });
 
-  execFileSync(...stack.getClientCommand('pg_restore', '--clean'), { input: backup });
-  stack.runPythonModule('dewbook.cli', 'sync-epoch', 'replace');
+  restoreBackup(backup);
   await phone.sync();
   expect(await getOnHand(phone)).toBe(6);
+});
+
+it("keeps another device's edit of a different field after a restore", async () => {
+  const customerId = await addCustomer(phone);
+  await phone.sync();
+  const tablet = await createSyncedDevice(phone.testAccount);
+  const backup = createBackup();
+  await phone.write(updateCustomer, { customerId, changes: { firstName: 'Mia' } });
+  await phone.sync();
+  await tablet.write(updateCustomer, { customerId, changes: { skinType: 'Dry' } });
+
+  restoreBackup(backup);
+  await syncDevices(phone, tablet);
+  expect(await phone.read(getCustomer, customerId)).toMatchObject({
+    firstName: 'Mia',
+    skinType: 'Dry',
+  });
 });

@@ -11,11 +11,8 @@ import {
 import type { Database, Transaction } from '../storage/database';
 import { INVOICE_TERMS } from '../storage/invoiceRepository';
 import { setLocalValue } from '../storage/localValues';
-import {
-  applyPulledRecords,
-  applyRetainedRecords,
-  enqueueAllRecords,
-} from '../storage/serverRecords';
+import { enqueueAllRecords } from '../storage/reupload';
+import { applyPulledRecords, applyRetainedRecords } from '../storage/serverRecords';
 import { RequestSize } from './requestSize';
 import { getCursor, LAST_SYNC_AT, setClockOffset, setCursor } from './syncState';
 

@@ -50,6 +50,15 @@ export const movements = sqliteTable(
   ],
 );
 
+/**
+ * The sum of each SKU's movements. It is not synced: insert and delete triggers on `movements`
+ * maintain it, and a migration that rebuilds that table must create them again.
+ */
+export const movementSums = sqliteTable('movement_sums', {
+  sku: text().primaryKey(),
+  quantity: integer().notNull(),
+});
+
 export const shipments = sqliteTable('shipments', {
   number: text().primaryKey(),
   lines: defineJsonColumn<Shipment['lines']>().notNull(),

@@ -38,7 +38,7 @@ export const tickets = sqliteTable(
   },
   (table) => [
     index('tickets_by_date').on(table.saleDate, table.createdAt, table.searchKey),
-    index('tickets_by_status').on(table.status, table.saleDate, table.createdAt),
+    index('tickets_by_status').on(table.status, table.saleDate, table.createdAt, table.customerId),
     index('tickets_by_customer').on(table.customerId, table.status, table.saleDate),
     index('tickets_by_number').on(table.number),
     index('rejected_deliveries')
