@@ -24,7 +24,7 @@ const MOVEMENT_CHILDREN: ChildCollection = {
 };
 
 /** In the order of an upload after a restore: a sale follows the stock that it took. */
-export const ENTITIES: { [Name in EntityName]: Entity<Name> } = {
+const ENTITIES: { [Name in EntityName]: Entity<Name> } = {
   product: defineEntity({
     name: 'product',
     table: products,

@@ -8,8 +8,10 @@ import {
 } from '../../dev/testing/factories';
 import { dumpRecords, listRecords } from '../../dev/testing/inspection';
 import { createDevicePair, syncDevices, type TestDevice } from '../../dev/testing/testDevice';
+import { reviseAmounts } from '../domain/ticketDraft';
 import { countChanges } from '../storage/changeQueue';
 import { deleteCustomer, getCustomer, updateCustomer } from '../storage/customerRepository';
+import { editDraft } from '../storage/draftRepository';
 import { deleteRecords } from '../storage/localWrites';
 import { completeTicket, voidTicket } from '../storage/saleRepository';
 import { adjustStock } from '../storage/stockRepository';
@@ -96,6 +98,25 @@ describe('tickets', () => {
     await tablet.write(completeTicket, { ticketId, method: 'card' });
     await syncAndCompare();
     expect(await tablet.read(countChanges)).toEqual({ unsentCount: 0, problemCount: 1 });
+  });
+
+  it('replaces a draft edit that loses to a version pulled while the edit was unsent', async () => {
+    const { id: ticketId, customerId } = await addDraft(phone);
+    await syncDevices(phone, tablet);
+    await tablet.write(completeTicket, { ticketId, method: 'cash' });
+    await tablet.sync();
+    phone.network.interceptOnce('/sync/pull', async (_, forwardRequest) => {
+      await phone.write(editDraft, {
+        target: { ticketId, customerId },
+        applyEdit: (draft) => reviseAmounts(draft, { shippingCents: 500 }),
+      });
+      return forwardRequest();
+    });
+    await phone.sync();
+    await syncAndCompare();
+    expect(await listRecords(phone, 'ticket')).toMatchObject([
+      { status: 'completed', shippingCents: 0 },
+    ]);
   });
 
   it('keeps a sale whose draft another device deleted', async () => {

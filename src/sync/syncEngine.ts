@@ -9,6 +9,7 @@ import {
   recordPushResults,
 } from '../storage/changeQueue';
 import type { Database, Transaction } from '../storage/database';
+import { scheduleDeliveryFollowUps } from '../storage/deliveryFollowUpRepository';
 import { INVOICE_TERMS } from '../storage/invoiceRepository';
 import { setLocalValue } from '../storage/localValues';
 import { enqueueAllRecords } from '../storage/reupload';
@@ -121,6 +122,7 @@ export async function applyPage(
   await setCursor(transaction, page.cursor);
   if (page.hasMore) return;
   await applyRetainedRecords(transaction);
+  await scheduleDeliveryFollowUps(transaction);
   await setClockOffset(transaction, page.serverTime, receivedAt);
   await setLocalValue(transaction, LAST_SYNC_AT, receivedAt.toISOString());
 }
