@@ -1,4 +1,10 @@
-import { test as baseTest, expect, type Locator, type Page } from '@playwright/test';
+import {
+  test as baseTest,
+  expect,
+  type ConsoleMessage,
+  type Locator,
+  type Page,
+} from '@playwright/test';
 import path from 'node:path';
 
 import { REPOSITORY_DIRECTORY } from '../../dev/scripts/paths';
@@ -7,8 +13,10 @@ import type { TestAccount } from '../../dev/testing/testAccount';
 const APP_URL = 'http://localhost:8081';
 const EXPORT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'dev/dist');
 
-// Tests fail requests on purpose, and Paper asks for a native driver that only phones have.
-const EXPECTED_MESSAGE = /^(Failed to load resource|Animated: `useNativeDriver`)/;
+// Chromium logs each request that a test fails on purpose.
+const FAILED_REQUEST_MESSAGE = /^Failed to load resource/;
+// react-native-confetti-cannon always requests the native driver, which a browser does not have.
+const NATIVE_DRIVER_MESSAGE = /^Animated: `useNativeDriver`/;
 
 type Name = string | RegExp;
 
@@ -81,6 +89,13 @@ export class Phone {
   }
 }
 
+async function isConsoleProblem(page: Page, message: ConsoleMessage): Promise<boolean> {
+  if (message.type() !== 'warning' && message.type() !== 'error') return false;
+  if (NATIVE_DRIVER_MESSAGE.test(message.text()))
+    return (await page.getByTestId('confetti').count()) === 0;
+  return !FAILED_REQUEST_MESSAGE.test(message.text());
+}
+
 interface Fixtures {
   /** Installs the app on a new phone, and leaves it at the sign-in screen. */
   installApp(account: TestAccount): Promise<Phone>;
@@ -94,9 +109,8 @@ export const test = baseTest.extend<Fixtures>({
       const page = await (await browser.newContext()).newPage();
       pages.push(page);
       page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
-      page.on('console', (message) => {
-        const isProblem = message.type() === 'warning' || message.type() === 'error';
-        if (isProblem && !EXPECTED_MESSAGE.test(message.text())) problems.push(message.text());
+      page.on('console', async (message) => {
+        if (await isConsoleProblem(page, message)) problems.push(message.text());
       });
       const phone = new Phone(page, account);
       await phone.install();

@@ -1,9 +1,9 @@
 import type { StyleProp, ViewStyle } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import type { ColorName } from '../theme/colors';
 import { createStylesHook, useCurrentTheme } from '../theme/themeContext';
 import { Icon, type IconGlyph } from './Icon';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -54,7 +54,7 @@ export function Button({
         style,
       ]}
     >
-      {isLoading && <ActivityIndicator aria-hidden size={18} color={colors[content]} />}
+      {isLoading && <Spinner color={content} />}
       {!isLoading && icon && <Icon glyph={icon} color={content} />}
       <Text
         variant={isCompact ? 'label' : 'button'}

@@ -1,10 +1,11 @@
 import { Checkbox } from 'expo-checkbox';
 import { View } from 'react-native';
 
-import { LIGHT_COLORS } from '../theme/colors';
 import { SPACING } from '../theme/theme';
 import { createStylesHook, useCurrentTheme } from '../theme/themeContext';
 import { Row, type RowProps } from './Row';
+
+const BOX_RADIUS = 6;
 
 interface CheckboxRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'leading'> {
   value: boolean;
@@ -15,8 +16,6 @@ interface CheckboxRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'leadin
 export function CheckboxRow({ value, onChange, ...rowProps }: CheckboxRowProps) {
   const styles = useStyles();
   const { colors } = useCurrentTheme();
-  // The check mark is always white, which the dark scheme's primary color does not contrast with.
-  const color = value ? LIGHT_COLORS.primary : colors.outline;
   return (
     <Row
       {...rowProps}
@@ -27,18 +26,29 @@ export function CheckboxRow({ value, onChange, ...rowProps }: CheckboxRowProps) 
         <View aria-hidden style={styles.target}>
           <Checkbox
             value={value}
-            color={color}
+            color={colors.checkboxFill}
             hitSlop={SPACING.md}
             onValueChange={onChange}
             style={styles.checkbox}
           />
+          {!value && <View style={styles.uncheckedBox} />}
         </View>
       }
     />
   );
 }
 
-const useStyles = createStylesHook(({ spacing }) => ({
+const useStyles = createStylesHook(({ colors, spacing }) => ({
   target: { padding: spacing.md, marginRight: -spacing.md },
-  checkbox: { width: spacing.xl, height: spacing.xl, borderRadius: spacing.sm - 2 },
+  checkbox: { width: spacing.xl, height: spacing.xl, borderRadius: BOX_RADIUS, overflow: 'hidden' },
+  // expo-checkbox has no property for the colors of an unchecked box, so this covers it.
+  uncheckedBox: {
+    position: 'absolute',
+    inset: spacing.md - 1,
+    backgroundColor: colors.surface,
+    borderColor: colors.outline,
+    borderRadius: BOX_RADIUS + 1,
+    borderWidth: 2,
+    pointerEvents: 'none',
+  },
 }));

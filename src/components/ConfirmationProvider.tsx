@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, useCallback, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, ScrollView } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { useRequiredContext } from '../hooks/appContext';
@@ -46,24 +46,26 @@ export function ConfirmationProvider({ children }: { children: ReactNode }) {
       {request && (
         <Portal>
           <Dialog visible onDismiss={() => answerRequest(false)} style={styles.dialog}>
-            <Stack role="alertdialog" aria-label={request.title} gap="sm" style={styles.content}>
-              <Text role="heading" variant="heading">
-                {request.title}
-              </Text>
-              <Text color="textMuted" style={styles.message}>
-                {request.message}
-              </Text>
-              <Button
-                label={request.confirmLabel}
-                variant={request.isDestructive ? 'danger' : 'primary'}
-                onPress={() => answerRequest(true)}
-              />
-              <Button
-                label={request.cancelLabel ?? 'Cancel'}
-                variant="text"
-                onPress={() => answerRequest(false)}
-              />
-            </Stack>
+            <ScrollView bounces={false}>
+              <Stack role="alertdialog" aria-label={request.title} gap="sm" style={styles.content}>
+                <Text role="heading" variant="heading">
+                  {request.title}
+                </Text>
+                <Text color="textMuted" style={styles.message}>
+                  {request.message}
+                </Text>
+                <Button
+                  label={request.confirmLabel}
+                  variant={request.isDestructive ? 'danger' : 'primary'}
+                  onPress={() => answerRequest(true)}
+                />
+                <Button
+                  label={request.cancelLabel ?? 'Cancel'}
+                  variant="text"
+                  onPress={() => answerRequest(false)}
+                />
+              </Stack>
+            </ScrollView>
           </Dialog>
         </Portal>
       )}
@@ -73,6 +75,7 @@ export function ConfirmationProvider({ children }: { children: ReactNode }) {
 
 const useStyles = createStylesHook(({ colors, radii, spacing }) => ({
   dialog: {
+    maxHeight: '90%',
     backgroundColor: colors.surface,
     borderColor: colors.border,
     borderRadius: radii.sheet,

@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { RefreshControl, View } from 'react-native';
@@ -25,7 +26,7 @@ interface QueryListProps<Item> {
   onClearFilters?(): void;
   listHeader?: ReactElement;
   hasFloatingButton?: boolean;
-  /** The list scrolls to this item whenever the key changes, and leaves the keyboard open. */
+  /** The list scrolls to this item when the key or its own height changes, and leaves the keyboard open. */
   visibleKey?: string;
 }
 
@@ -47,17 +48,18 @@ export function QueryList<Item>({
   const [syncNow, isRefreshing] = useExclusiveAction(() => sync.syncNow());
   const paddingBottom = useScrollClearance(hasFloatingButton);
   const listRef = useRef<FlashListRef<ListEntry<Item>>>(null);
+  useScrollToTop(listRef);
   const { query, parametersKey, loadNextPage } = source;
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [parametersKey]);
   const entries = buildListEntries(query.data ?? [], getKey, getSectionTitle);
-  const scrollToKey = useEffectEvent((itemKey: string) => {
-    const index = entries.findIndex(({ key }) => key === itemKey);
-    if (index >= 0)
-      void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
-  });
-  useEffect(() => {
-    if (visibleKey !== undefined) scrollToKey(visibleKey);
-  }, [visibleKey]);
+
+  function centerVisibleItem(): void {
+    if (visibleKey === undefined) return;
+    const index = entries.findIndex(({ key }) => key === visibleKey);
+    if (listRef.current && index >= 0) centerItem(listRef.current, index);
+  }
+  const handleVisibleKeyChange = useEffectEvent(centerVisibleItem);
+  useEffect(() => handleVisibleKeyChange(), [visibleKey]);
 
   const state = getListState({
     itemCount: query.data?.length,
@@ -93,6 +95,7 @@ export function QueryList<Item>({
       ListHeaderComponentStyle={listHeader && styles.item}
       // A new first row must come into view instead of staying above the scroll position.
       maintainVisibleContentPosition={{ disabled: true }}
+      onLayout={centerVisibleItem}
       onEndReached={loadNextPage}
       onEndReachedThreshold={2}
       keyboardDismissMode={visibleKey === undefined ? 'on-drag' : 'none'}
@@ -109,6 +112,15 @@ export function QueryList<Item>({
       }
     />
   );
+}
+
+/** FlashList's `scrollToIndex` renders five times per call, which is too slow between keystrokes. */
+function centerItem<Entry>(list: FlashListRef<Entry>, index: number): void {
+  const layout = list.getLayout(index);
+  if (!layout) return;
+  const itemCenter = list.getFirstItemOffset() + layout.y + layout.height / 2;
+  const offset = Math.max(0, itemCenter - list.getWindowSize().height / 2);
+  list.scrollToOffset({ offset, animated: true });
 }
 
 const useStyles = createStylesHook(({ spacing }) => ({

@@ -1,4 +1,5 @@
-import { type ReactNode, useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { type ComponentRef, type ReactNode, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import {
   KeyboardAvoidingView,
@@ -23,9 +24,16 @@ interface ScreenProps {
 /** A screen whose child, a list or `ScrollContent`, shrinks when the keyboard opens. */
 export function Screen({ header, footer, children }: ScreenProps) {
   const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
   return (
     <ScreenFrame header={header}>
-      <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.body}>
+      <KeyboardAvoidingView
+        automaticOffset
+        behavior="padding"
+        // The keyboard covers the home bar, so the footer's padding for it can go behind the keyboard.
+        keyboardVerticalOffset={footer ? -bottom : 0}
+        style={styles.body}
+      >
         <Body hasFooter={Boolean(footer)}>{children}</Body>
         {footer && <Footer>{footer}</Footer>}
       </KeyboardAvoidingView>
@@ -75,8 +83,11 @@ export function ScrollContent({
 }) {
   const styles = useStyles();
   const paddingBottom = useScrollClearance(hasFloatingButton);
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  useScrollToTop(scrollRef);
   return (
     <ScrollView
+      ref={scrollRef}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom }]}
     >

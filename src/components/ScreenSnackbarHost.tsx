@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../theme/theme';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
-import { SnackbarHost } from './SnackbarProvider';
+import { SnackbarHost } from './SnackbarHost';
 
 interface ScreenSnackbarHostProps {
   hasFooter: boolean;

@@ -2,15 +2,17 @@ import debounce from 'lodash.debounce';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useMemo, useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 
-import { createStylesHook, useCurrentTheme } from '../theme/themeContext';
+import { createStylesHook } from '../theme/themeContext';
+import { BaseInput } from './form/BaseInput';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const DEBOUNCE_MS = 120;
+const MAX_SEARCH_LENGTH = 100;
 
 interface SearchFieldProps {
   placeholder: string;
@@ -31,7 +33,6 @@ export function SearchField({
   autoCapitalize = 'none',
 }: SearchFieldProps) {
   const styles = useStyles();
-  const { colors, isDark } = useCurrentTheme();
   const [typedText, setTypedText] = useState(searchText);
   const [previousSearchText, setPreviousSearchText] = useState(searchText);
   if (searchText !== previousSearchText) {
@@ -50,21 +51,17 @@ export function SearchField({
   return (
     <View style={styles.field}>
       <Icon glyph={Search} color="textMuted" size={18} />
-      <TextInput
+      <BaseInput
         role="searchbox"
         aria-label={placeholder}
         placeholder={placeholder}
-        placeholderTextColor={colors.textMuted}
-        selectionColor={colors.primary}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
         value={typedText}
         onChangeText={changeText}
         autoFocus={autoFocus}
         autoCapitalize={autoCapitalize}
         autoCorrect={false}
         enterKeyHint="search"
-        maxLength={100}
-        style={styles.input}
+        maxLength={MAX_SEARCH_LENGTH}
       />
       {typedText !== '' && (
         <IconButton icon={X} label="Clear search" variant="plain" onPress={() => changeText('')} />
@@ -83,7 +80,7 @@ export function SearchButton({ label, onPress }: { label: string; onPress(): voi
   );
 }
 
-const useStyles = createStylesHook(({ colors, radii, sizes, spacing, typography }) => ({
+const useStyles = createStylesHook(({ colors, radii, sizes, spacing }) => ({
   field: {
     flexGrow: 1,
     flexShrink: 1,
@@ -96,16 +93,5 @@ const useStyles = createStylesHook(({ colors, radii, sizes, spacing, typography 
     borderColor: colors.border,
     borderRadius: radii.input,
     borderWidth: 1,
-  },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: sizes.touchTarget,
-    padding: 0,
-    color: colors.text,
-    fontFamily: typography.body.fontFamily,
-    fontSize: typography.body.fontSize,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
 }));

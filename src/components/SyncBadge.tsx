@@ -1,25 +1,20 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 
 import { useSyncStatus } from '../hooks/appContext';
-import type { SyncStatus } from '../sync/syncScheduler';
 import { Badge, type BadgeProps } from './Badge';
+import { getSyncState, type SyncState } from './syncState.model';
 
-const BADGES = {
+export const SYNC_BADGES = {
   synced: { label: 'Synced', tone: 'success', icon: CloudCheck },
-  syncing: { label: 'Syncing', tone: 'info', icon: RefreshCw },
+  sending: { label: 'Syncing', tone: 'info', icon: CloudUpload },
   offline: { label: 'Offline', tone: 'neutral', icon: CloudOff },
   failed: { label: 'Not synced', tone: 'warning', icon: CloudAlert },
   problem: { label: 'Needs a look', tone: 'error', icon: CloudAlert },
-} satisfies Record<string, BadgeProps>;
-
-function selectBadge({ outcome, problemCount, unsentCount }: SyncStatus): BadgeProps {
-  if (problemCount > 0) return BADGES.problem;
-  return outcome === 'synced' && unsentCount > 0 ? BADGES.syncing : BADGES[outcome];
-}
+} satisfies Record<SyncState, BadgeProps>;
 
 export function SyncBadge() {
-  return <Badge {...useSyncStatus(selectBadge)} />;
+  return <Badge {...SYNC_BADGES[useSyncStatus(getSyncState)]} />;
 }

@@ -2,7 +2,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import type { ColorName } from '../theme/colors';
 import { useCurrentTheme } from '../theme/themeContext';
-import type { TextVariant } from '../theme/typography';
+import { MAX_FONT_SCALES, type TextVariant } from '../theme/typography';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -15,7 +15,7 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
   const isTitle = variant === 'display' || variant === 'title';
   return (
     <NativeText
-      maxFontSizeMultiplier={isTitle ? 1.3 : 2}
+      maxFontSizeMultiplier={isTitle ? MAX_FONT_SCALES.constrained : MAX_FONT_SCALES.regular}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />

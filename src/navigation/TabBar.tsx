@@ -10,6 +10,7 @@ import { Icon, type IconGlyph } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { createStylesHook } from '../theme/themeContext';
+import { MAX_FONT_SCALES } from '../theme/typography';
 import type { TabRoutes } from './routes';
 
 const TAB_ICONS: Record<keyof TabRoutes, IconGlyph> = {
@@ -47,7 +48,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               color={color}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={MAX_FONT_SCALES.constrained}
             >
               {name}
             </Text>

@@ -23,6 +23,10 @@ export const LIGHT_COLORS = {
   errorTint: '#FCE4E2',
   neutral: '#4A4550',
   neutralTint: '#ECE9ED',
+  /** Contrasts with the surface and with expo-checkbox's check mark, which is always white. */
+  checkboxFill: '#9B1B53',
+  /** Behind selected text on Android. */
+  textSelection: '#F7C3D7',
   meterNormal: '#3FA37C',
   meterLow: '#E09A2D',
   /** Text on `PASTEL_COLORS`. */
@@ -56,6 +60,8 @@ export const DARK_COLORS: Record<ColorName, string> = {
   errorTint: '#45191B',
   neutral: '#CFC7D2',
   neutralTint: '#352E38',
+  checkboxFill: '#C9407D',
+  textSelection: '#7A2A4E',
   scrim: 'rgba(0, 0, 0, 0.6)',
 };
 

@@ -19,6 +19,9 @@ export const FONT_FAMILIES = {
   bold: 'Inter_700Bold',
 } satisfies Record<string, keyof typeof FONT_SOURCES>;
 
+/** The upper limits of the system's text size. Titles start large, and tab labels have no room. */
+export const MAX_FONT_SCALES = { regular: 2, constrained: 1.3 };
+
 const { serif, regular, semibold, bold } = FONT_FAMILIES;
 
 export const TYPOGRAPHY = {

@@ -1,13 +1,13 @@
-import { type ComponentRef, type ReactNode, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
-import { createStylesHook, useCurrentTheme } from '../../theme/themeContext';
+import { createStylesHook } from '../../theme/themeContext';
 import { Icon, type IconGlyph } from '../Icon';
 import { Text } from '../Text';
+import { BaseInput, type BaseInputProps } from './BaseInput';
 import { Field, FIELD_PADDING, type FieldProps, useFieldStyles } from './Field';
 
-export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
-  ref?: Ref<ComponentRef<typeof TextInput>>;
+export interface TextFieldProps extends FieldProps, Omit<BaseInputProps, 'style'> {
   icon?: IconGlyph;
   prefix?: string;
   suffix?: string;
@@ -31,7 +31,6 @@ export function TextField({
 }: TextFieldProps) {
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
-  const { colors, isDark } = useCurrentTheme();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Field label={label} isLabelHidden={isLabelHidden} error={error} hint={hint} flex={flex}>
@@ -45,11 +44,8 @@ export function TextField({
       >
         {icon && <Icon glyph={icon} size={18} />}
         {prefix ? <Text color="textMuted">{prefix}</Text> : null}
-        <TextInput
+        <BaseInput
           aria-label={label}
-          placeholderTextColor={colors.textMuted}
-          selectionColor={colors.primary}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -72,20 +68,9 @@ export function TextField({
   );
 }
 
-const useStyles = createStylesHook(({ colors, sizes, spacing, typography }) => ({
+const useStyles = createStylesHook(({ sizes, spacing }) => ({
   boxWithControl: { paddingRight: 2 },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: sizes.input - 2,
-    padding: 0,
-    color: colors.text,
-    // No lineHeight: it misplaces the text of a single-line input on iOS.
-    fontFamily: typography.body.fontFamily,
-    fontSize: typography.body.fontSize,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
+  input: { minHeight: sizes.input - 2 },
   // The input covers the box's padding, so that a tap there focuses it.
   leadingInput: { marginLeft: -FIELD_PADDING, paddingLeft: FIELD_PADDING },
   multilineInput: {

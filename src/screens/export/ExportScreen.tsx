@@ -1,6 +1,5 @@
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { RowGroup } from '../../components/Card';
 import { StackHeader } from '../../components/Headers';
@@ -10,6 +9,7 @@ import { IconTile, Row } from '../../components/Row';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useSnackbar } from '../../components/SnackbarProvider';
+import { Spinner } from '../../components/Spinner';
 import { useAccount, useServices } from '../../hooks/appContext';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
@@ -50,13 +50,7 @@ export function ExportScreen() {
       leading={<IconTile icon={file.icon} />}
       title={file.title}
       subtitle={file.title === activeTitle ? 'Preparing the file…' : file.description}
-      trailing={
-        file.title === activeTitle ? (
-          <ActivityIndicator aria-hidden size={20} />
-        ) : (
-          <Icon glyph={Share} color="textMuted" />
-        )
-      }
+      trailing={file.title === activeTitle ? <Spinner /> : <Icon glyph={Share} color="textMuted" />}
       onPress={() => shareExport(file)}
     />
   );

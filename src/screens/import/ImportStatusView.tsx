@@ -3,11 +3,11 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { Button } from '../../components/Button';
 import { MessageView } from '../../components/MessageView';
 import { Meter } from '../../components/Meter';
+import { Spinner } from '../../components/Spinner';
 import { formatCount, formatInteger } from '../../domain/text';
 import { useSyncStatus } from '../../hooks/appContext';
 import type { Importer } from './importer';
@@ -39,7 +39,7 @@ export function ImportStatusView({ importer, state, onChooseFile }: ImportStatus
     case 'reading':
       return (
         <MessageView icon={FileSpreadsheet} title="Reading your file" message={state.fileName}>
-          <ActivityIndicator aria-label="Reading your file" />
+          <Spinner label="Reading your file" />
         </MessageView>
       );
     case 'refused':

@@ -1,9 +1,9 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { Card } from '../../components/Card';
 import { IconTile, Row } from '../../components/Row';
+import { Spinner } from '../../components/Spinner';
 import { formatTrackingNumber } from '../../domain/trackingNumber';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -85,7 +85,7 @@ function ScanStatus({ lookup: { state, startLookup }, savedNumber }: ScanStatusP
       return (
         <Card>
           <Row
-            leading={<ActivityIndicator aria-hidden />}
+            leading={<Spinner />}
             title="Finding your shipment"
             subtitle={formatTrackingNumber(state.number)}
           />

@@ -1,28 +1,16 @@
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import CloudCheck from 'lucide-react-native/icons/cloud-check';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { View } from 'react-native';
 
 import { RowGroup } from '../../../components/Card';
-import { Icon, type IconGlyph } from '../../../components/Icon';
+import { Icon } from '../../../components/Icon';
+import { SYNC_BADGES } from '../../../components/SyncBadge';
 import { Text } from '../../../components/Text';
 import { capitalizeText, formatCount } from '../../../domain/text';
 import { useSyncStatus } from '../../../hooks/appContext';
 import { useToday } from '../../../hooks/useToday';
-import type { Tone } from '../../../theme/colors';
 import { createStylesHook, useCurrentTheme } from '../../../theme/themeContext';
-import { formatSyncTime, summarizeSync, type SyncState } from './syncSummary.model';
+import { formatSyncTime, summarizeSync } from './syncSummary.model';
 
-const EMBLEM_SIZE = 72;
-
-const EMBLEMS: Record<SyncState, { icon: IconGlyph; tone: Tone }> = {
-  synced: { icon: CloudCheck, tone: 'success' },
-  sending: { icon: CloudUpload, tone: 'info' },
-  offline: { icon: CloudOff, tone: 'neutral' },
-  failed: { icon: CloudAlert, tone: 'warning' },
-  problem: { icon: CloudAlert, tone: 'error' },
-};
+const ICON_FRAME_SIZE = 72;
 
 export function SyncSummaryCard() {
   const styles = useStyles();
@@ -30,12 +18,12 @@ export function SyncSummaryCard() {
   const today = useToday();
   const status = useSyncStatus((currentStatus) => currentStatus);
   const { state, title, message } = summarizeSync(status);
-  const { icon, tone } = EMBLEMS[state];
+  const { icon, tone } = SYNC_BADGES[state];
   return (
     <RowGroup>
       <View role="status" style={styles.summary}>
-        <View style={[styles.emblem, { backgroundColor: colors[`${tone}Tint`] }]}>
-          <Icon glyph={icon} color={tone} size={EMBLEM_SIZE / 2} />
+        <View style={[styles.iconFrame, { backgroundColor: colors[`${tone}Tint`] }]}>
+          <Icon glyph={icon} color={tone} size={ICON_FRAME_SIZE / 2} />
         </View>
         <Text role="heading" variant="figure" align="center">
           {title}
@@ -44,8 +32,11 @@ export function SyncSummaryCard() {
           {message}
         </Text>
       </View>
-      <Fact label="Last sync" value={capitalizeText(formatSyncTime(status.lastSyncAt, today))} />
-      <Fact
+      <DetailRow
+        label="Last sync"
+        value={capitalizeText(formatSyncTime(status.lastSyncAt, today))}
+      />
+      <DetailRow
         label="Waiting to send"
         value={status.unsentCount === 0 ? 'Nothing' : formatCount(status.unsentCount, 'change')}
       />
@@ -53,9 +44,9 @@ export function SyncSummaryCard() {
   );
 }
 
-function Fact({ label, value }: { label: string; value: string }) {
+function DetailRow({ label, value }: { label: string; value: string }) {
   return (
-    <View accessible style={useStyles().fact}>
+    <View accessible style={useStyles().detailRow}>
       <Text color="textMuted">{label}</Text>
       <Text variant="label">{value}</Text>
     </View>
@@ -69,15 +60,15 @@ const useStyles = createStylesHook(({ radii, spacing }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
   },
-  emblem: {
-    width: EMBLEM_SIZE,
-    height: EMBLEM_SIZE,
+  iconFrame: {
+    width: ICON_FRAME_SIZE,
+    height: ICON_FRAME_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     marginBottom: spacing.sm,
     borderRadius: radii.pill,
   },
-  fact: {
+  detailRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',

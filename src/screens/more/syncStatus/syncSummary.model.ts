@@ -1,10 +1,12 @@
 import { format } from 'date-fns/format';
 
+import {
+  getSyncState,
+  type SyncState,
+  type SyncStateInput,
+} from '../../../components/syncState.model';
 import { formatRelativeDate, toLocalDate } from '../../../domain/dates';
 import { formatCount } from '../../../domain/text';
-import type { SyncStatus } from '../../../sync/syncScheduler';
-
-export type SyncState = 'problem' | 'offline' | 'failed' | 'sending' | 'synced';
 
 export interface SyncSummary {
   state: SyncState;
@@ -12,32 +14,33 @@ export interface SyncSummary {
   message: string;
 }
 
-/** Tells her whether her work is safe. */
-export function summarizeSync({
-  outcome,
-  unsentCount,
-  problemCount,
-}: Pick<SyncStatus, 'outcome' | 'unsentCount' | 'problemCount'>): SyncSummary {
+/** Returns the heading and the explanation of the sync status screen. */
+export function summarizeSync(status: SyncStateInput): SyncSummary {
+  const state = getSyncState(status);
   const savedNotice =
-    unsentCount === 0
+    status.unsentCount === 0
       ? 'Nothing is waiting to be sent.'
-      : `${formatCount(unsentCount, 'change is', 'changes are')} saved on this phone.`;
-  if (problemCount > 0) {
-    const title = `${formatCount(problemCount, 'change needs', 'changes need')} a look`;
-    return { state: 'problem', title, message: 'Your other work syncs as usual.' };
+      : `${formatCount(status.unsentCount, 'change is', 'changes are')} saved on this phone.`;
+  switch (state) {
+    case 'problem': {
+      const title = `${formatCount(status.problemCount, 'change needs', 'changes need')} a look`;
+      return { state, title, message: 'Your other work syncs as usual.' };
+    }
+    case 'offline': {
+      const message = `${savedNotice} Dewbook syncs as soon as you have a connection.`;
+      return { state, title: 'You are offline', message };
+    }
+    case 'failed': {
+      const message = `${savedNotice} Dewbook keeps trying by itself.`;
+      return { state, title: 'The last sync did not finish', message };
+    }
+    case 'sending':
+      return { state, title: 'Sending your work', message: savedNotice };
+    case 'synced': {
+      const message = 'Everything on this phone is also saved with your company.';
+      return { state, title: 'Your work is safe', message };
+    }
   }
-  if (outcome === 'offline') {
-    const message = `${savedNotice} Dewbook syncs as soon as you have a connection.`;
-    return { state: 'offline', title: 'You are offline', message };
-  }
-  if (outcome === 'failed') {
-    const message = `${savedNotice} Dewbook keeps trying by itself.`;
-    return { state: 'failed', title: 'The last sync did not finish', message };
-  }
-  if (unsentCount > 0)
-    return { state: 'sending', title: 'Sending your work', message: savedNotice };
-  const message = 'Everything on this phone is also saved with your company.';
-  return { state: 'synced', title: 'Your work is safe', message };
 }
 
 /** Returns "today, 2:05 PM". */
