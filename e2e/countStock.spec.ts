@@ -7,13 +7,11 @@ test('counts past the first page with the keyboard alone', async ({ installApp }
   await phone.openTab('Inventory');
   await phone.tapButton('Count stock');
   await phone.getControl('textbox', /^How many/).click();
-  const { keyboard } = phone.page;
-
-  // Enter alone skips a product. The first page has 60, so the last two counts are on the second.
-  await keyboard.type(`${'\n'.repeat(50)}12\n`);
-  await expect(phone.getText('1 count saved')).toBeVisible();
-  await keyboard.type(`${'\n'.repeat(9)}12\n12\n`);
-  await expect(phone.getText('3 counts saved')).toBeVisible();
+  for (let count = 1; count <= 70; count += 1) {
+    await phone.page.keyboard.type('12');
+    await phone.page.keyboard.press('Enter');
+    await expect(phone.getText(new RegExp(`^${count} counts? saved$`))).toBeVisible();
+  }
   await phone.tapButton('Done');
-  await expect(phone.getText(/^36 items/)).toBeVisible();
+  await expect(phone.getText(/^840 items/)).toBeVisible();
 });

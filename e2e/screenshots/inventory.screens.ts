@@ -1,3 +1,4 @@
+import { sendCompanyRequest } from '../../dev/testing/companyApi';
 import { createTestAccount } from '../../dev/testing/testAccount';
 import { scanBarcode } from '../support/camera';
 import { expect, test } from '../support/phone';
@@ -88,6 +89,22 @@ test('an empty shelf', async ({ installApp }) => {
   await captureScreen(phone, 'inventory-empty');
   await phone.tapControl('radio', 'To order');
   await captureScreen(phone, 'inventory-to-order-empty');
+});
+
+test('a long shipment of items that are not in the catalog', async ({ installApp }) => {
+  const account = await createTestAccount();
+  const lines = Array.from({ length: 40 }, (_, index) => ({ sku: `9${100 + index}`, quantity: 2 }));
+  await sendCompanyRequest(account, 'PUT', '/shipments/MV-2051', { lines });
+  const phone = await installApp(account);
+  await phone.signIn();
+  await phone.openTab('Inventory');
+  await phone.tapButton('Scan label');
+  await scanBarcode(phone, 'MV-2051');
+  await expect(phone.getText('Check your shipment')).toBeVisible();
+  await captureScreen(phone, 'scanner-uncataloged');
+  await phone.tapButton('Add 80 items to inventory');
+  await expect(phone.getText('Not in the catalog')).toBeVisible();
+  await captureScreen(phone, 'inventory-uncataloged');
 });
 
 test('an item that is owed', async ({ installApp }) => {

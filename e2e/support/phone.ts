@@ -23,6 +23,8 @@ type Name = string | RegExp;
 /** One installation of the app: a browser context with its own SQLite file and secure store. */
 export class Phone {
   tapCount = 0;
+  /** A console message that matches one of these does not fail the test. */
+  readonly expectedMessages = [FAILED_REQUEST_MESSAGE];
 
   constructor(
     readonly page: Page,
@@ -89,11 +91,14 @@ export class Phone {
   }
 }
 
-async function isConsoleProblem(page: Page, message: ConsoleMessage): Promise<boolean> {
+async function isConsoleProblem(
+  { page, expectedMessages }: Phone,
+  message: ConsoleMessage,
+): Promise<boolean> {
   if (message.type() !== 'warning' && message.type() !== 'error') return false;
   if (NATIVE_DRIVER_MESSAGE.test(message.text()))
     return (await page.getByTestId('confetti').count()) === 0;
-  return !FAILED_REQUEST_MESSAGE.test(message.text());
+  return !expectedMessages.some((pattern) => pattern.test(message.text()));
 }
 
 interface Fixtures {
@@ -108,11 +113,11 @@ export const test = baseTest.extend<Fixtures>({
     await provideFixture(async (account) => {
       const page = await (await browser.newContext()).newPage();
       pages.push(page);
+      const phone = new Phone(page, account);
       page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
       page.on('console', async (message) => {
-        if (await isConsoleProblem(page, message)) problems.push(message.text());
+        if (await isConsoleProblem(phone, message)) problems.push(message.text());
       });
-      const phone = new Phone(page, account);
       await phone.install();
       return phone;
     });

@@ -32,7 +32,12 @@ export function ConfirmationProvider({ children }: { children: ReactNode }) {
   >(null);
   const confirmAction = useCallback<ConfirmAction>((confirmation) => {
     Keyboard.dismiss();
-    return new Promise((resolve) => setRequest({ ...confirmation, resolve }));
+    return new Promise((resolve) =>
+      setRequest((replacedRequest) => {
+        replacedRequest?.resolve(false);
+        return { ...confirmation, resolve };
+      }),
+    );
   }, []);
 
   function answerRequest(isConfirmed: boolean): void {

@@ -1,8 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { Children, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
+import { useIsShort } from '../hooks/useIsShort';
 import { ARTWORK_COLORS, PASTEL_COLORS } from '../theme/colors';
 import { createStylesHook } from '../theme/themeContext';
 import { Bubble } from './Bubble';
@@ -10,9 +11,6 @@ import { Button } from './Button';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
 import type { IconGlyph } from './Icon';
 import { Text } from './Text';
-
-/** In a shorter window the artwork shrinks, so that the action shows without scrolling. */
-const MIN_REGULAR_HEIGHT = 640;
 
 interface MessageViewProps {
   icon: IconGlyph;
@@ -32,7 +30,7 @@ export function MessageView({
   children,
 }: MessageViewProps) {
   const styles = useStyles();
-  const isShort = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const isShort = useIsShort();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

@@ -35,7 +35,7 @@ const useStyles = createStylesHook(({ colors, radii }) => ({
     alignSelf: 'stretch',
     height: 6,
     borderRadius: radii.pill,
-    backgroundColor: colors.surfaceMuted,
+    backgroundColor: colors.border,
   },
   fill: { flex: 1, borderRadius: radii.pill },
 }));

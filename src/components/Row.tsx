@@ -20,6 +20,8 @@ export interface RowProps extends Pick<
   /** A control at the trailing edge, outside the pressable area. */
   control?: ReactNode;
   hasChevron?: boolean;
+  /** Has the height of a row without `leading`, for a menu with small icons. */
+  isCompact?: boolean;
   onPress?(): void;
   /** Content below the subtitle. */
   children?: ReactNode;
@@ -37,6 +39,7 @@ export function Row({
   trailing,
   control,
   hasChevron,
+  isCompact,
   onPress,
   children,
   ...touchableProps
@@ -62,7 +65,7 @@ export function Row({
   );
   const contentStyle = [
     styles.content,
-    Boolean(leading || subtitle) && styles.tallContent,
+    !isCompact && Boolean(leading || subtitle) && styles.tallContent,
     Boolean(control) && styles.contentBeforeControl,
   ];
   return (

@@ -28,13 +28,15 @@ export function Screen({ header, footer, children }: ScreenProps) {
   return (
     <ScreenFrame header={header}>
       <KeyboardAvoidingView
-        automaticOffset
         behavior="padding"
         // The keyboard covers the home bar, so the footer's padding for it can go behind the keyboard.
         keyboardVerticalOffset={footer ? -bottom : 0}
         style={styles.body}
       >
-        <Body hasFooter={Boolean(footer)}>{children}</Body>
+        <View style={styles.body}>
+          {children}
+          <ScreenSnackbarHost hasFooter={Boolean(footer)} />
+        </View>
         {footer && <Footer>{footer}</Footer>}
       </KeyboardAvoidingView>
     </ScreenFrame>
@@ -49,7 +51,7 @@ export function FormScreen({ header, footer, children }: ScreenProps) {
   const raisedFooterHeight = Math.max(0, footerHeight - bottom);
   return (
     <ScreenFrame header={header}>
-      <Body hasFooter={Boolean(footer)}>
+      <View style={styles.body}>
         <KeyboardAwareScrollView
           bottomOffset={raisedFooterHeight + SPACING.xxl}
           keyboardShouldPersistTaps="handled"
@@ -61,7 +63,10 @@ export function FormScreen({ header, footer, children }: ScreenProps) {
         >
           {children}
         </KeyboardAwareScrollView>
-      </Body>
+        <KeyboardStickyView offset={{ opened: bottom }} style={styles.snackbarAnchor}>
+          <ScreenSnackbarHost hasFooter={Boolean(footer)} />
+        </KeyboardStickyView>
+      </View>
       {footer && (
         <KeyboardStickyView
           offset={{ opened: bottom }}
@@ -113,16 +118,6 @@ function ScreenFrame({ header, children }: ScreenProps) {
   );
 }
 
-/** The area between the header and the footer, with the snackbar at its bottom. */
-function Body({ hasFooter, children }: { hasFooter: boolean; children: ReactNode }) {
-  return (
-    <View style={useStyles().body}>
-      {children}
-      <ScreenSnackbarHost hasFooter={hasFooter} />
-    </View>
-  );
-}
-
 function Footer({ children }: { children: ReactNode }) {
   const { bottom } = useSafeAreaInsets();
   return (
@@ -139,6 +134,7 @@ const useStyles = createStylesHook(({ colors, spacing }) => ({
     paddingBottom: spacing.sm,
   },
   body: { flex: 1 },
+  snackbarAnchor: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   content: {
     flexGrow: 1,
     gap: spacing.md,

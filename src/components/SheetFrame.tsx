@@ -1,12 +1,12 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect } from 'react';
-import { Modal, Pressable, View } from 'react-native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { Keyboard, Modal, Platform, Pressable, View } from 'react-native';
 import {
   GestureDetector,
   GestureHandlerRootView,
   usePanGesture,
 } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
 import Animated, {
   type SharedValue,
   useAnimatedStyle,
@@ -16,8 +16,9 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { SPACING } from '../theme/theme';
+import { SIZES, SPACING } from '../theme/theme';
 import { createStylesHook } from '../theme/themeContext';
+import { CanFocusContext } from './form/BaseInput';
 import { IconButton } from './IconButton';
 import { SnackbarHost } from './SnackbarHost';
 import { Text } from './Text';
@@ -25,6 +26,7 @@ import { Text } from './Text';
 const SLIDE_DISTANCE = 240;
 const SLIDE_TIMING = { duration: 200 };
 const MIN_CLOSING_DRAG_DISTANCE = 80;
+const FOOTER_CLEARANCE = SIZES.button + SPACING.xl;
 
 export interface SheetFrameProps {
   title: string;
@@ -41,6 +43,8 @@ export function SheetFrame({ footer, children, ...headerProps }: SheetFrameProps
   const insets = useSafeAreaInsets();
   const offsetY = useSharedValue(SLIDE_DISTANCE);
   useEffect(() => offsetY.set(withTiming(0, SLIDE_TIMING)), [offsetY]);
+  // Android opens no keyboard for a field that is focused before the modal's window is.
+  const [canFocus, setCanFocus] = useState(Platform.OS !== 'android');
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: Math.max(0, 1 - offsetY.get() / SLIDE_DISTANCE),
   }));
@@ -52,6 +56,7 @@ export function SheetFrame({ footer, children, ...headerProps }: SheetFrameProps
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      onShow={() => void setTimeout(setCanFocus, SLIDE_TIMING.duration, true)}
       onRequestClose={onClose}
     >
       {/* On Android a modal is a separate window, outside the app's gesture root. */}
@@ -66,7 +71,8 @@ export function SheetFrame({ footer, children, ...headerProps }: SheetFrameProps
           <Pressable
             aria-hidden
             tabIndex={-1}
-            onPress={onClose}
+            // A number pad on iOS has no key that hides it.
+            onPress={() => (KeyboardController.isVisible() ? Keyboard.dismiss() : onClose())}
             style={[styles.dismissArea, { minHeight: insets.top + SPACING.lg }]}
           />
           <Animated.View
@@ -74,11 +80,11 @@ export function SheetFrame({ footer, children, ...headerProps }: SheetFrameProps
             style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.lg }, slideStyle]}
           >
             <DraggableHeader {...headerProps} offsetY={offsetY} />
-            {children}
+            <CanFocusContext value={canFocus}>{children}</CanFocusContext>
             {footer && <View style={styles.footer}>{footer}</View>}
+            <SnackbarHost layer="sheet" bottomOffset={insets.bottom + FOOTER_CLEARANCE} />
           </Animated.View>
         </KeyboardAvoidingView>
-        <SnackbarHost layer="sheet" />
       </GestureHandlerRootView>
     </Modal>
   );

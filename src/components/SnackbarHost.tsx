@@ -8,7 +8,7 @@ import { getTopHostId, SnackbarContext, type SnackbarLayer } from './snackbarSto
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** Clears the home bar and the buttons at the bottom of a sheet or of a full-screen view. */
+/** Clears the home bar and the buttons at the bottom of a full-screen view. */
 const DEFAULT_BOTTOM_OFFSET = 120;
 
 interface SnackbarHostProps {

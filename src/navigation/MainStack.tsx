@@ -8,6 +8,8 @@ import { CustomerProductsScreen } from '../screens/customers/detail/CustomerProd
 import { CustomerFormScreen } from '../screens/customers/form/CustomerFormScreen';
 import { NoteFormScreen } from '../screens/customers/notes/NoteFormScreen';
 import { DeliveryOrderScreen } from '../screens/delivery/DeliveryOrderScreen';
+import { ExportScreen } from '../screens/export/ExportScreen';
+import { SpreadsheetImportScreen } from '../screens/import/SpreadsheetImportScreen';
 import { AddInventoryItemScreen } from '../screens/inventory/AddInventoryItemScreen';
 import { CountStockScreen } from '../screens/inventory/count/CountStockScreen';
 import { InventoryItemScreen } from '../screens/inventory/item/InventoryItemScreen';
@@ -22,17 +24,15 @@ import { SyncStatusScreen } from '../screens/more/syncStatus/SyncStatusScreen';
 import { NotificationSettingsScreen } from '../screens/notifications/NotificationSettingsScreen';
 import { ReminderFormScreen } from '../screens/reminders/form/ReminderFormScreen';
 import { ReminderListScreen } from '../screens/reminders/ReminderListScreen';
-import { ScannerScreen } from '../screens/scanner/ScannerScreen';
-import { ShipmentDetailScreen } from '../screens/scanner/ShipmentDetailScreen';
-import { BalanceListScreen } from '../screens/tickets/balances/BalanceListScreen';
-import { ExportScreen } from '../screens/export/ExportScreen';
-import { SpreadsheetImportScreen } from '../screens/import/SpreadsheetImportScreen';
 import {
   BestSellersScreen,
   StockUseScreen,
   TopCustomersScreen,
 } from '../screens/reports/ReportListScreens';
 import { ReportsScreen } from '../screens/reports/ReportsScreen';
+import { ScannerScreen } from '../screens/scanner/ScannerScreen';
+import { ShipmentDetailScreen } from '../screens/scanner/ShipmentDetailScreen';
+import { BalanceListScreen } from '../screens/tickets/balances/BalanceListScreen';
 import { TicketDetailScreen } from '../screens/tickets/detail/TicketDetailScreen';
 import { ProductPickerScreen } from '../screens/tickets/editor/ProductPickerScreen';
 import { SaleCompleteScreen } from '../screens/tickets/saleComplete/SaleCompleteScreen';

@@ -6,6 +6,7 @@ import type { CustomerFilter } from '../domain/customerFilter';
 import type { DateRange } from '../domain/dateRange';
 import type { Ticket } from '../domain/records';
 import type { DraftTarget } from '../storage/draftRepository';
+import type { InventoryScope } from '../storage/inventoryRepository';
 import type { StockUseReason } from '../storage/stockUseRepository';
 import type { TicketFilter } from '../storage/ticketRepository';
 
@@ -70,7 +71,8 @@ export type StackRoutes = {
 
   InventoryItem: { sku: string };
   AddInventoryItem: undefined;
-  CountStock: undefined;
+  /** Without `scope`, lists every sellable product. */
+  CountStock: { scope: InventoryScope } | undefined;
   Scanner: undefined;
   ShipmentDetail: { number: string };
   /** With `target`, "Add to ticket" adds to that draft. */

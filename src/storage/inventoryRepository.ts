@@ -53,10 +53,6 @@ export async function listInventory(
   return [...entries, ...matches].slice(0, limit);
 }
 
-export async function hasTrackedItems(reader: Reader): Promise<boolean> {
-  return (await listInventory(reader, { scope: 'tracked', searchText: '', limit: 1 })).length > 0;
-}
-
 export async function listInventoryDetails(
   reader: Reader,
   skus: readonly string[],

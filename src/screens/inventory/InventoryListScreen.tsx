@@ -55,7 +55,9 @@ export function InventoryListScreen({ navigation, route }: TabScreenProps<'Inven
               <IconButton
                 icon={ClipboardList}
                 label="Count stock"
-                onPress={() => navigation.navigate('CountStock')}
+                onPress={() =>
+                  navigation.navigate('CountStock', { scope: hasItems ? 'tracked' : 'sellable' })
+                }
               />
             ) : (
               <IconButton

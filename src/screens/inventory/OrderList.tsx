@@ -34,7 +34,7 @@ export function OrderList({ skus }: { skus: string[] }) {
       getSectionTitle={(item) =>
         calculateShortage(item) > 0 ? 'Owed to customers' : item.category
       }
-      renderItem={(item) => <OrderRow item={item} />}
+      renderItem={(item) => <OrderListRow item={item} />}
       emptyView={
         <MessageView
           icon={PackageCheck}
@@ -53,7 +53,7 @@ export function OrderList({ skus }: { skus: string[] }) {
   );
 }
 
-const OrderRow = memo(function OrderRow({ item }: { item: InventoryDetails }) {
+const OrderListRow = memo(function OrderListRow({ item }: { item: InventoryDetails }) {
   const navigation = useNavigation();
   const writeLocally = useLocalWrite();
   const showSnackbar = useSnackbar();

@@ -7,20 +7,29 @@ import type { Backorder, InventoryEntry } from '../../storage/stockLevelReposito
 
 export const PRODUCT_SEARCH_PLACEHOLDER = 'Product, shade or item number';
 
-const MAX_LISTED_BACKORDER_COUNT = 3;
+const MAX_LISTED_CUSTOMER_COUNT = 3;
 
 export function formatOnHand(onHand: number): string {
   return `${onHand > 0 ? formatInteger(onHand) : 'None'} on hand`;
 }
 
-/** Returns "2 for Maria, 1 for Denise". */
-export function formatBackorders(backorders: readonly Backorder[]): string {
-  const parts = backorders
-    .slice(0, MAX_LISTED_BACKORDER_COUNT)
-    .map(
-      ({ quantity, customerName }) => `${quantity} for ${splitFullName(customerName).firstName}`,
-    );
-  const otherCount = backorders.length - parts.length;
+/** Returns "2 for Maria, 1 for Denise", with full names for customers who share a first name. */
+export function formatBackorders(
+  backorders: readonly Pick<Backorder, 'customerName' | 'quantity'>[],
+): string {
+  const quantitiesByName = new Map<string, number>();
+  for (const { customerName, quantity } of backorders) {
+    quantitiesByName.set(customerName, (quantitiesByName.get(customerName) ?? 0) + quantity);
+  }
+  const firstNames = [...quantitiesByName.keys()].map((name) => splitFullName(name).firstName);
+  const parts = [...quantitiesByName]
+    .slice(0, MAX_LISTED_CUSTOMER_COUNT)
+    .map(([name, quantity]) => {
+      const { firstName } = splitFullName(name);
+      const isUnique = firstNames.indexOf(firstName) === firstNames.lastIndexOf(firstName);
+      return `${quantity} for ${isUnique ? firstName : name}`;
+    });
+  const otherCount = quantitiesByName.size - parts.length;
   return parts.join(', ') + (otherCount > 0 ? ` and ${otherCount} more` : '');
 }
 

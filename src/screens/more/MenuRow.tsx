@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 
-import type { IconGlyph } from '../../components/Icon';
-import { IconTile, Row } from '../../components/Row';
+import { Icon, type IconGlyph } from '../../components/Icon';
+import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 
 interface MenuRowProps {
   icon: IconGlyph;
   title: string;
-  subtitle?: string;
   /** The current setting, as text or as a badge. */
   value?: ReactNode;
   onPress(): void;
@@ -16,9 +15,10 @@ interface MenuRowProps {
 export function MenuRow({ icon, value, ...rowProps }: MenuRowProps) {
   return (
     <Row
-      leading={<IconTile icon={icon} />}
+      leading={<Icon glyph={icon} color="primary" size={22} />}
       trailing={typeof value === 'string' ? <Text color="textMuted">{value}</Text> : value}
       hasChevron
+      isCompact
       {...rowProps}
     />
   );

@@ -1,15 +1,12 @@
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import Bell from 'lucide-react-native/icons/bell';
-import BookOpen from 'lucide-react-native/icons/book-open';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Landmark from 'lucide-react-native/icons/landmark';
 import LogOut from 'lucide-react-native/icons/log-out';
+import PackagePlus from 'lucide-react-native/icons/package-plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Send from 'lucide-react-native/icons/send';
 import Share from 'lucide-react-native/icons/share';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 
 import { Button } from '../../components/Button';
@@ -30,8 +27,9 @@ import type { TabScreenProps } from '../../navigation/routes';
 import { getProfile } from '../../storage/profileRepository';
 import { useAppearance } from '../../theme/appearance';
 import { APPEARANCE_LABELS, AppearanceSheet } from './AppearanceSheet';
+import { FeatureGrid } from './FeatureGrid';
 import { MenuRow } from './MenuRow';
-import { ProfileCard } from './ProfileCard';
+import { ProfileRow } from './ProfileRow';
 import { TaxRateSheet, WholesaleDiscountSheet } from './RateSheets';
 import { useSignOut } from './useSignOut';
 
@@ -56,14 +54,14 @@ interface MenuProps extends Pick<TabScreenProps<'More'>, 'navigation'> {
 function Menu({ profile, navigation }: MenuProps) {
   const { defaultTaxRatePpm, wholesaleDiscountPpm } = profile;
   const { appearance } = useAppearance();
-  const [signOut, isSigningOut] = useSignOut();
+  const [signOut, isSyncing] = useSignOut();
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
   return (
     <ScrollContent>
-      <ProfileCard profile={profile} onPress={() => navigation.navigate('ProfileForm')} />
       <RowGroup>
+        <ProfileRow profile={profile} onPress={() => navigation.navigate('ProfileForm')} />
         <MenuRow
           icon={RefreshCw}
           title="Sync status"
@@ -72,40 +70,7 @@ function Menu({ profile, navigation }: MenuProps) {
         />
       </RowGroup>
 
-      <SectionTitle title="Your business" />
-      <RowGroup>
-        <MenuRow icon={BookOpen} title="Catalog" onPress={() => navigation.navigate('Catalog')} />
-        <MenuRow
-          icon={CalendarClock}
-          title="Reminders"
-          onPress={() => navigation.navigate('ReminderList')}
-        />
-        <MenuRow
-          icon={Send}
-          title="Group messages"
-          onPress={() => navigation.navigate('MessageList')}
-        />
-        <MenuRow
-          icon={ChartColumn}
-          title="Reports"
-          onPress={() => navigation.navigate('Reports')}
-        />
-      </RowGroup>
-
-      <SectionTitle title="Spreadsheets" />
-      <RowGroup>
-        <MenuRow icon={Share} title="Export" onPress={() => navigation.navigate('Export')} />
-        <MenuRow
-          icon={FileSpreadsheet}
-          title="Import customers"
-          onPress={() => navigation.navigate('SpreadsheetImport', { kind: 'customers' })}
-        />
-        <MenuRow
-          icon={FileSpreadsheet}
-          title="Import stock counts"
-          onPress={() => navigation.navigate('SpreadsheetImport', { kind: 'stock' })}
-        />
-      </RowGroup>
+      <FeatureGrid />
 
       <SectionTitle title="Settings" />
       <RowGroup>
@@ -134,11 +99,26 @@ function Menu({ profile, navigation }: MenuProps) {
         />
       </RowGroup>
 
+      <SectionTitle title="Spreadsheets" />
+      <RowGroup>
+        <MenuRow icon={Share} title="Export" onPress={() => navigation.navigate('Export')} />
+        <MenuRow
+          icon={UserPlus}
+          title="Import customers"
+          onPress={() => navigation.navigate('SpreadsheetImport', { kind: 'customers' })}
+        />
+        <MenuRow
+          icon={PackagePlus}
+          title="Import stock counts"
+          onPress={() => navigation.navigate('SpreadsheetImport', { kind: 'stock' })}
+        />
+      </RowGroup>
+
       <Button
         label="Sign out"
         icon={LogOut}
         variant="tonal"
-        isLoading={isSigningOut}
+        isLoading={isSyncing}
         onPress={signOut}
       />
       <Text variant="caption" color="textMuted" align="center">

@@ -1,19 +1,25 @@
+import { useState } from 'react';
+
 import { useConfirmation } from '../../components/ConfirmationProvider';
 import { useSnackbar } from '../../components/SnackbarProvider';
 import { formatCount } from '../../domain/text';
 import { useAccount, useAccountManager } from '../../hooks/appContext';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { countChanges } from '../../storage/changeQueue';
+import { SIGN_OUT_FAILURE_MESSAGE } from '../signIn/signIn.model';
 
-/** Syncs, says what will happen to her data, and signs out once she confirms. */
-export function useSignOut(): [signOut: () => Promise<void>, isSigningOut: boolean] {
+/** Syncs, asks for a confirmation that states what happens to the local data, and signs out. */
+export function useSignOut(): [signOut: () => Promise<void>, isSyncing: boolean] {
   const { database, sync } = useAccount();
   const accountManager = useAccountManager();
   const confirmAction = useConfirmation();
   const showSnackbar = useSnackbar();
+  const [isSyncing, setIsSyncing] = useState(false);
 
   async function confirmAndSignOut(): Promise<void> {
+    setIsSyncing(true);
     const outcome = await sync.syncNow();
+    setIsSyncing(false);
     const { unsentCount, problemCount } = await database.read(countChanges);
     const changeCount = unsentCount + problemCount;
     const dataNotice =
@@ -29,7 +35,8 @@ export function useSignOut(): [signOut: () => Promise<void>, isSigningOut: boole
     if (isConfirmed) await accountManager.signOut();
   }
 
-  return useExclusiveAction(() =>
-    confirmAndSignOut().catch(() => showSnackbar('Signing out did not finish. Please try again.')),
+  const [signOut] = useExclusiveAction(() =>
+    confirmAndSignOut().catch(() => showSnackbar(SIGN_OUT_FAILURE_MESSAGE)),
   );
+  return [signOut, isSyncing];
 }

@@ -1,26 +1,22 @@
 import Bell from 'lucide-react-native/icons/bell';
-import BellOff from 'lucide-react-native/icons/bell-off';
 import Cake from 'lucide-react-native/icons/cake';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import Globe from 'lucide-react-native/icons/globe';
 import Heart from 'lucide-react-native/icons/heart';
 import Package from 'lucide-react-native/icons/package';
 
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { StackHeader } from '../../components/Headers';
 import { QueryScreen } from '../../components/QueryScreen';
 import { IconTile } from '../../components/Row';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
-import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
-import { useServices } from '../../hooks/appContext';
+import { ToggleSettingRow } from '../../components/ToggleSettingRow';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useLocalWrite } from '../../hooks/useLocalWrite';
 import { getProfile, updateProfile } from '../../storage/profileRepository';
-import { useNotificationPermission } from './useNotificationPermission';
+import { PermissionNotice } from './PermissionNotice';
 
 const ALERT_SETTINGS = [
   {
@@ -33,7 +29,7 @@ const ALERT_SETTINGS = [
     field: 'isWebOrderAlertEnabled',
     icon: Globe,
     title: 'Web orders',
-    subtitle: 'When one arrives',
+    subtitle: 'When an order arrives',
   },
   { field: 'isBirthdayAlertEnabled', icon: Cake, title: 'Birthdays', subtitle: 'At 9:00 AM' },
   {
@@ -53,9 +49,7 @@ const ALERT_SETTINGS = [
 type SettingField = (typeof ALERT_SETTINGS)[number]['field'] | 'isFollowUpEnabled';
 
 export function NotificationSettingsScreen() {
-  const { links } = useServices();
   const writeLocally = useLocalWrite();
-  const { permission, requestPermission } = useNotificationPermission();
 
   function saveSetting(field: SettingField, value: boolean): void {
     void writeLocally((transaction) => updateProfile(transaction, { [field]: value }));
@@ -66,36 +60,11 @@ export function NotificationSettingsScreen() {
       {(profile) => (
         <Screen header={<StackHeader title="Notifications" />}>
           <ScrollContent>
-            {permission === 'denied' && (
-              <>
-                <Banner
-                  icon={BellOff}
-                  tone="warning"
-                  title="Notifications are off for Dewbook."
-                  message="Allow them in your phone's Settings. Today still shows everything."
-                />
-                <Button
-                  label="Open Settings"
-                  variant="tonal"
-                  onPress={() => links.openSettings()}
-                />
-              </>
-            )}
-            {permission === 'requestable' && (
-              <>
-                <Banner
-                  icon={Bell}
-                  tone="info"
-                  title="Dewbook needs your permission."
-                  message="Until you allow it, this phone shows none of these."
-                />
-                <Button label="Allow notifications" variant="tonal" onPress={requestPermission} />
-              </>
-            )}
+            <PermissionNotice />
             <SectionTitle title="Tell me about" />
             <RowGroup>
               {ALERT_SETTINGS.map(({ field, icon, title, subtitle }) => (
-                <SwitchRow
+                <ToggleSettingRow
                   key={field}
                   leading={<IconTile icon={icon} />}
                   title={title}
@@ -107,7 +76,7 @@ export function NotificationSettingsScreen() {
             </RowGroup>
             <SectionTitle title="After a sale" />
             <RowGroup>
-              <SwitchRow
+              <ToggleSettingRow
                 leading={<IconTile icon={CalendarHeart} />}
                 title="Automatic follow-ups"
                 subtitle="2 days, 2 weeks and 2 months"

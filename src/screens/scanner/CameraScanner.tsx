@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { StackHeader } from '../../components/Headers';
 import { IconButton } from '../../components/IconButton';
+import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useServices } from '../../hooks/appContext';
 import { DARK_COLORS } from '../../theme/colors';
@@ -17,6 +18,8 @@ import { createStylesHook, ThemeContext } from '../../theme/themeContext';
 
 /** The frame's shadow dims the preview around it, and must reach every edge of the screen. */
 const SCRIM_SPREAD = 1200;
+const FRAME_HEIGHT = 170;
+const FRAME_MARGIN_TOP = 48;
 
 interface CameraScannerProps {
   /** False while the permission prompt is open. */
@@ -62,7 +65,14 @@ export function CameraScanner({
         </View>
         <View style={styles.guide}>
           <View style={styles.frame} />
-          <Text align="center">Point at the tracking barcode</Text>
+          <Stack gap="xs">
+            <Text variant="label" align="center">
+              Point at the tracking barcode
+            </Text>
+            <Text variant="caption" color="textMuted" align="center">
+              {"UPS, USPS, FedEx or your company's label"}
+            </Text>
+          </Stack>
         </View>
       </ThemeContext>
       <View style={[styles.notice, { bottom: insets.bottom + SPACING.lg }]}>{children}</View>
@@ -73,9 +83,14 @@ export function CameraScanner({
 const useStyles = createStylesHook(({ radii, spacing }) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: DARK_COLORS.surfaceMuted },
   header: { zIndex: 1, paddingHorizontal: spacing.gutter },
-  guide: { gap: spacing.lg, padding: spacing.xxl, paddingTop: 48, pointerEvents: 'none' },
+  guide: {
+    gap: spacing.lg,
+    padding: spacing.xxl,
+    paddingTop: FRAME_MARGIN_TOP,
+    pointerEvents: 'none',
+  },
   frame: {
-    height: 170,
+    height: FRAME_HEIGHT,
     borderColor: DARK_COLORS.success,
     borderRadius: radii.sheet,
     borderWidth: 3,

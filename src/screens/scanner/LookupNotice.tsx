@@ -3,12 +3,11 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import PackageSearch from 'lucide-react-native/icons/package-search';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { IconTile } from '../../components/Row';
+import { NoticeCard } from '../../components/NoticeCard';
 import { Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
 import { formatTrackingNumber } from '../../domain/trackingNumber';
 import { isRetryable, type LookupFailure } from '../../sync/shipmentLookup';
 import { FAILURE_TEXTS } from './scanner.model';
@@ -25,33 +24,36 @@ interface LookupNoticeProps {
   number: string;
   /** Omit it when the screen has its own button for the lookup. */
   onRetry?(): void;
+  /** Resumes scanning, which pauses for a shipment that is already applied. */
+  onScanAgain?(): void;
 }
 
-/** It is not modal, so that scanning continues with the label's other barcodes. */
-export function LookupNotice({ failure, number, onRetry }: LookupNoticeProps) {
+/** It is not modal, so that scanning continues after an unknown number. */
+export function LookupNotice({ failure, number, onRetry, onScanAgain }: LookupNoticeProps) {
   const navigation = useNavigation();
-  const { title, message } = FAILURE_TEXTS[failure];
   return (
-    <Card isPadded>
-      <Stack direction="row" align="center">
-        <IconTile {...FAILURE_TILES[failure]} />
-        <Stack flex={1} gap="none">
-          <Text variant="label">{title}</Text>
-          <Text variant="caption" color="textMuted" numberOfLines={2}>
-            {formatTrackingNumber(number)}
-          </Text>
-        </Stack>
-      </Stack>
-      <Text color="textMuted">{message}</Text>
+    <NoticeCard
+      {...FAILURE_TILES[failure]}
+      {...FAILURE_TEXTS[failure]}
+      subtitle={formatTrackingNumber(number)}
+    >
       {onRetry && isRetryable(failure) && <Button label="Try again" isCompact onPress={onRetry} />}
       {failure === 'alreadyApplied' && (
-        <Button
-          label="View shipment"
-          variant="tonal"
-          isCompact
-          onPress={() => navigation.navigate('ShipmentDetail', { number })}
-        />
+        <Stack direction="row" gap="sm">
+          <Button
+            label="View shipment"
+            variant="tonal"
+            isCompact
+            style={styles.action}
+            onPress={() => navigation.navigate('ShipmentDetail', { number })}
+          />
+          {onScanAgain && (
+            <Button label="Scan again" isCompact style={styles.action} onPress={onScanAgain} />
+          )}
+        </Stack>
       )}
-    </Card>
+    </NoticeCard>
   );
 }
+
+const styles = StyleSheet.create({ action: { flexGrow: 1, flexShrink: 1 } });

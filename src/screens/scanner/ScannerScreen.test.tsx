@@ -88,6 +88,45 @@ it('keeps scanning after an unknown number', async () => {
   expect(await screen.findByText('Check your shipment')).toBeOnTheScreen();
 });
 
+describe('after a shipment that is already added', () => {
+  beforeEach(async () => {
+    await phone.write(applyShipment, buildShipment());
+    await openScanner();
+    await scanBarcodes(SHIPMENT_NUMBER);
+    await screen.findByText('This shipment was already added');
+  });
+
+  it("keeps the notice while the label's other barcodes are in view", async () => {
+    await scanBarcodes('PO-7731');
+    expect(screen.getByText('This shipment was already added')).toBeOnTheScreen();
+  });
+
+  it('resumes scanning with Scan again', async () => {
+    await pressButton('Scan again');
+    await scanBarcodes('PO-7731');
+    expect(await screen.findByText('No shipment found')).toBeOnTheScreen();
+  });
+});
+
+describe('a shipment of 500 lines', () => {
+  beforeEach(async () => {
+    const skus = Array.from({ length: 500 }, (_, index) => `X${index}`);
+    await registerShipment(phone, { quantities: Object.fromEntries(skus.map((sku) => [sku, 1])) });
+    await openScanner();
+    await scanBarcodes(SHIPMENT_NUMBER);
+    await screen.findByText('Item X0');
+  });
+
+  it('does not mount the lines that are out of view', () => {
+    expect(screen.queryByText('Item X100')).not.toBeOnTheScreen();
+  });
+
+  it('adds the lines that are not mounted', async () => {
+    await pressButton('Add 500 items to inventory');
+    await waitFor(async () => expect(await getOnHand(phone, 'X499')).toBe(1));
+  });
+});
+
 it('adds the edited quantity of a short box', async () => {
   await registerShipment(phone);
   await openScanner();

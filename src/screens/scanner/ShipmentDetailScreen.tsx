@@ -6,7 +6,6 @@ import { QueryScreen } from '../../components/QueryScreen';
 import { Screen, useScrollClearance } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { formatRelativeDate, toLocalDate } from '../../domain/dates';
-import { getVariantLabel } from '../../domain/productText';
 import { countReceivedUnits, getReceivedQuantity } from '../../domain/shipment';
 import { formatCount, formatInteger, joinDetails } from '../../domain/text';
 import { formatTrackingNumber } from '../../domain/trackingNumber';
@@ -44,19 +43,15 @@ function ShipmentView({ shipment: { number, lines, appliedAt }, productsBySku }:
             {summary}
           </Text>
         }
-        renderItem={({ item: line }) => {
-          const product = productsBySku[line.sku];
-          return (
-            <Card style={styles.entry}>
-              <ShipmentLineRow
-                line={line}
-                product={product}
-                subtitle={product && getVariantLabel(product)}
-                trailing={<Text variant="amount">{formatInteger(getReceivedQuantity(line))}</Text>}
-              />
-            </Card>
-          );
-        }}
+        renderItem={({ item: line }) => (
+          <Card style={styles.entry}>
+            <ShipmentLineRow
+              line={line}
+              product={productsBySku[line.sku]}
+              trailing={<Text variant="amount">{formatInteger(getReceivedQuantity(line))}</Text>}
+            />
+          </Card>
+        )}
       />
     </Screen>
   );

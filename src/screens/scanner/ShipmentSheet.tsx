@@ -1,8 +1,8 @@
 import { memo, useCallback, useState } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { Sheet } from '../../components/Sheet';
+import { SheetFrame } from '../../components/SheetFrame';
 import { useSnackbar } from '../../components/SnackbarProvider';
 import { Stepper } from '../../components/Stepper';
 import { MAX_QUANTITY } from '../../domain/limits.generated';
@@ -19,6 +19,8 @@ import { createStylesHook } from '../../theme/themeContext';
 import { describeIncomingLine } from './scanner.model';
 import { ShipmentLineRow } from './ShipmentLineRow';
 
+const RENDERED_VIEWPORT_COUNT = 5;
+
 interface ShipmentSheetProps {
   details: ShipmentDetails;
   onApplied(): void;
@@ -27,6 +29,7 @@ interface ShipmentSheetProps {
 
 export function ShipmentSheet({ details, onApplied, onClose }: ShipmentSheetProps) {
   const { shipment, productsBySku } = details;
+  const styles = useStyles();
   const { haptics } = useServices();
   const writeLocally = useLocalWrite();
   const showSnackbar = useSnackbar();
@@ -55,7 +58,7 @@ export function ShipmentSheet({ details, onApplied, onClose }: ShipmentSheetProp
   });
 
   return (
-    <Sheet
+    <SheetFrame
       title="Check your shipment"
       subtitle={formatTrackingNumber(shipment.number)}
       onClose={onClose}
@@ -68,18 +71,22 @@ export function ShipmentSheet({ details, onApplied, onClose }: ShipmentSheetProp
         />
       }
     >
-      <View>
-        {lines.map((line, index) => (
+      {/* FlashList needs a fixed height, and the sheet is only as tall as its lines. */}
+      <FlatList
+        data={lines}
+        windowSize={RENDERED_VIEWPORT_COUNT}
+        style={styles.list}
+        contentContainerStyle={styles.listContent}
+        renderItem={({ item: line, index }) => (
           <EditableLine
-            key={index}
             line={line}
             lineIndex={index}
             product={productsBySku[line.sku]}
             onStep={stepLine}
           />
-        ))}
-      </View>
-    </Sheet>
+        )}
+      />
+    </SheetFrame>
   );
 }
 
@@ -103,7 +110,7 @@ const EditableLine = memo(function EditableLine({
         <ShipmentLineRow
           line={line}
           product={product}
-          subtitle={describeIncomingLine(line, product)}
+          note={describeIncomingLine(line, product)}
           control={
             <Stepper
               itemName={product ? formatProductName(product) : `item ${line.sku}`}
@@ -118,6 +125,8 @@ const EditableLine = memo(function EditableLine({
 });
 
 const useStyles = createStylesHook(({ colors, spacing }) => ({
+  list: { flexGrow: 0 },
+  listContent: { paddingHorizontal: spacing.gutter },
   divided: { borderTopColor: colors.border, borderTopWidth: 1 },
   // Cancels the row's own padding, so that its content aligns with the sheet's title.
   row: { marginHorizontal: -spacing.md },

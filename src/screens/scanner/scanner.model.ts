@@ -1,13 +1,11 @@
 import * as z from 'zod/mini';
 
 import { MAX_SHORT_TEXT_LENGTH } from '../../domain/limits.generated';
-import { getVariantLabel } from '../../domain/productText';
 import {
   ALREADY_APPLIED_MESSAGE,
   getReceivedQuantity,
   type ShipmentLine,
 } from '../../domain/shipment';
-import { joinDetails } from '../../domain/text';
 import { normalizeTrackingNumber } from '../../domain/trackingNumber';
 import type { InventoryDetails } from '../../storage/inventoryRepository';
 import type { LookupFailure } from '../../sync/shipmentLookup';
@@ -43,12 +41,9 @@ export const manualEntrySchema = z.object({
 export function describeIncomingLine(line: ShipmentLine, product?: InventoryDetails): string {
   if (!product) return 'Not in your catalog yet';
   const { backorders, isTracked, onHand } = product;
-  const variantLabel = getVariantLabel(product);
-  if (backorders.length > 0) return joinDetails(variantLabel, formatBackorders(backorders));
-  if (!isTracked && onHand === 0) return joinDetails(variantLabel, 'New to your stock');
-  const changeText = `${onHand} on hand → ${onHand + getReceivedQuantity(line)}`;
-  // No-break spaces keep both counts on one line.
-  return joinDetails(variantLabel, changeText.replaceAll(' ', '\u00a0'));
+  if (backorders.length > 0) return formatBackorders(backorders);
+  if (!isTracked && onHand === 0) return 'New to your stock';
+  return `${onHand} on hand → ${onHand + getReceivedQuantity(line)}`;
 }
 
 /** Returns null when the received quantity equals the shipped quantity. */

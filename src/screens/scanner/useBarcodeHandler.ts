@@ -8,7 +8,10 @@ import type { ShipmentLookup } from './useShipmentLookup';
 const RESCAN_DELAY_MS = 2_500;
 
 /** Returns the camera's callback. It starts one lookup each time a barcode comes into view. */
-export function useBarcodeHandler({ startLookup }: ShipmentLookup): (barcode: string) => void {
+export function useBarcodeHandler({
+  startLookup,
+  getStatus,
+}: ShipmentLookup): (barcode: string) => void {
   const { getCurrentTime, haptics } = useServices();
   const lastSeenTimesRef = useRef(new Map<string, number>());
   return (barcode) => {
@@ -17,7 +20,8 @@ export function useBarcodeHandler({ startLookup }: ShipmentLookup): (barcode: st
     const now = getCurrentTime().getTime();
     const isStillInView = now - (lastSeenTimesRef.current.get(number) ?? 0) < RESCAN_DELAY_MS;
     if (!isStillInView) {
-      if (!startLookup(number)) return;
+      // The label's other barcodes must not replace the notice that it was already added.
+      if (getStatus() === 'alreadyApplied' || !startLookup(number)) return;
       haptics.playEffect('impact');
     }
     lastSeenTimesRef.current.set(number, now);

@@ -1,5 +1,6 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
+import { createStore, useStore } from 'zustand';
 
 import { useSnackbar } from '../../components/SnackbarProvider';
 import { useAccount, useServices } from '../../hooks/appContext';
@@ -14,6 +15,8 @@ export interface ShipmentLookup {
   state: LookupState;
   /** Returns false, and does nothing, during a lookup and while its shipment is shown. */
   startLookup(number: string): boolean;
+  /** The current status, which `state` reflects only after the next render. */
+  getStatus(): LookupState['status'];
   resetLookup(): void;
 }
 
@@ -21,23 +24,19 @@ export function useShipmentLookup(): ShipmentLookup {
   const account = useAccount();
   const { haptics } = useServices();
   const showSnackbar = useSnackbar();
-  const [state, setState] = useState<LookupState>({ status: 'idle' });
-  // The camera reports barcodes faster than React renders.
-  const isLockedRef = useRef(false);
-
-  function resetLookup(): void {
-    isLockedRef.current = false;
-    setState({ status: 'idle' });
-  }
+  // The camera reports barcodes faster than React renders, so the state is outside React.
+  const [store] = useState(() => createStore<LookupState>(() => ({ status: 'idle' })));
+  const state = useStore(store);
+  const getStatus = () => store.getState().status;
+  const resetLookup = () => store.setState({ status: 'idle' }, true);
 
   async function runLookup(number: string): Promise<void> {
-    setState({ status: 'loading', number });
+    store.setState({ status: 'loading', number }, true);
     try {
       const result = await lookUpShipment(account, number);
       Keyboard.dismiss();
-      setState({ ...result, number });
+      store.setState({ ...result, number }, true);
       if (result.status === 'found') return;
-      isLockedRef.current = false;
       haptics.playEffect('error');
       AccessibilityInfo.announceForAccessibility(FAILURE_TEXTS[result.status].title);
     } catch (error) {
@@ -47,11 +46,10 @@ export function useShipmentLookup(): ShipmentLookup {
   }
 
   function startLookup(number: string): boolean {
-    if (isLockedRef.current) return false;
-    isLockedRef.current = true;
+    if (getStatus() === 'loading' || getStatus() === 'found') return false;
     void runLookup(number);
     return true;
   }
 
-  return { state, startLookup, resetLookup };
+  return { state, startLookup, getStatus, resetLookup };
 }

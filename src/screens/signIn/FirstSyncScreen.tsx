@@ -1,15 +1,19 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useState } from 'react';
 
 import { Button } from '../../components/Button';
 import { Logo } from '../../components/Logo';
 import { MessageView } from '../../components/MessageView';
 import { Meter } from '../../components/Meter';
 import { Screen } from '../../components/Screen';
+import { useSnackbar } from '../../components/SnackbarProvider';
+import { Spinner } from '../../components/Spinner';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useAccount, useAccountManager, useSyncStatus } from '../../hooks/appContext';
 import { createStylesHook } from '../../theme/themeContext';
+import { SIGN_OUT_FAILURE_MESSAGE } from './signIn.model';
 
 const INTERRUPTIONS = {
   offline: {
@@ -29,13 +33,21 @@ export function FirstSyncScreen() {
   const { sync } = useAccount();
   const accountManager = useAccountManager();
   const { outcome, isSyncing, progress } = useSyncStatus((status) => status);
+  const showSnackbar = useSnackbar();
+  // `outcome` changes only when an attempt ends, so a retry is known to work once it makes progress.
+  const [idleProgress, setIdleProgress] = useState(progress);
+  if (!isSyncing && idleProgress !== progress) setIdleProgress(progress);
 
-  if (outcome !== 'synced' && !isSyncing) {
+  function signOut(): void {
+    accountManager.signOut().catch(() => showSnackbar(SIGN_OUT_FAILURE_MESSAGE));
+  }
+
+  if (outcome !== 'synced' && progress === idleProgress) {
     return (
       <Screen>
         <MessageView {...INTERRUPTIONS[outcome]}>
-          <Button label="Sign out" variant="tonal" onPress={() => accountManager.signOut()} />
-          <Button label="Retry" onPress={() => sync.syncNow()} />
+          <Button label="Sign out" variant="tonal" onPress={signOut} />
+          <Button label="Retry" isLoading={isSyncing} onPress={() => sync.syncNow()} />
         </MessageView>
       </Screen>
     );
@@ -51,7 +63,10 @@ export function FirstSyncScreen() {
           Bringing your customers, tickets and stock to this phone, so they work with no signal.
         </Text>
         <Meter label="Download progress" fraction={progress} />
-        <Text variant="captionStrong" color="primary">{`${Math.floor(progress * 100)}%`}</Text>
+        <Stack direction="row" gap="sm" align="center">
+          <Spinner />
+          <Text variant="captionStrong" color="primary">{`${Math.floor(progress * 100)}%`}</Text>
+        </Stack>
       </Stack>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { fillField, pressButton, renderApp, setConnected } from '../../../dev/testing/renderApp';
 import { createTestAccount } from '../../../dev/testing/testAccount';
@@ -42,6 +42,23 @@ it('finishes an interrupted first sync by itself', async () => {
   await submitCredentials(phone);
   await screen.findByText('Waiting for a connection');
   expect(await screen.findByText('Hello, Joanna')).toBeOnTheScreen();
+});
+
+it('keeps showing the interruption while a retry has made no progress', async () => {
+  const phone = await renderSignIn();
+  const retryRelease = Promise.withResolvers<void>();
+  phone.network.dropNextReply('/sync/pull');
+  phone.network.interceptOnce('/sync/pull', (_, forwardRequest) =>
+    retryRelease.promise.then(forwardRequest),
+  );
+  await submitCredentials(phone);
+  try {
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Retry' })).toBeBusy());
+    expect(screen.getByText('Waiting for a connection')).toBeOnTheScreen();
+  } finally {
+    retryRelease.resolve();
+  }
+  await screen.findByText('Hello, Joanna');
 });
 
 it('opens offline on a later launch', async () => {

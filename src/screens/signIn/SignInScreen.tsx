@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { FieldError } from '../../components/form/Field';
 import { FormTextField } from '../../components/form/FormTextField';
 import { IconButton } from '../../components/IconButton';
 import { Logo } from '../../components/Logo';
@@ -21,7 +22,7 @@ import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { SPACING } from '../../theme/theme';
 import { createStylesHook } from '../../theme/themeContext';
 import { BubbleBackdrop } from './BubbleBackdrop';
-import { describeSignInError, signInSchema } from './signIn.model';
+import { describeSignInError, isCredentialsError, signInSchema } from './signIn.model';
 
 /** Keeps the next field and the button visible above the keyboard. */
 const KEYBOARD_CLEARANCE = 170;
@@ -31,16 +32,18 @@ export function SignInScreen({ expiredAccountId }: { expiredAccountId?: string }
   const insets = useSafeAreaInsets();
   const accountManager = useAccountManager();
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
-  const { control, handleSubmit, setError } = useForm({
+  const { control, handleSubmit, setError, formState } = useForm({
     defaultValues: { companyAccountId: expiredAccountId ?? '', password: '' },
     resolver: zodResolver(signInSchema),
   });
+  const formError = formState.errors.root?.message;
   const [signIn, isSigningIn] = useExclusiveAction(
     handleSubmit(async (credentials) => {
       try {
         await accountManager.signIn(credentials);
       } catch (error) {
-        setError('password', { message: describeSignInError(error, Boolean(expiredAccountId)) });
+        const message = describeSignInError(error, Boolean(expiredAccountId));
+        setError(isCredentialsError(error) ? 'password' : 'root', { message });
       }
     }),
   );
@@ -102,9 +105,10 @@ export function SignInScreen({ expiredAccountId }: { expiredAccountId?: string }
             />
           }
         />
+        {formError ? <FieldError message={formError} /> : null}
         <Button label="Sign in" isLoading={isSigningIn} onPress={signIn} />
         <Text variant="caption" color="textMuted" align="center">
-          {"Use the same ID and password as on your company's web site."}
+          {"Use the same ID and password as\non your company's web site."}
         </Text>
       </View>
     </KeyboardAwareScrollView>

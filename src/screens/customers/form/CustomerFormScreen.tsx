@@ -11,7 +11,7 @@ import { StackHeader } from '../../../components/Headers';
 import { QueryScreen } from '../../../components/QueryScreen';
 import { FormScreen } from '../../../components/Screen';
 import { SectionTitle } from '../../../components/SectionTitle';
-import { SwitchRow } from '../../../components/SwitchRow';
+import { ToggleSettingRow } from '../../../components/ToggleSettingRow';
 import type { Customer } from '../../../domain/records';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
 import type { StackScreenProps } from '../../../navigation/routes';
@@ -103,7 +103,7 @@ function CustomerForm({ customer }: { customer?: Customer }) {
         name="isSmsOptedOut"
         render={({ field: { value, onChange } }) => (
           <Card>
-            <SwitchRow
+            <ToggleSettingRow
               title="Do not text"
               subtitle="Leaves her out of group texts"
               value={value}

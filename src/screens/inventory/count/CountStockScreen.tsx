@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Package from 'lucide-react-native/icons/package';
 import { type ComponentRef, useCallback, useRef, useState } from 'react';
@@ -10,20 +9,16 @@ import { StackHeader } from '../../../components/Headers';
 import { IconButton } from '../../../components/IconButton';
 import { MessageView } from '../../../components/MessageView';
 import { QueryList } from '../../../components/QueryList';
-import { QueryScreen } from '../../../components/QueryScreen';
 import { Screen } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useSnackbar } from '../../../components/SnackbarProvider';
 import { formatCount } from '../../../domain/text';
 import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
-import { useLocalQuery, usePagedQuery } from '../../../hooks/useLocalQuery';
+import { usePagedQuery } from '../../../hooks/useLocalQuery';
 import { useLocalWrite } from '../../../hooks/useLocalWrite';
-import {
-  hasTrackedItems,
-  type InventoryScope,
-  listInventory,
-} from '../../../storage/inventoryRepository';
+import type { StackScreenProps } from '../../../navigation/routes';
+import { listInventory } from '../../../storage/inventoryRepository';
 import { PRODUCT_SEARCH_PLACEHOLDER } from '../inventory.model';
 import { CountField } from './CountField';
 import { CountRow } from './CountRow';
@@ -37,21 +32,11 @@ const SCOPE_OPTIONS = [
 /** The next page loads when the selection is this close to the last loaded row. */
 const PREFETCH_ROW_COUNT = 20;
 
-export function CountStockScreen() {
-  const query = useLocalQuery(hasTrackedItems);
-  return (
-    <QueryScreen title="Count stock" query={query}>
-      {(hasItems) => <CountView initialScope={hasItems ? 'tracked' : 'sellable'} />}
-    </QueryScreen>
-  );
-}
-
-function CountView({ initialScope }: { initialScope: InventoryScope }) {
-  const navigation = useNavigation();
+export function CountStockScreen({ navigation, route }: StackScreenProps<'CountStock'>) {
   const showSnackbar = useSnackbar();
   const writeLocally = useLocalWrite();
   const [store] = useState(() => createStockCountStore(writeLocally));
-  const [scope, setScope] = useState(initialScope);
+  const [scope, setScope] = useState(route.params?.scope ?? 'sellable');
   const [searchText, setSearchText] = useState('');
   const source = usePagedQuery(listInventory, { scope, searchText });
   const products = source.query.data ?? [];

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
 import { Button } from '../../../components/Button';
+import { EmptySectionCard } from '../../../components/EmptySectionCard';
 import { StackHeader } from '../../../components/Headers';
 import { QueryList } from '../../../components/QueryList';
 import { QueryScreen } from '../../../components/QueryScreen';
 import { Screen, ScrollContent } from '../../../components/Screen';
-import { EmptySectionCard } from '../../../components/EmptySectionCard';
 import { getVariantLabel } from '../../../domain/productText';
 import { joinDetails } from '../../../domain/text';
 import { useLocalQuery, usePagedQuery } from '../../../hooks/useLocalQuery';

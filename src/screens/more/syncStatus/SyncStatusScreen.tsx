@@ -6,7 +6,7 @@ import { QueryList } from '../../../components/QueryList';
 import { Screen, ScrollContent } from '../../../components/Screen';
 import { useSnackbar } from '../../../components/SnackbarProvider';
 import { Text } from '../../../components/Text';
-import { useAccount } from '../../../hooks/appContext';
+import { useAccount, useSyncStatus } from '../../../hooks/appContext';
 import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
 import { usePagedQuery } from '../../../hooks/useLocalQuery';
 import { useLocalWrite } from '../../../hooks/useLocalWrite';
@@ -25,7 +25,7 @@ export function SyncStatusScreen() {
   const { sync } = useAccount();
   const showSnackbar = useSnackbar();
   const writeLocally = useLocalWrite();
-  const problems = usePagedQuery(listSyncProblems, {});
+  const hasProblems = useSyncStatus(({ problemCount }) => problemCount > 0);
   const [syncNow, isSyncing] = useExclusiveAction(async () => {
     let outcome = await sync.syncNow();
     // The cause of a rejection may have been on the server, and be gone by now.
@@ -40,22 +40,33 @@ export function SyncStatusScreen() {
       header={<StackHeader title="Sync status" />}
       footer={<Button label="Sync now" icon={RefreshCw} isLoading={isSyncing} onPress={syncNow} />}
     >
-      <QueryList
-        source={problems}
-        getKey={({ id }) => id}
-        getSectionTitle={() => 'Needs a look'}
-        renderItem={(problem) => <ProblemCard problem={problem} />}
-        listHeader={<SyncSummaryCard />}
-        emptyView={
-          <ScrollContent>
-            <SyncSummaryCard />
-            <Text variant="caption" color="textMuted" align="center">
-              Dewbook saves everything on this phone first, and syncs by itself whenever it has a
-              connection.
-            </Text>
-          </ScrollContent>
-        }
-      />
+      {/* The summary needs no query, so it opens at once while a sync occupies the database. */}
+      {hasProblems ? <ProblemList /> : <SummaryView />}
     </Screen>
+  );
+}
+
+function SummaryView() {
+  return (
+    <ScrollContent>
+      <SyncSummaryCard />
+      <Text variant="caption" color="textMuted" align="center">
+        Dewbook saves everything on this phone first, and syncs by itself whenever it has a
+        connection.
+      </Text>
+    </ScrollContent>
+  );
+}
+
+function ProblemList() {
+  return (
+    <QueryList
+      source={usePagedQuery(listSyncProblems, {})}
+      getKey={({ id }) => id}
+      getSectionTitle={() => 'Needs a look'}
+      renderItem={(problem) => <ProblemCard problem={problem} />}
+      listHeader={<SyncSummaryCard />}
+      emptyView={<SummaryView />}
+    />
   );
 }

@@ -8,7 +8,7 @@ import { capitalizeText, formatCount } from '../../../domain/text';
 import { useSyncStatus } from '../../../hooks/appContext';
 import { useToday } from '../../../hooks/useToday';
 import { createStylesHook, useCurrentTheme } from '../../../theme/themeContext';
-import { formatSyncTime, summarizeSync } from './syncSummary.model';
+import { describeLastSync, summarizeSync } from './syncSummary.model';
 
 const ICON_FRAME_SIZE = 72;
 
@@ -34,7 +34,7 @@ export function SyncSummaryCard() {
       </View>
       <DetailRow
         label="Last sync"
-        value={capitalizeText(formatSyncTime(status.lastSyncAt, today))}
+        value={capitalizeText(describeLastSync(status.lastSyncAt, today))}
       />
       <DetailRow
         label="Waiting to send"

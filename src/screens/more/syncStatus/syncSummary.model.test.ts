@@ -1,4 +1,4 @@
-import { formatSyncTime, summarizeSync } from './syncSummary.model';
+import { describeLastSync, summarizeSync } from './syncSummary.model';
 
 it.each([
   ['synced', 0, 0, 'Your work is safe'],
@@ -15,5 +15,5 @@ it.each([
 
 it('formats the last sync in local time', () => {
   const timestamp = new Date(2027, 2, 8, 23, 58).toISOString();
-  expect(formatSyncTime(timestamp, '2027-03-09')).toBe('yesterday, 11:58 PM');
+  expect(describeLastSync(timestamp, '2027-03-09')).toBe('yesterday, 11:58 PM');
 });

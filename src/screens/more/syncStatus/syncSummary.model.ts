@@ -44,7 +44,7 @@ export function summarizeSync(status: SyncStateInput): SyncSummary {
 }
 
 /** Returns "today, 2:05 PM". */
-export function formatSyncTime(timestamp: string | null, today: string): string {
+export function describeLastSync(timestamp: string | null, today: string): string {
   if (timestamp === null) return 'not yet';
   const time = new Date(timestamp);
   return `${formatRelativeDate(toLocalDate(time), today)}, ${format(time, 'h:mm a')}`;

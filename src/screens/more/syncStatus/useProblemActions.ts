@@ -15,7 +15,7 @@ export interface ProblemAction {
   onPress(): void;
 }
 
-/** Returns the action that resolves `problem`, and the action that gives the change up. */
+/** Returns the action that resolves `problem`, and the action that discards the change. */
 export function useProblemActions(problem: SyncProblem): [ProblemAction, ProblemAction] {
   const navigation = useNavigation();
   const writeLocally = useLocalWrite();
@@ -52,7 +52,7 @@ export function useProblemActions(problem: SyncProblem): [ProblemAction, Problem
   }
 
   /** Returns null when no screen edits the record. */
-  function selectEditor(): (() => void) | null {
+  function getEditorAction(): (() => void) | null {
     if (!payload) return null;
     switch (entity) {
       case 'profile':
@@ -82,7 +82,7 @@ export function useProblemActions(problem: SyncProblem): [ProblemAction, Problem
       { label: 'Dismiss', onPress: removeProblem },
     ];
   }
-  const openEditor = selectEditor();
+  const openEditor = getEditorAction();
   const retryChange = () =>
     writeLocally((transaction) => retryRejectedChanges(transaction, problem));
   return [

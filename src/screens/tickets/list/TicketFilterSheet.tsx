@@ -9,7 +9,7 @@ import { Field } from '../../../components/form/Field';
 import { SearchField } from '../../../components/SearchField';
 import { Sheet } from '../../../components/Sheet';
 import { Stack } from '../../../components/Stack';
-import { SwitchRow } from '../../../components/SwitchRow';
+import { ToggleSettingRow } from '../../../components/ToggleSettingRow';
 import { Text } from '../../../components/Text';
 import { formatFullName } from '../../../domain/personName';
 import { formatCount } from '../../../domain/text';
@@ -54,7 +54,7 @@ export function TicketFilterSheet({
         onChange={(dateRange) => onChange({ dateRange })}
       />
       <Card>
-        <SwitchRow
+        <ToggleSettingRow
           title="Unpaid only"
           subtitle="Completed tickets with a balance"
           value={filters.isUnpaid}

@@ -4,16 +4,16 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { createStylesHook } from '../theme/themeContext';
 import { Row, type RowProps } from './Row';
 
-const THUMB_SIZE = 24;
+const THUMB_DIAMETER = 24;
 const THUMB_TRAVEL = 20;
 
-interface SwitchRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'leading'> {
+interface ToggleSettingRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'leading'> {
   value: boolean;
   onChange(value: boolean): void;
 }
 
 /** The whole row is the switch, so that it is one large target with one label. */
-export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
+export function ToggleSettingRow({ value, onChange, ...rowProps }: ToggleSettingRowProps) {
   const styles = useStyles();
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) }],
@@ -36,15 +36,15 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
 
 const useStyles = createStylesHook(({ colors, radii }) => ({
   track: {
-    width: THUMB_SIZE + THUMB_TRAVEL + 6,
+    width: THUMB_DIAMETER + THUMB_TRAVEL + 6,
     padding: 3,
     borderRadius: radii.pill,
     backgroundColor: colors.outline,
   },
   activeTrack: { backgroundColor: colors.primary },
   thumb: {
-    width: THUMB_SIZE,
-    height: THUMB_SIZE,
+    width: THUMB_DIAMETER,
+    height: THUMB_DIAMETER,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
