@@ -56,7 +56,9 @@ export function InventoryListScreen({ navigation, route }: TabScreenProps<'Inven
                 icon={ClipboardList}
                 label="Count stock"
                 onPress={() =>
-                  navigation.navigate('CountStock', { scope: hasItems ? 'tracked' : 'sellable' })
+                  navigation.navigate('CountStock', {
+                    scope: summary?.trackedCount ? 'tracked' : 'sellable',
+                  })
                 }
               />
             ) : (
