@@ -4,7 +4,7 @@ import { CUSTOMER_ADDRESS } from '../../dev/testing/invoices';
 import { createSyncedDevice, type TestDevice } from '../../dev/testing/testDevice';
 import { postDeliveryOrder } from '../api/deliveryApi';
 import type { Ticket } from '../domain/records';
-import { recordSentDraft, scheduleDeliveryFollowUps } from './deliveryFollowUpRepository';
+import { recordSentDraft } from './deliveryFollowUpRepository';
 import { completeTicket } from './saleRepository';
 
 let phone: TestDevice;
@@ -25,12 +25,12 @@ function postOrder(): Promise<void> {
 
 async function syncAndListSeries(): Promise<(string | null)[]> {
   await phone.sync();
-  await phone.write(scheduleDeliveryFollowUps);
   return (await listRecords(phone, 'reminder')).map(({ ticketId }) => ticketId);
 }
 
-it('schedules the follow-ups when a later pull shows the order', async () => {
+it('schedules the follow-ups when a pull after a restart shows the order', async () => {
   await postOrder();
+  await phone.restart();
   expect(await syncAndListSeries()).toEqual([draft.id, draft.id, draft.id]);
 });
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { decideSubmittedOrders, listSubmittedOrders } from '../../../dev/testing/deliveryOrders';
 import {
@@ -21,6 +21,7 @@ import {
 } from '../../../dev/testing/renderApp';
 import { createSyncedDevice, type TestDevice } from '../../../dev/testing/testDevice';
 import type { Address } from '../../domain/records';
+import { updateCustomer } from '../../storage/customerRepository';
 
 /** Starts with 5 on hand and a ticket for 2. */
 async function openDeliveryForm(
@@ -102,6 +103,23 @@ it('asks for the missing part of the address and orders to it', async () => {
   await sendOrder();
   expect(await listSubmittedOrders(phone.testAccount)).toMatchObject([
     { recipient: { address: { postalCode: '78745' } } },
+  ]);
+});
+
+it('orders to the confirmed address when another device has just changed it', async () => {
+  const phone = await openDeliveryForm(addSale);
+  await waitFor(() => phone.sync());
+  const tablet = await createSyncedDevice(phone.testAccount);
+  const [customer] = await listRecords(tablet, 'customer');
+  phone.network.interceptOnce('/delivery-orders', async (_, forwardRequest) => {
+    const changes = { address: { ...CUSTOMER_ADDRESS, street: '9 Elm St' } };
+    await tablet.write(updateCustomer, { customerId: customer?.id ?? '', changes });
+    await tablet.sync();
+    return forwardRequest();
+  });
+  await sendOrder();
+  expect(await listSubmittedOrders(phone.testAccount)).toMatchObject([
+    { recipient: { address: CUSTOMER_ADDRESS } },
   ]);
 });
 

@@ -3,8 +3,6 @@ import { useEffect, useEffectEvent } from 'react';
 import { useSnackbar } from '../../components/SnackbarProvider';
 import type { Ticket } from '../../domain/records';
 import { useGoBack } from '../../hooks/useGoBack';
-import { useLocalWrite } from '../../hooks/useLocalWrite';
-import { scheduleDeliveryFollowUps } from '../../storage/deliveryFollowUpRepository';
 
 export const ORDER_SENT_MESSAGE = 'Sent to the company';
 
@@ -12,12 +10,10 @@ export const ORDER_SENT_MESSAGE = 'Sent to the company';
 export function useCloseAfterOrder(ticket: Ticket, attempt: number): void {
   const goBack = useGoBack();
   const showSnackbar = useSnackbar();
-  const writeLocally = useLocalWrite();
   const isSubmitted = ticket.deliveryAttemptCount >= attempt;
 
   const closeScreen = useEffectEvent(() => {
     showSnackbar(ORDER_SENT_MESSAGE);
-    void writeLocally(scheduleDeliveryFollowUps);
     goBack();
   });
 

@@ -6,7 +6,7 @@ import { postDeliveryOrder } from '../../api/deliveryApi';
 import { useConfirmation } from '../../components/ConfirmationProvider';
 import { useSnackbar } from '../../components/SnackbarProvider';
 import { toAddressInput } from '../../domain/formFields';
-import type { Customer, Ticket } from '../../domain/records';
+import type { Address, Customer, Ticket } from '../../domain/records';
 import { useAccount } from '../../hooks/appContext';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
@@ -34,10 +34,11 @@ export function useDeliveryOrderForm(ticket: Ticket, customer: Customer, payment
   useDiscardGuard(formState.isDirty);
   useCloseAfterOrder(ticket, attempt);
 
-  const [submitOrder, isSending] = useExclusiveAction(async () => {
+  const [submitOrder, isSending] = useExclusiveAction(async (address: Address) => {
     const body = {
       ticketId: ticket.id,
       attempt,
+      address,
       totalCents: ticket.totalCents,
       saleDate: today,
       paymentMethod: payment.method,
@@ -59,7 +60,7 @@ export function useDeliveryOrderForm(ticket: Ticket, customer: Customer, payment
     });
     if (!isSaved) return;
     reset({ address });
-    await submitOrder();
+    await submitOrder(address);
   });
 
   return { control, sendOrder, isSending };
