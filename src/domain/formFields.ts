@@ -25,10 +25,7 @@ export function createOptionalTextField(maxLength: number) {
 }
 
 /** `parseText` returns null for invalid text, which shows `message`. */
-export function createParsedField<Value>(
-  parseText: (text: string) => Value | null,
-  message: string,
-) {
+function createParsedField<Value>(parseText: (text: string) => Value | null, message: string) {
   return z.pipe(
     z.string().check(z.refine((text) => parseText(text) !== null, message)),
     z.transform((text) => parseText(text) as Value),
@@ -39,7 +36,7 @@ export function isValidEmail(text: string): boolean {
   return text.length <= limits.MAX_EMAIL_LENGTH && EMAIL_REGEX.test(text);
 }
 
-export function parseQuantityInput(text: string): number | null {
+function parseQuantityInput(text: string): number | null {
   return /^\d+$/.test(text.trim()) && Number(text) <= limits.MAX_QUANTITY ? Number(text) : null;
 }
 

@@ -3,6 +3,7 @@ import { RuleError } from '../domain/ruleError';
 import { getDiscountError } from '../domain/ticketDraft';
 import { deductStock, restoreStock } from '../domain/ticketStock';
 import type { Transaction } from './database';
+import { preselectPaymentMethod } from './draftRepository';
 import { removeFollowUps, scheduleFollowUps } from './followUpRepository';
 import { saveRecord } from './localWrites';
 import { getPaidCents } from './paymentRepository';
@@ -19,9 +20,29 @@ export interface Checkout {
 /** Completes a draft, moves its stock and records its payment. A repeat has no effect. */
 export async function completeTicket(
   transaction: Transaction,
-  { ticketId, method, note = null }: Checkout,
+  { ticketId, ...payment }: Checkout,
+): Promise<void> {
+  await completeDraft(transaction, await requireTicket(transaction, ticketId), payment);
+}
+
+/** Like `completeTicket`, with the stored or preselected method, or else `defaultMethod`. */
+export async function completeTicketAsStored(
+  transaction: Transaction,
+  { ticketId, defaultMethod }: { ticketId: string; defaultMethod: CheckoutMethod },
 ): Promise<void> {
   const draft = await requireTicket(transaction, ticketId);
+  const { paymentMethod, paymentNote } = await preselectPaymentMethod(transaction, draft);
+  await completeDraft(transaction, draft, {
+    method: paymentMethod ?? defaultMethod,
+    note: paymentNote,
+  });
+}
+
+async function completeDraft(
+  transaction: Transaction,
+  draft: Ticket,
+  { method, note = null }: Omit<Checkout, 'ticketId'>,
+): Promise<void> {
   if (draft.status !== 'draft') return;
   const ruleMessage = draft.lines.length === 0 ? 'Add a product first.' : getDiscountError(draft);
   if (ruleMessage) throw new RuleError(ruleMessage);
@@ -46,11 +67,11 @@ export async function completeTicket(
   await saveRecord(transaction, 'ticket', sale);
   await scheduleFollowUps(transaction, sale);
 
-  const unpaidCents = sale.totalCents - (await getPaidCents(transaction, ticketId));
+  const unpaidCents = sale.totalCents - (await getPaidCents(transaction, sale.id));
   if (method !== 'later' && unpaidCents > 0) {
     await saveRecord(transaction, 'payment', {
       id: transaction.createId(),
-      ticketId,
+      ticketId: sale.id,
       amountCents: unpaidCents,
       method,
       note: sale.paymentNote,

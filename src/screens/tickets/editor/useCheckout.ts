@@ -8,8 +8,7 @@ import { useServices } from '../../../hooks/appContext';
 import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
 import { useLocalWrite } from '../../../hooks/useLocalWrite';
 import type { StackRoutes } from '../../../navigation/routes';
-import { preselectPaymentMethod } from '../../../storage/draftRepository';
-import { completeTicket, requireTicket } from '../../../storage/saleRepository';
+import { completeTicketAsStored } from '../../../storage/saleRepository';
 import { DEFAULT_PAYMENT_METHOD } from '../ticket.model';
 
 /**
@@ -24,13 +23,10 @@ export function useCheckout(ticket: Ticket): () => Promise<void> {
   const { id: ticketId, number, status, deliveryOrderStatus } = ticket;
 
   const [completeSale, isCompleting] = useExclusiveAction(async () => {
-    const { isSaved } = await writeLocally(async (transaction) => {
-      // The stored draft has the method that she tapped last, even if it is not rendered yet.
-      const draft = await requireTicket(transaction, ticketId);
-      const { paymentMethod, paymentNote } = await preselectPaymentMethod(transaction, draft);
-      const method = paymentMethod ?? DEFAULT_PAYMENT_METHOD;
-      await completeTicket(transaction, { ticketId, method, note: paymentNote });
-    });
+    // The stored draft has the method that she tapped last, even if it is not rendered yet.
+    const { isSaved } = await writeLocally((transaction) =>
+      completeTicketAsStored(transaction, { ticketId, defaultMethod: DEFAULT_PAYMENT_METHOD }),
+    );
     if (!isSaved || !navigation.isFocused()) return;
     haptics.playEffect('success');
     navigation.replace('SaleComplete', { ticketId });
