@@ -1,15 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
+import Droplet from 'lucide-react-native/icons/droplet';
+import Gift from 'lucide-react-native/icons/gift';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Package from 'lucide-react-native/icons/package';
+import PackageX from 'lucide-react-native/icons/package-x';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Tag from 'lucide-react-native/icons/tag';
+import Truck from 'lucide-react-native/icons/truck';
+import UserRound from 'lucide-react-native/icons/user-round';
 
 import { RowGroup } from '../../components/Card';
+import type { IconGlyph } from '../../components/Icon';
 import { IconTile } from '../../components/Row';
 import { SectionTitle } from '../../components/SectionTitle';
 import { formatCount } from '../../domain/text';
+import type { StockUseReason } from '../../storage/stockUseRepository';
 import { PaymentMethodTile } from '../tickets/PaymentMethodTile';
 import { CHECKOUT_METHOD_LABELS } from '../tickets/ticket.model';
 import { type Report, STOCK_USE_LABELS } from './report.model';
 import { BestSellerRow, FigureRow, TopCustomerRow } from './ReportRows';
 import { useOpenReportTickets } from './useOpenReportTickets';
+
+const STOCK_USE_ICONS: Record<StockUseReason, IconGlyph> = {
+  demo: Sparkles,
+  sample: Droplet,
+  gift: Gift,
+  personalUse: UserRound,
+  damaged: PackageX,
+};
 
 type SectionProps = { report: Report };
 
@@ -77,12 +95,14 @@ export function CostSection({ report: { range, totals } }: SectionProps) {
       <SectionTitle title="Discounts and costs" />
       <RowGroup>
         <FigureRow
+          leading={<IconTile icon={Tag} />}
           title="Discounts"
-          subtitle="Already taken off your sales"
+          subtitle="Taken off your sales"
           amountCents={totals.discountCents}
           onPress={() => openTickets('Discounts', { hasDiscount: true })}
         />
         <FigureRow
+          leading={<IconTile icon={Package} />}
           title="Cost of products sold"
           subtitle="At your wholesale price"
           amountCents={totals.costCents}
@@ -90,6 +110,7 @@ export function CostSection({ report: { range, totals } }: SectionProps) {
         />
         {totals.shippingCents > 0 && (
           <FigureRow
+            leading={<IconTile icon={Truck} />}
             title="Shipping charged"
             subtitle="Not part of sales or profit"
             amountCents={totals.shippingCents}
@@ -111,6 +132,7 @@ export function StockUseSection({ report: { range, stockUseTotals } }: SectionPr
         {stockUseTotals.map(({ reason, quantity, costCents }) => (
           <FigureRow
             key={reason}
+            leading={<IconTile icon={STOCK_USE_ICONS[reason]} tone="neutral" />}
             title={STOCK_USE_LABELS[reason]}
             subtitle={formatCount(quantity, 'item')}
             amountCents={costCents}

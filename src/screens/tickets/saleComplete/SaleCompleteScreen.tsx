@@ -17,7 +17,7 @@ import { formatProductName } from '../../../domain/productText';
 import { formatCount, joinDetails } from '../../../domain/text';
 import { calculateBalanceDueCents } from '../../../domain/ticketBalance';
 import { countItems } from '../../../domain/ticketDraft';
-import { useIsNarrow } from '../../../hooks/useIsNarrow';
+import { useIsShort } from '../../../hooks/useIsShort';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { createStylesHook } from '../../../theme/themeContext';
@@ -38,15 +38,19 @@ export function SaleCompleteScreen({ route }: StackScreenProps<'SaleComplete'>) 
 function SaleSummary({ details, followUps, nextWebOrder }: CompletedSale) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const isNarrow = useIsNarrow();
+  const isShort = useIsShort();
   const { ticket, payments, paidCents } = details;
   const ticketId = ticket.id;
   return (
     <Screen footer={<NextSaleBar ticket={ticket} nextWebOrder={nextWebOrder} />}>
       <ScrollContent>
-        <Stack gap="sm" align="center" style={[styles.summary, isNarrow && styles.narrowSummary]}>
-          <View role="img" aria-label="Sale completed" style={styles.checkCircle}>
-            <Icon glyph={Check} color="success" size={48} />
+        <Stack gap="sm" align="center" style={[styles.summary, isShort && styles.shortSummary]}>
+          <View
+            role="img"
+            aria-label="Sale completed"
+            style={[styles.checkCircle, isShort && styles.shortCheckCircle]}
+          >
+            <Icon glyph={Check} color="success" size={isShort ? 32 : 48} />
           </View>
           <Text role="heading" variant="display" numberOfLines={1} adjustsFontSizeToFit>
             {formatMoney(ticket.totalCents)}
@@ -89,7 +93,7 @@ function SaleSummary({ details, followUps, nextWebOrder }: CompletedSale) {
 
 const useStyles = createStylesHook(({ colors, radii, spacing }) => ({
   summary: { paddingTop: 2 * spacing.xxl, paddingBottom: spacing.xl },
-  narrowSummary: { paddingTop: spacing.xl, paddingBottom: spacing.md },
+  shortSummary: { paddingTop: spacing.lg, paddingBottom: spacing.xs },
   checkCircle: {
     width: 88,
     height: 88,
@@ -99,4 +103,5 @@ const useStyles = createStylesHook(({ colors, radii, spacing }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.successTint,
   },
+  shortCheckCircle: { width: 56, height: 56, marginBottom: 0 },
 }));
