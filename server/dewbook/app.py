@@ -1,5 +1,6 @@
 """The API. Run it with `uvicorn --factory dewbook.app:create_app`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -83,6 +84,8 @@ def create_app(settings: Settings | None = None, sms_gateway: SmsGateway | None 
 
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+    # Otherwise each full garbage collection scans every imported module, and stalls all requests.
+    gc.freeze()
     async with run_event_broker(app.state.resources.settings) as event_broker:
         app.state.event_broker = event_broker
         yield

@@ -68,7 +68,7 @@ def test_signed_in_device_syncs_while_redis_is_down(
     client, resources, device, monkeypatch, tmp_path
 ):
     settings = resources.settings.model_copy(update={"redis_url": f"unix://{tmp_path}/missing"})
-    offline_resources = replace(resources, redis=create_resources(settings).redis)
+    offline_resources = replace(create_resources(settings), engine=resources.engine)
     monkeypatch.setitem(client.app.dependency_overrides, get_resources, lambda: offline_resources)
     assert device.request_page().status_code == 200
 

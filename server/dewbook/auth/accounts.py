@@ -25,6 +25,7 @@ def create_account(
     session.add(consultant)
     session.flush()
     session.add(SyncCounter(consultant_id=consultant.id))
+    session.flush()
     with write_records(session, consultant_id=consultant.id) as unit:
         profile = Profile(
             id=consultant.id, display_name=display_name, email=email, updated_at=unit.now

@@ -1,5 +1,6 @@
 from datetime import datetime, timedelta
 
+from sqlalchemy import bindparam
 from sqlmodel import Session, col, delete, func, select
 
 from dewbook.auth.models import AuthSession, Consultant, Installation
@@ -9,6 +10,8 @@ from dewbook.auth.tokens import TokenClaims, create_token_pair, decode_token
 from dewbook.core.clock import get_current_time
 from dewbook.core.errors import UnauthorizedError
 from dewbook.core.settings import Settings
+
+SELECT_SESSION_OWNER = select(AuthSession.consultant_id).where(AuthSession.id == bindparam("id"))
 
 
 class InvalidCredentialsError(UnauthorizedError):
@@ -65,8 +68,7 @@ def end_session(session: Session, settings: Settings, *, refresh_token: str) -> 
 def authenticate_access_token(session: Session, settings: Settings, *, access_token: str) -> str:
     """Return the ID of the consultant who owns `access_token`."""
     claims = decode_token(settings, access_token, "access")
-    query = select(AuthSession.consultant_id).where(AuthSession.id == claims.session_id)
-    consultant_id = session.exec(query).first()
+    consultant_id = session.exec(SELECT_SESSION_OWNER, params={"id": claims.session_id}).first()
     if consultant_id is None:
         raise UnauthorizedError("The access token is revoked")
     return consultant_id

@@ -6,8 +6,8 @@ from dewbook.catalog.models import ProductRow
 from dewbook.catalog.schemas import Product
 from dewbook.core.change_events import BROADCAST_TOPIC, mark_changed
 from dewbook.core.database import get_table
+from dewbook.core.upsert import upsert_rows
 from dewbook.sync.models import ServerState
-from dewbook.sync.postgres_store import upsert_rows
 from dewbook.sync.record_json import convert_to_row, select_fields
 
 PRODUCTS = get_table(ProductRow)

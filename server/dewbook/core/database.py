@@ -62,7 +62,8 @@ def begin_transaction(engine: Engine) -> Iterator[Session]:
 @contextmanager
 def begin_snapshot(engine: Engine) -> Iterator[Session]:
     """Open a transaction whose statements all read the same snapshot."""
-    with begin_transaction(engine.execution_options(isolation_level="REPEATABLE READ")) as session:
+    with begin_transaction(engine) as session:
+        session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
         yield session
 
 

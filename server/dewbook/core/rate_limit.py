@@ -3,8 +3,6 @@ import time
 from contextlib import suppress
 
 from limits import RateLimitItem
-from limits.storage import RedisStorage
-from limits.strategies import FixedWindowRateLimiter
 from redis import RedisError
 
 from dewbook.core.errors import RateLimitError
@@ -15,12 +13,7 @@ class RateLimit:
     """A counter in Redis, shared by all API processes and identified by `key_parts`."""
 
     def __init__(self, resources: Resources, limit: RateLimitItem, *key_parts: str) -> None:
-        storage = RedisStorage(
-            str(resources.settings.redis_url),
-            connection_pool=resources.redis.connection_pool,
-            key_prefix=f"{resources.settings.redis_key_prefix}:rate",
-        )
-        self._limiter = FixedWindowRateLimiter(storage)
+        self._limiter = resources.rate_limiter
         self._limit = limit
         self._key_parts = key_parts
 

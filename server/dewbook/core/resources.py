@@ -2,6 +2,8 @@ from dataclasses import dataclass
 from typing import Annotated
 
 from fastapi import Depends, Request
+from limits.storage import RedisStorage
+from limits.strategies import FixedWindowRateLimiter
 from redis import Redis
 from sqlalchemy import Engine
 
@@ -19,6 +21,7 @@ class Resources:
     settings: Settings
     engine: Engine
     redis: Redis
+    rate_limiter: FixedWindowRateLimiter
 
     def close(self) -> None:
         self.engine.dispose()
@@ -33,11 +36,12 @@ def create_resources(settings: Settings) -> Resources:
     )
     engine = create_database_engine(settings)
     engine.update_execution_options(**{PUBLISHER_OPTION: ChangePublisher(redis, settings)})
-    return Resources(
-        settings=settings,
-        engine=engine,
-        redis=redis,
+    rate_storage = RedisStorage(
+        str(settings.redis_url),
+        connection_pool=redis.connection_pool,
+        key_prefix=f"{settings.redis_key_prefix}:rate",
     )
+    return Resources(settings, engine, redis, FixedWindowRateLimiter(rate_storage))
 
 
 async def get_resources(request: Request) -> Resources:

@@ -1,34 +1,31 @@
 """The rule that inserts a movement into one SKU's history."""
 
-from collections.abc import Sequence
-
 from dewbook.inventory.schemas import Movement
+from dewbook.sync.stock_history import StockHistory
 
 
 def reconcile_movement(
-    history: Sequence[Movement], movement: Movement
+    history: StockHistory[Movement], movement: Movement
 ) -> tuple[Movement, Movement | None]:
     """Return `movement` with its final delta, and the recount that it changes, if any.
 
     A recount states the quantity at its own time, so it already includes every earlier movement,
     whichever arrives first. A delta that would take the balance below zero is reduced.
+    `history` must be split at `movement.occurred_at`.
     """
     requested_delta = movement.delta
     if movement.counted_quantity is not None:
-        earlier_balance = sum(
-            entry.delta for entry in history if entry.occurred_at <= movement.occurred_at
-        )
-        requested_delta = movement.counted_quantity - earlier_balance
+        requested_delta = movement.counted_quantity - history.opening_balance
 
     later_recounts = [
-        entry
-        for entry in history
-        if entry.counted_quantity is not None and entry.occurred_at > movement.occurred_at
+        entry for entry in history.later_movements if entry.counted_quantity is not None
     ]
-    next_recount = min(later_recounts, key=lambda entry: entry.occurred_at, default=None)
-    available_quantity = sum(
+    next_recount = min(
+        later_recounts, key=lambda entry: (entry.occurred_at, entry.id), default=None
+    )
+    available_quantity = history.opening_balance + sum(
         entry.delta
-        for entry in history
+        for entry in history.later_movements
         if next_recount is None or entry.occurred_at < next_recount.occurred_at
     )
     delta = max(requested_delta, -max(0, available_quantity))

@@ -14,7 +14,7 @@ def add_movement(unit: UnitOfWork, movement: Movement) -> Movement:
     movement = movement.model_copy(
         update={"occurred_at": min(movement.occurred_at, unit.now), "updated_at": unit.now}
     )
-    history = unit.find_records(MOVEMENT, "sku", movement.sku)
+    history = unit.read_stock_history(MOVEMENT, sku=movement.sku, split_time=movement.occurred_at)
     movement, adjusted_recount = reconcile_movement(history, movement)
     unit.put_record(MOVEMENT, movement, is_embedded=movement.reference_id is not None)
     if adjusted_recount:

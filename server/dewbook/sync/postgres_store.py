@@ -1,19 +1,19 @@
 from collections import defaultdict
 from collections.abc import Collection, Iterable
-from functools import cache
+from datetime import datetime
 from typing import Any
 
-from sqlalchemy import ARRAY, ColumnElement, Select, Table, Text, any_, bindparam, func, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import CursorResult, Executable
 from sqlmodel import Session
 
 from dewbook.core.database import get_table
+from dewbook.core.upsert import upsert_rows
+from dewbook.sync import statements
 from dewbook.sync.entity import RecordT, StoredRecord, SyncEntity
-from dewbook.sync.models import TombstoneRow
-from dewbook.sync.record_json import convert_to_row, select_records
+from dewbook.sync.record_json import convert_to_row
+from dewbook.sync.stock_history import StockHistory
 from dewbook.sync.unit_of_work import AnyEntity, Write
 
-TOMBSTONES = get_table(TombstoneRow)
 # Pulls return versions above 0, so they skip embedded records.
 EMBEDDED_VERSION = 0
 
@@ -28,18 +28,31 @@ class PostgresStore:
     def load_records(
         self, entity: SyncEntity[RecordT], field_name: str, values: Collection[str]
     ) -> list[StoredRecord[RecordT]]:
-        rows = self._session.connection().execute(
-            _build_load_query(entity, field_name),
-            {"consultant_id": self._consultant_id, "values": list(values)},
-        )
+        query = statements.build_load_query(entity, field_name)
+        rows = self._execute(query, values=list(values))
         return [
             StoredRecord(entity.schema.model_validate_json(record_json), field_times)
             for record_json, field_times in rows
         ]
 
     def load_deleted_keys(self, entity: AnyEntity, keys: Collection[str]) -> set[str]:
-        query = select(TOMBSTONES.c.entity_id).where(*self._match_tombstones(entity, keys))
-        return set(self._session.connection().scalars(query))
+        rows = self._execute(statements.SELECT_TOMBSTONES, entity=entity.name, keys=list(keys))
+        return set(rows.scalars())
+
+    def load_stock_history(
+        self,
+        entity: SyncEntity[RecordT],
+        *,
+        sku: str,
+        split_time: datetime,
+        excluded_keys: Collection[str],
+    ) -> StockHistory[RecordT]:
+        query = statements.build_stock_history_query(entity)
+        opening_balance, later_rows = self._execute(
+            query, sku=sku, split_time=split_time, excluded_keys=list(excluded_keys)
+        ).one()
+        later_movements = [entity.schema.model_validate(row) for row in later_rows]
+        return StockHistory(split_time, opening_balance, later_movements)
 
     def save_writes(self, writes: Iterable[Write], *, last_version: int) -> int:
         """Store `writes` with consecutive versions after `last_version`; return the last one."""
@@ -69,8 +82,7 @@ class PostgresStore:
         upsert_rows(self._session, table, rows)
         if rows and entity.is_deletable:
             keys = [write.key for write, _ in writes if write.stored]
-            statement = TOMBSTONES.delete().where(*self._match_tombstones(entity, keys))
-            self._session.connection().execute(statement)
+            self._execute(statements.DELETE_TOMBSTONES, entity=entity.name, keys=keys)
 
     def _save_tombstones(self, entity: AnyEntity, writes: list[tuple[Write, int]]) -> None:
         rows = [
@@ -83,49 +95,13 @@ class PostgresStore:
             for write, version in writes
             if write.stored is None
         ]
-        if not rows:
-            return
-        upsert_rows(self._session, TOMBSTONES, rows)
-        table = get_table(entity.model)
-        self._session.connection().execute(
-            table.delete().where(
-                table.c.consultant_id == self._consultant_id,
-                table.c[entity.key_field].in_([row["entity_id"] for row in rows]),
-            )
-        )
+        if rows:
+            upsert_rows(self._session, statements.TOMBSTONES, rows)
+            keys = [row["entity_id"] for row in rows]
+            self._execute(statements.build_delete_statement(entity), values=keys)
 
-    def _match_tombstones(
-        self, entity: AnyEntity, keys: Collection[str]
-    ) -> list[ColumnElement[bool]]:
-        return [
-            TOMBSTONES.c.consultant_id == self._consultant_id,
-            TOMBSTONES.c.entity == entity.name,
-            TOMBSTONES.c.entity_id == any_(bindparam("keys", list(keys), ARRAY(Text))),
-        ]
-
-
-def upsert_rows(session: Session, table: Table, rows: list[dict[str, Any]]) -> None:
-    """Insert or replace `rows`, whose primary keys must be distinct."""
-    if not rows:
-        return
-    statement = insert(table)
-    assignments = {
-        column.name: statement.excluded[column.name] for column in table.c if not column.primary_key
-    }
-    session.connection().execute(
-        statement.on_conflict_do_update(constraint=table.primary_key, set_=assignments), rows
-    )
-
-
-@cache
-def _build_load_query(entity: AnyEntity, field_name: str) -> Select[str, Any]:
-    table = get_table(entity.model)
-    column = table.c[field_name]
-    records = (
-        select_records(entity)
-        .add_columns(table.c.field_times)
-        .where(table.c.consultant_id == bindparam("consultant_id"))
-        .where(column == any_(bindparam("values", type_=ARRAY(column.type))))
-        .subquery()
-    )
-    return select(func.row_to_json(records.table_valued()).cast(Text), records.c.field_times)
+    def _execute(
+        self, statement: Executable, **parameters: object
+    ) -> CursorResult[*tuple[Any, ...]]:
+        parameters["consultant_id"] = self._consultant_id
+        return self._session.connection().execute(statement, parameters)

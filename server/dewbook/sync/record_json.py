@@ -3,6 +3,7 @@
 PostgreSQL builds the JSON, so a pull creates no Python object for each row.
 """
 
+from functools import cache
 from typing import Any
 
 from pydantic import BaseModel
@@ -18,13 +19,8 @@ UTC_ZONE = literal_column("'UTC'", DateTime)
 
 def select_fields(table: Table, schema: type[BaseModel]) -> Select[Any]:
     """Select each column of `table` that `schema` has, labelled with the field's JSON name."""
-    return select(
-        *(
-            _format_column(table.c[name]).label(info.alias)
-            for name, info in schema.model_fields.items()
-            if name in table.c
-        )
-    )
+    aliases = _get_column_aliases(table, schema)
+    return select(*(_format_column(table.c[name]).label(alias) for name, alias in aliases.items()))
 
 
 def select_records(entity: AnyEntity) -> Select[Any]:
@@ -54,10 +50,14 @@ def aggregate_json_array(query: Select[Any]) -> ColumnElement[Any]:
 
 def convert_to_row(table: Table, record: BaseModel) -> dict[str, Any]:
     values = record.model_dump(mode="json")
+    return {name: values[alias] for name, alias in _get_column_aliases(table, type(record)).items()}
+
+
+@cache
+def _get_column_aliases(table: Table, schema: type[BaseModel]) -> dict[str, str]:
+    """Return the JSON name of each field of `schema` that is a column of `table`."""
     return {
-        name: values[info.alias or name]
-        for name, info in type(record).model_fields.items()
-        if name in table.c
+        name: info.alias or name for name, info in schema.model_fields.items() if name in table.c
     }
 
 

@@ -2,19 +2,17 @@
 
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
-from typing import Any
 
-from sqlmodel import Session, col, select
+from sqlmodel import Session
 
 from dewbook.core.change_events import mark_changed
 from dewbook.core.clock import get_current_time
-from dewbook.core.database import get_table
+from dewbook.sync.applied_changes import load_applied_results, save_applied_results
 from dewbook.sync.changes import ValidChange, apply_changes, validate_changes
-from dewbook.sync.entity import MergeResult
-from dewbook.sync.models import AppliedChange, SyncCounter
-from dewbook.sync.postgres_store import PostgresStore, upsert_rows
+from dewbook.sync.postgres_store import PostgresStore
 from dewbook.sync.registry import ENTITIES
 from dewbook.sync.schemas import PushResponse
+from dewbook.sync.statements import LOCK_COUNTER, UPDATE_COUNTER
 from dewbook.sync.unit_of_work import AnyEntity, UnitOfWork
 
 
@@ -25,14 +23,14 @@ def write_records(session: Session, *, consultant_id: str) -> Iterator[UnitOfWor
     The counter stays locked until the commit, so versions become visible in ascending order and a
     pull cannot skip a transaction that commits late.
     """
-    counter = session.get_one(
-        SyncCounter, consultant_id, with_for_update=True, populate_existing=True
-    )
+    connection = session.connection()
+    last_version = connection.execute(LOCK_COUNTER, {"owner_id": consultant_id}).scalar_one()
     store = PostgresStore(session, consultant_id)
     unit = UnitOfWork(store, consultant_id=consultant_id, now=get_current_time())
     yield unit
-    counter.version = store.save_writes(unit.writes.values(), last_version=counter.version)
     if unit.writes:
+        version = store.save_writes(unit.writes.values(), last_version=last_version)
+        connection.execute(UPDATE_COUNTER, {"owner_id": consultant_id, "version": version})
         mark_changed(session, consultant_id)
 
 
@@ -52,24 +50,13 @@ def push_changes(
     changes = validate_changes(raw_changes, entities)
     change_ids = [change.id for change in changes if isinstance(change, ValidChange)]
     with write_records(session, consultant_id=consultant_id) as unit:
-        applied_results = _load_applied_results(session, consultant_id, change_ids)
+        applied_results = load_applied_results(
+            session, consultant_id=consultant_id, change_ids=change_ids
+        )
         repeated_ids = set(applied_results)
         results = apply_changes(unit, changes, applied_results)
-    new_rows = [
-        {"consultant_id": consultant_id, "id": id_, "status": result.status, "code": result.code}
-        for id_, result in applied_results.items()
-        if id_ not in repeated_ids
-    ]
-    upsert_rows(session, get_table(AppliedChange), new_rows)
+    new_results = {
+        id_: result for id_, result in applied_results.items() if id_ not in repeated_ids
+    }
+    save_applied_results(session, consultant_id=consultant_id, results_by_id=new_results)
     return PushResponse(results=results, server_time=get_current_time())
-
-
-def _load_applied_results(
-    session: Session, consultant_id: str, change_ids: list[str]
-) -> dict[str, MergeResult]:
-    rows: Any = session.exec(
-        select(AppliedChange.id, AppliedChange.status, AppliedChange.code).where(
-            AppliedChange.consultant_id == consultant_id, col(AppliedChange.id).in_(change_ids)
-        )
-    )
-    return {change_id: MergeResult(status, code) for change_id, status, code in rows}

@@ -5,6 +5,7 @@ from datetime import datetime
 from typing import Any, Protocol
 
 from dewbook.sync.entity import RecordT, StoredRecord, SyncEntity
+from dewbook.sync.stock_history import StockHistory
 
 AnyEntity = SyncEntity[Any]
 
@@ -17,6 +18,15 @@ class RecordSource(Protocol):
     ) -> list[StoredRecord[RecordT]]: ...
 
     def load_deleted_keys(self, entity: AnyEntity, keys: Collection[str]) -> set[str]: ...
+
+    def load_stock_history(
+        self,
+        entity: SyncEntity[RecordT],
+        *,
+        sku: str,
+        split_time: datetime,
+        excluded_keys: Collection[str],
+    ) -> StockHistory[RecordT]: ...
 
 
 @dataclass(frozen=True)
@@ -39,8 +49,9 @@ class UnitOfWork:
         self._source = source
         self._records: dict[AnyEntity, dict[str, StoredRecord[Any] | None]] = defaultdict(dict)
         self._deleted_keys: dict[AnyEntity, set[str]] = defaultdict(set)
-        # Results of `find_records`: entity -> field name -> field value -> keys.
+        # The keys of written and found records: entity -> field name -> field value -> keys.
         self._indexes: dict[AnyEntity, dict[str, dict[str, set[str]]]] = defaultdict(dict)
+        self._loaded_lookups: set[tuple[AnyEntity, str, str]] = set()
 
     def prefetch_records(self, entity: AnyEntity, keys: Collection[str]) -> None:
         """Load `keys` in a constant number of queries."""
@@ -56,7 +67,8 @@ class UnitOfWork:
             self._deleted_keys[entity] |= self._source.load_deleted_keys(entity, missing_keys)
 
     def get_stored(self, entity: SyncEntity[RecordT], key: str) -> StoredRecord[RecordT] | None:
-        self.prefetch_records(entity, [key])
+        if key not in self._records[entity]:
+            self.prefetch_records(entity, [key])
         return self._records[entity][key]
 
     def get_record(self, entity: SyncEntity[RecordT], key: str) -> RecordT | None:
@@ -70,20 +82,25 @@ class UnitOfWork:
         self, entity: SyncEntity[RecordT], field_name: str, value: str
     ) -> list[RecordT]:
         """Return the records whose `field_name` equals `value`, buffered writes included."""
-        records = self._records[entity]
-        index = self._indexes[entity].setdefault(field_name, {})
-        if value not in index:
-            index[value] = {key for write_entity, key in self.writes if write_entity is entity}
+        if (entity, field_name, value) not in self._loaded_lookups:
+            self._loaded_lookups.add((entity, field_name, value))
             for loaded in self._source.load_records(entity, field_name, [value]):
                 key = entity.get_key(loaded.record)
-                records.setdefault(key, loaded)
-                index[value].add(key)
-        candidates = (records[key] for key in sorted(index[value]))
-        return [
-            stored.record
-            for stored in candidates
-            if stored and getattr(stored.record, field_name) == value
-        ]
+                self._records[entity].setdefault(key, loaded)
+                self._get_index(entity, field_name)[value].add(key)
+        return self._find_cached_records(entity, field_name, value)
+
+    def read_stock_history(
+        self, entity: SyncEntity[RecordT], *, sku: str, split_time: datetime
+    ) -> StockHistory[RecordT]:
+        """Return the movements of `sku`, split at `split_time`, buffered writes included."""
+        cached_movements = self._find_cached_records(entity, "sku", sku)
+        cached_keys = [entity.get_key(movement) for movement in cached_movements]
+        history = self._source.load_stock_history(
+            entity, sku=sku, split_time=split_time, excluded_keys=cached_keys
+        )
+        history.add_movements(cached_movements)
+        return history
 
     def put_record(
         self,
@@ -102,9 +119,29 @@ class UnitOfWork:
         self._records[entity][key] = stored
         self.writes[entity, key] = Write(entity, key, stored, is_embedded)
         for field_name, index in self._indexes[entity].items():
-            index.get(getattr(record, field_name), set()).add(key)
+            index[getattr(record, field_name)].add(key)
 
     def put_tombstone(self, entity: AnyEntity, key: str) -> None:
         self._records[entity][key] = None
         self._deleted_keys[entity].add(key)
         self.writes[entity, key] = Write(entity, key, None)
+
+    def _find_cached_records(
+        self, entity: SyncEntity[RecordT], field_name: str, value: str
+    ) -> list[RecordT]:
+        keys = sorted(self._get_index(entity, field_name)[value])
+        candidates = (self._records[entity][key] for key in keys)
+        # A later write may have deleted the record or changed the field.
+        return [
+            stored.record
+            for stored in candidates
+            if stored and getattr(stored.record, field_name) == value
+        ]
+
+    def _get_index(self, entity: AnyEntity, field_name: str) -> dict[str, set[str]]:
+        if field_name not in self._indexes[entity]:
+            index = self._indexes[entity][field_name] = defaultdict(set)
+            for write in self.writes.values():
+                if write.entity is entity and write.stored:
+                    index[getattr(write.stored.record, field_name)].add(write.key)
+        return self._indexes[entity][field_name]

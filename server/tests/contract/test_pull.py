@@ -13,6 +13,11 @@ def test_page_matches_the_documented_schema(client):
     assert PullResponse.model_validate(page).model_dump(mode="json") == page
 
 
+def test_empty_page_matches_the_documented_schema(device):
+    page = PullResponse.model_validate(device.request_page(since=device.get_cursor()).json())
+    assert not any(page.records.model_dump().values())
+
+
 def test_pull_returns_only_changes_after_the_cursor(device):
     device.push_record("customer", build_customer())
     cursor = device.get_cursor()

@@ -100,6 +100,16 @@ def test_recount_excludes_a_later_sale_that_arrived_first(device):
     assert device.get_on_hand(SKU) == 2
 
 
+def test_batch_counts_a_recount_that_it_adjusted_once(device):
+    add_stock(device, 5)
+    device.push_record("movement", build_recount(3, -10))
+    device.push_changes(
+        build_upsert("ticket", build_sale(2, completedAt=get_timestamp(-15))),
+        build_upsert("ticket", build_sale(4, completedAt=get_timestamp(-5))),
+    )
+    assert (device.get_on_hand(SKU), get_backordered_quantity(device)) == (0, 1)
+
+
 def test_shipment_applied_on_two_devices_adds_once(device):
     shipment = {"number": "MV-1001", "lines": [{"sku": SKU, "quantity": 4}]}
     for _ in range(2):

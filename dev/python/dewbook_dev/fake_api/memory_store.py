@@ -1,11 +1,13 @@
 from collections.abc import Collection, Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass, field
+from datetime import datetime
 from typing import Any
 
 from dewbook.core.clock import get_current_time
 from dewbook.delivery_orders.schemas import DeliveryOrder
 from dewbook.sync.entity import MergeResult, RecordT, StoredRecord, SyncEntity
+from dewbook.sync.stock_history import StockHistory
 from dewbook.sync.unit_of_work import AnyEntity, UnitOfWork, Write
 
 
@@ -36,6 +38,22 @@ class MemoryStore:
             for write, _ in self.latest_writes.values()
             if write.entity is entity and write.stored is None and write.key in keys
         }
+
+    def load_stock_history(
+        self,
+        entity: SyncEntity[RecordT],
+        *,
+        sku: str,
+        split_time: datetime,
+        excluded_keys: Collection[str],
+    ) -> StockHistory[RecordT]:
+        history: StockHistory[RecordT] = StockHistory(split_time)
+        history.add_movements(
+            stored.record
+            for stored in self.load_records(entity, "sku", [sku])
+            if entity.get_key(stored.record) not in excluded_keys
+        )
+        return history
 
     @contextmanager
     def write_records(self) -> Iterator[UnitOfWork]:
