@@ -13,21 +13,32 @@ const TRANSFORMED_PACKAGES = [
   'uuid',
 ];
 
+const SOURCE_PATTERN = '\\.[jt]sx?$';
+
 const sharedConfig = {
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   modulePathIgnorePatterns: ['<rootDir>/dev/dist'],
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+  // Each lookup of a global crosses Jest's sandbox, which dominates Drizzle's query building.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
 };
 
+/** Compiles for Hermes, as Metro does. The preset's default is a slower ES5 profile. */
+function createTransform(platform) {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  const [babelJest, options] = transform[SOURCE_PATTERN];
+  const transformer = [babelJest, { ...options, caller: { ...options.caller, engine: 'hermes' } }];
+  return { [SOURCE_PATTERN]: transformer, '\\.mjs$': transformer };
+}
+
 function createPlatformProject(platform) {
-  const preset = require(`jest-expo/${platform}/jest-preset`);
   return {
     ...sharedConfig,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx', '**/src/device/**/*.test.ts'],
     resolver: 'react-native-reanimated/jest/resolver',
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: createTransform(platform),
     setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
     setupFilesAfterEnv: [
       '<rootDir>/dev/testing/jestSetup.ts',
@@ -45,6 +56,7 @@ module.exports = {
       ...sharedConfig,
       displayName: 'node',
       testMatch: ['**/*.test.ts', '!**/src/device/**'],
+      transform: createTransform('ios'),
       setupFilesAfterEnv: ['<rootDir>/dev/testing/jestSetup.ts'],
     },
     createPlatformProject('ios'),

@@ -1,5 +1,6 @@
 import { addCustomer, addSale, addStock, BALM_SKU, LIPSTICK_SKU } from '../dev/testing/factories';
-import { createSyncedDevice, disposeTestDevices, type TestDevice } from '../dev/testing/testDevice';
+import { disposeTestDevices } from '../dev/testing/openDevices';
+import { createSyncedDevice, type TestDevice } from '../dev/testing/testDevice';
 import { updateProfile } from '../src/storage/profileRepository';
 import { queryPostgres } from './support/database';
 import { expect, type Phone, test } from './support/phone';

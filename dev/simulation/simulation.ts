@@ -8,12 +8,8 @@ import { discardChanges } from '../../src/storage/serverRecords';
 import { getOnHand } from '../testing/factories';
 import { dumpRecords } from '../testing/inspection';
 import { createTestAccount } from '../testing/testAccount';
-import {
-  createSyncedDevice,
-  disposeTestDevices,
-  syncDevices,
-  type TestDevice,
-} from '../testing/testDevice';
+import { disposeTestDevices } from '../testing/openDevices';
+import { createSyncedDevice, syncDevices, type TestDevice } from '../testing/testDevice';
 import { BOOK_ACTIONS } from './bookActions';
 import { COMPANY_ACTIONS } from './companyActions';
 import { createFaultActions } from './faultActions';

@@ -1,4 +1,4 @@
-import { disposeTestDevices } from './testDevice';
+import { disposeTestDevices } from './openDevices';
 
 let consoleSpies: jest.SpyInstance[];
 

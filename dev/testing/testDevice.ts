@@ -8,10 +8,9 @@ import { AccountManager } from '../../src/account/accountManager';
 import type { CoreServices } from '../../src/device/deviceServices';
 import type { Reader, Transaction } from '../../src/storage/database';
 import { NodeSqlite } from './nodeSqlite';
+import { registerTestDevice } from './openDevices';
 import { createTestAccount, type TestAccount, type TestAccountOptions } from './testAccount';
 import { TestNetwork } from './testNetwork';
-
-const liveDevices: TestDevice[] = [];
 
 /** The app's real accounts, storage and sync, without screens. It syncs only when told to. */
 export class TestDevice {
@@ -37,7 +36,7 @@ export class TestDevice {
       },
     };
     this.accountManager = new AccountManager(this.services);
-    liveDevices.push(this);
+    registerTestDevice(this);
   }
 
   get account(): Account {
@@ -86,6 +85,13 @@ export class TestDevice {
     const account = this.accountManager.getAccount();
     if (account) await closeAccount(account);
   }
+
+  /** Closes the device and deletes its files. */
+  async dispose(): Promise<void> {
+    await this.close();
+    await this.network.waitForPendingRequests();
+    rmSync(this.sqlite.directory, { recursive: true });
+  }
 }
 
 /** Returns a signed-in device after its first sync, on a new account or on an existing one. */
@@ -109,11 +115,4 @@ export async function createDevicePair(
 /** Pushes from each device in order, then lets the earlier ones pull the later ones' changes. */
 export async function syncDevices(...devices: TestDevice[]): Promise<void> {
   for (const device of [...devices, ...devices.slice(0, -1)]) await device.sync();
-}
-
-export async function disposeTestDevices(): Promise<void> {
-  for (const device of liveDevices.splice(0)) {
-    await device.close();
-    rmSync(device.sqlite.directory, { recursive: true });
-  }
 }

@@ -12,6 +12,7 @@ export class TestNetwork implements Network {
   private isConnected = true;
   private readonly listeners = new Set<(isConnected: boolean) => void>();
   private readonly interceptors: { path: string; intercept: Interceptor }[] = [];
+  private readonly pendingResponses = new Set<Promise<Response>>();
 
   fetch = async (request: Request): Promise<Response> => {
     if (!this.isConnected) throw new TypeError('Network request failed');
@@ -20,8 +21,17 @@ export class TestNetwork implements Network {
     const index = this.interceptors.findIndex(({ path }) => path === pathname);
     const [interceptor] = index >= 0 ? this.interceptors.splice(index, 1) : [];
     const forwardRequest = () => nodeFetch(request);
-    return interceptor ? interceptor.intercept(request, forwardRequest) : forwardRequest();
+    const response = interceptor
+      ? interceptor.intercept(request, forwardRequest)
+      : forwardRequest();
+    this.pendingResponses.add(response);
+    return response.finally(() => this.pendingResponses.delete(response));
   };
+
+  /** The app does not await every request, and a pending one keeps its timeout running. */
+  async waitForPendingRequests(): Promise<void> {
+    await Promise.allSettled(this.pendingResponses);
+  }
 
   watchConnectivity(listener: (isConnected: boolean) => void): () => void {
     this.listeners.add(listener);

@@ -1,6 +1,7 @@
 import { addDraft, addSale, BALM_SKU } from '../../dev/testing/factories';
 import { createTestAccount } from '../../dev/testing/testAccount';
-import { createSyncedDevice, disposeTestDevices } from '../../dev/testing/testDevice';
+import { disposeTestDevices } from '../../dev/testing/openDevices';
+import { createSyncedDevice } from '../../dev/testing/testDevice';
 import { deleteCustomer } from '../../src/storage/customerRepository';
 import { deleteDraft } from '../../src/storage/draftRepository';
 import { test } from '../support/phone';

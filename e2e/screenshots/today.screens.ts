@@ -1,6 +1,7 @@
 import { addRejectedDelivery } from '../../dev/testing/deliveryOrders';
 import { createTestAccount } from '../../dev/testing/testAccount';
-import { createSyncedDevice, disposeTestDevices } from '../../dev/testing/testDevice';
+import { disposeTestDevices } from '../../dev/testing/openDevices';
+import { createSyncedDevice } from '../../dev/testing/testDevice';
 import { createReminder } from '../../src/storage/reminderRepository';
 import { expect, type Phone, test } from '../support/phone';
 import { captureScreen } from '../support/screenshot';
