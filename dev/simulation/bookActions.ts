@@ -7,6 +7,7 @@ import {
   deleteReminder,
   updateReminder,
 } from '../../src/storage/reminderRepository';
+import { setReorderDismissal } from '../../src/storage/reorderRepository';
 import { createSixThings, setSixThingsItemDone } from '../../src/storage/sixThingsRepository';
 import {
   addCustomerTags,
@@ -19,7 +20,7 @@ import { type Action, chooseOption, withRecord } from './step';
 
 export const BOOK_ACTIONS = {
   async createCustomer({ model, device }) {
-    model.noteCreation(`customer:${await addCustomer(device)}`);
+    model.recordCreation(`customer:${await addCustomer(device)}`);
   },
   async createInvalidCustomer({ model, device, deviceIndex }) {
     await addCustomer(device, { email: 'invalid' });
@@ -32,7 +33,7 @@ export const BOOK_ACTIONS = {
       customerId: customer.id,
       changes: { [field]: value },
     });
-    context.model.noteFieldWrite(`customer:${customer.id}:${field}`, customer[field], value);
+    context.model.recordFieldWrite(`customer:${customer.id}:${field}`, customer[field], value);
   }),
   deleteCustomer: withRecord('customer', async ({ model, device }, { id }) => {
     await device.write(deleteCustomer, id);
@@ -49,12 +50,12 @@ export const BOOK_ACTIONS = {
     const body = `Note ${model.createUniqueNumber()}`;
     await device.write(createNotes, [{ customerId, body }]);
     const note = (await listRecords(device, 'note')).find((record) => record.body === body);
-    model.noteCreation(`note:${note?.id}`, `customer:${customerId}`);
+    model.recordCreation(`note:${note?.id}`, `customer:${customerId}`);
   }),
   editNote: withRecord('note', async ({ model, device }, note) => {
     const body = `Note ${model.createUniqueNumber()}`;
     await device.write(updateNote, { noteId: note.id, body });
-    model.noteFieldWrite(`note:${note.id}:body`, note.body, body);
+    model.recordFieldWrite(`note:${note.id}:body`, note.body, body);
   }),
   deleteNote: withRecord('note', async ({ model, device }, { id }) => {
     await device.write(deleteNote, id);
@@ -66,24 +67,27 @@ export const BOOK_ACTIONS = {
       dueAt: new Date().toISOString(),
       customerId,
     });
-    model.noteCreation(`reminder:${reminderId}`, `customer:${customerId}`);
+    model.recordCreation(`reminder:${reminderId}`, `customer:${customerId}`);
   }),
   editReminder: withRecord('reminder', async ({ model, device }, reminder) => {
     const title = `Call ${model.createUniqueNumber()}`;
     await device.write(updateReminder, { reminderId: reminder.id, changes: { title } });
-    model.noteFieldWrite(`reminder:${reminder.id}:title`, reminder.title, title);
+    model.recordFieldWrite(`reminder:${reminder.id}:title`, reminder.title, title);
   }),
   deleteReminder: withRecord('reminder', async ({ model, device }, { id }) => {
     await device.write(deleteReminder, id);
     model.deletedKeys.add(`reminder:${id}`);
   }),
+  dismissReorder: withRecord('customer', ({ device, quantity }, { id: customerId }) =>
+    device.write(setReorderDismissal, { customerId, dismissedOn: `2027-01-0${quantity}` }),
+  ),
   async createList({ model, device }) {
     const text = `Task ${model.createUniqueNumber()}`;
     await device.write(createSixThings, [text, 'Second task']);
     const list = (await listRecords(device, 'sixThingsList')).find(
       ({ items }) => items[0]?.text === text,
     );
-    model.noteCreation(`sixThingsList:${list?.id}`);
+    model.recordCreation(`sixThingsList:${list?.id}`);
   },
   finishListItem: withRecord('sixThingsList', ({ device, quantity }, { id: listId }) =>
     device.write(setSixThingsItemDone, { listId, index: quantity % 2, isDone: true }),
@@ -92,7 +96,7 @@ export const BOOK_ACTIONS = {
     const profile = await device.read(getProfile);
     const defaultTaxRatePpm = 72_500 + model.createUniqueNumber();
     await device.write(updateProfile, { defaultTaxRatePpm });
-    model.noteFieldWrite(
+    model.recordFieldWrite(
       `profile:${profile.id}:defaultTaxRatePpm`,
       profile.defaultTaxRatePpm,
       defaultTaxRatePpm,

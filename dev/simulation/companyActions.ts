@@ -1,9 +1,11 @@
 /** Writes through the `/company` API, and delivery orders. */
 import { randomUUID } from 'node:crypto';
 
+import { postDeliveryOrder, postFillFromStock } from '../../src/api/deliveryApi';
 import { updateCustomer } from '../../src/storage/customerRepository';
 import { runTicketRequest } from '../../src/sync/ticketRequest';
 import { placeWebOrder, pullCompanyRecords, sendCompanyRequest } from '../testing/companyApi';
+import { decideSubmittedOrders } from '../testing/deliveryOrders';
 import {
   type Action,
   chooseCreated,
@@ -43,7 +45,7 @@ export const COMPANY_ACTIONS = {
     if (!customer) return;
     const lastName = `Value ${context.model.createUniqueNumber()}`;
     await pushRecord(context, 'customer', { ...customer, lastName }, ['lastName']);
-    context.model.noteFieldWrite(`customer:${customer.id}:lastName`, customer.lastName, lastName);
+    context.model.recordFieldWrite(`customer:${customer.id}:lastName`, customer.lastName, lastName);
   },
   async adjustStockAtCompany(context) {
     const delta = context.choice % 3 === 0 ? -context.quantity : context.quantity;
@@ -61,14 +63,14 @@ export const COMPANY_ACTIONS = {
     const { ticketId } = await placeWebOrder(device.testAccount, {
       orderNumber: String(model.createUniqueNumber()),
     });
-    model.noteCreation(`ticket:${ticketId}`);
+    model.recordCreation(`ticket:${ticketId}`);
   },
   async registerShipment({ model, device, quantity }) {
     const number = `MV${model.createUniqueNumber()}`;
     await sendCompanyRequest(device.testAccount, 'PUT', `/shipments/${number}`, {
       lines: SKUS.map((sku) => ({ sku, quantity })),
     });
-    model.noteCreation(`shipment:${number}`);
+    model.recordCreation(`shipment:${number}`);
   },
   sendForDelivery: withRecord('ticket', async ({ model, device }, ticket) => {
     await device.write(updateCustomer, {
@@ -84,10 +86,24 @@ export const COMPANY_ACTIONS = {
       paymentMethod: 'card' as const,
     };
     await runTicketRequest(device.account, ticket, async () => {
-      await device.account.api.sendRequest((client, options) =>
-        client.POST('/delivery-orders', { ...options, body }),
-      );
+      await postDeliveryOrder(device.account.api, body);
       model.completedTicketIds.add(ticketId);
     });
   }),
+  decideDeliveries: ({ device, quantity }) =>
+    decideSubmittedOrders(
+      device.testAccount,
+      quantity === 1 ? { status: 'accepted' } : { status: 'rejected', reason: 'Out of stock' },
+    ),
+  fillFromStock: withRecord(
+    'ticket',
+    ({ device: { account } }, ticket) =>
+      runTicketRequest(account, ticket, () =>
+        postFillFromStock(account.api, {
+          ticketId: ticket.id,
+          attempt: ticket.deliveryAttemptCount,
+        }),
+      ),
+    ({ deliveryAttemptCount }) => deliveryAttemptCount > 0,
+  ),
 } satisfies Record<string, Action>;

@@ -22,12 +22,12 @@ export class Model {
     return this.valueCount;
   }
 
-  noteCreation(recordKey: string, parentKey?: string): void {
+  recordCreation(recordKey: string, parentKey?: string): void {
     this.createdKeys.push(recordKey);
     if (parentKey) this.parentKeys.set(recordKey, parentKey);
   }
 
-  noteFieldWrite(fieldKey: string, replacedValue: unknown, value: unknown): void {
+  recordFieldWrite(fieldKey: string, replacedValue: unknown, value: unknown): void {
     const candidates = this.candidateValues.get(fieldKey) ?? new Set();
     candidates.delete(replacedValue);
     this.candidateValues.set(fieldKey, candidates.add(value));

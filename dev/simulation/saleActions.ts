@@ -3,6 +3,7 @@ import type { Ticket } from '../../src/domain/records';
 import { changeLineQuantity } from '../../src/domain/ticketDraft';
 import { editDraft } from '../../src/storage/draftRepository';
 import { deleteRecords } from '../../src/storage/localWrites';
+import { setOrderQuantity } from '../../src/storage/orderListRepository';
 import { deletePayment, recordPayment } from '../../src/storage/paymentRepository';
 import { completeTicket, fulfillBackorder, voidTicket } from '../../src/storage/saleRepository';
 import { applyShipment } from '../../src/storage/shipmentRepository';
@@ -22,7 +23,7 @@ async function createDraft(context: StepContext, customerId: string): Promise<Ti
     quantities,
     discountCents: context.choice,
   });
-  context.model.noteCreation(`ticket:${draft.id}`);
+  context.model.recordCreation(`ticket:${draft.id}`);
   return draft;
 }
 
@@ -78,7 +79,7 @@ export const SALE_ACTIONS = {
       const note = `Payment ${model.createUniqueNumber()}`;
       await device.write(recordPayment, { ticketId, amountCents: 100, method: 'other', note });
       const payment = (await listRecords(device, 'payment')).find((record) => record.note === note);
-      model.noteCreation(`payment:${payment?.id}`);
+      model.recordCreation(`payment:${payment?.id}`);
     },
     isCompleted,
   ),
@@ -105,8 +106,13 @@ export const SALE_ACTIONS = {
     const item = (await listRecords(device, 'inventoryItem')).find((record) => record.sku === sku);
     const lowThreshold = model.createUniqueNumber();
     await device.write(updateInventoryItems, [sku], { lowThreshold });
-    model.noteFieldWrite(`inventoryItem:${sku}:lowThreshold`, item?.lowThreshold, lowThreshold);
+    model.recordFieldWrite(`inventoryItem:${sku}:lowThreshold`, item?.lowThreshold, lowThreshold);
   },
+  setOrderQuantity: (context) =>
+    context.device.write(setOrderQuantity, {
+      sku: chooseOption(context, SKUS),
+      quantity: context.quantity,
+    }),
   applyShipment: withRecord(
     'shipment',
     async ({ model, device, quantity }, { number, lines }) => {

@@ -50,7 +50,7 @@ const stepArbitrary = fc.record({
     chooseName(2, BOOK_ACTIONS),
     chooseName(4, SALE_ACTIONS),
     { weight: 1, arbitrary: fc.constant('completeDraft') },
-    chooseName(1, COMPANY_ACTIONS),
+    chooseName(2, COMPANY_ACTIONS),
     chooseName(4, FAULT_ACTIONS),
   ),
   deviceIndex: fc.nat(DEVICE_COUNT - 1),
