@@ -17,13 +17,13 @@ from dewbook.imports.cells import (
     parse_sku,
 )
 from dewbook.imports.errors import CellError, SpreadsheetError
-from dewbook.imports.headers import IGNORED, HeaderVocabulary
+from dewbook.imports.headers import IGNORED, HeaderAliases
 from dewbook.imports.records import Record, parse_records
 from dewbook.imports.schemas import RowProblem
 from dewbook.imports.stock import PRODUCT_HEADERS
 from dewbook.imports.table import read_table
 
-VOCABULARY = HeaderVocabulary(
+HEADER_ALIASES = HeaderAliases(
     PRODUCT_HEADERS
     | {
         "category": "category, product category, product line, collection, department",
@@ -61,13 +61,13 @@ class CatalogSpreadsheet:
 
 
 def read_catalog(content: bytes) -> CatalogSpreadsheet:
-    table = read_table(content, VOCABULARY)
-    fields = VOCABULARY.guess_fields(table.headers)
+    table = read_table(content, HEADER_ALIASES)
+    fields = HEADER_ALIASES.infer_fields(table.headers)
     for field in REQUIRED_FIELDS:
         if field not in fields:
             raise SpreadsheetError(
                 f"A required column is missing. Give it one of these headers: "
-                f"{VOCABULARY.headers_by_field[field]}",
+                f"{HEADER_ALIASES.headers_by_field[field]}",
                 code="missing_column",
                 field=field,
             )

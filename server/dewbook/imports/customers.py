@@ -21,12 +21,12 @@ from dewbook.imports.contact_cells import (
 )
 from dewbook.imports.dates import DateColumn
 from dewbook.imports.errors import CellError
-from dewbook.imports.headers import HeaderVocabulary
+from dewbook.imports.headers import HeaderAliases
 from dewbook.imports.records import Record, describe_columns, list_cells, parse_records
 from dewbook.imports.schemas import CustomerSpreadsheet, DateOrder, ImportedCustomer
 from dewbook.imports.table import Table, read_table
 
-VOCABULARY = HeaderVocabulary(
+HEADER_ALIASES = HeaderAliases(
     {
         "fullName": "full name, customer name, client name, contact name, name, customer, client",
         "firstName": "first name, given name, first, forename, fname",
@@ -64,9 +64,9 @@ def read_customers(
     fields: Sequence[str] | None = None,
     date_order: DateOrder | None = None,
 ) -> CustomerSpreadsheet:
-    """Without `fields`, each column's field is guessed from its header."""
-    table = read_table(content, VOCABULARY)
-    fields = fields or _guess_fields(table)
+    """Without `fields`, each column's field is inferred from its header."""
+    table = read_table(content, HEADER_ALIASES)
+    fields = fields or _infer_fields(table)
     dates = {
         date_field: DateColumn(
             chain.from_iterable(
@@ -74,7 +74,7 @@ def read_customers(
                 for index, field in enumerate(fields)
                 if field == date_field
             ),
-            answer=date_order,
+            default_order=date_order,
             today=today,
         )
         for date_field in DATE_FIELDS
@@ -94,8 +94,8 @@ def read_customers(
     )
 
 
-def _guess_fields(table: Table) -> list[str]:
-    fields = VOCABULARY.guess_fields(table.headers)
+def _infer_fields(table: Table) -> list[str]:
+    fields = HEADER_ALIASES.infer_fields(table.headers)
     # Beside a column of last names, "Name" means the first name.
     if "lastName" in fields and "firstName" not in fields:
         return ["firstName" if field == "fullName" else field for field in fields]

@@ -21,7 +21,7 @@ SERIAL_DATE = re.compile(r"(\d{5})(?:[.,]\d+)?")
 COMPACT_DATE = re.compile(r"((?:19|20)\d\d)(\d\d)(\d\d)")
 TIME_SUFFIX = re.compile(r"(?:[t ]|\bat )\s*\d{1,2}:\d\d.*")
 TOKEN = re.compile(r"\d+|[^\W\d_]+")
-FILLER_WORDS = {"st", "nd", "rd", "th", "of", "the"} | {
+STOP_WORDS = {"st", "nd", "rd", "th", "of", "the"} | {
     name.lower() for name in (*calendar.day_name, *calendar.day_abbr)
 }
 MONTHS = {"sept": 9} | {
@@ -30,56 +30,58 @@ MONTHS = {"sept": 9} | {
     for month in range(1, 13)
 }
 
-Readings = dict[DateOrder | None, AnnualDate]
+DatesByOrder = dict[DateOrder | None, AnnualDate]
 
 
 class DateColumn:
     """Parses the dates of one column, whose unambiguous cells can establish its order."""
 
-    def __init__(self, cells: Iterable[str], *, answer: DateOrder | None, today: date) -> None:
-        self._readings_by_text = {text: _list_readings(text, today) for text in cells}
-        proven_orders = {
+    def __init__(
+        self, cells: Iterable[str], *, default_order: DateOrder | None, today: date
+    ) -> None:
+        self._candidates_by_text = {text: _list_candidates(text, today) for text in cells}
+        detected_orders = {
             order
-            for readings in self._readings_by_text.values()
-            for order in readings
-            if order and len(readings) == 1
+            for candidates in self._candidates_by_text.values()
+            for order in candidates
+            if order and len(candidates) == 1
         }
-        self._is_order_proven = len(proven_orders) == 1
-        self._order = proven_orders.pop() if self._is_order_proven else answer
+        self._is_order_detected = len(detected_orders) == 1
+        self._order = detected_orders.pop() if self._is_order_detected else default_order
 
     def find_question(self, column_index: int) -> DateQuestion | None:
-        for text, readings in self._readings_by_text.items():
-            if len(readings) > 1 and not self._is_order_proven:
+        for text, candidates in self._candidates_by_text.items():
+            if len(candidates) > 1 and not self._is_order_detected:
                 return DateQuestion(
                     column_index=column_index,
                     value=text,
-                    day_first=readings["dayFirst"],
-                    month_first=readings["monthFirst"],
+                    day_first=candidates["dayFirst"],
+                    month_first=candidates["monthFirst"],
                 )
         return None
 
     def parse_date(self, text: str) -> AnnualDate | None:
         if is_placeholder(text):
             return None
-        readings = self._readings_by_text[text]
-        if not readings:
+        candidates = self._candidates_by_text[text]
+        if not candidates:
             raise CellError("invalid_value")
-        if len(readings) == 1:
-            return next(iter(readings.values()))
+        if len(candidates) == 1:
+            return next(iter(candidates.values()))
         if self._order is None:
             raise CellError("ambiguous_date")
-        return readings[self._order]
+        return candidates[self._order]
 
 
-def _list_readings(text: str, today: date) -> Readings:
+def _list_candidates(text: str, today: date) -> DatesByOrder:
     """Return the valid dates that `text` can mean, keyed by None when the order is irrelevant."""
-    readings: Readings = {}
+    candidates: DatesByOrder = {}
     if len(text) > MAX_DATE_LENGTH:
-        return readings
+        return candidates
     for order, (year, month, day) in _split_date(text).items():
         with suppress(ValidationError):
-            readings[order] = AnnualDate(year=_expand_year(year, today), month=month, day=day)
-    return readings
+            candidates[order] = AnnualDate(year=_expand_year(year, today), month=month, day=day)
+    return candidates
 
 
 def _split_date(text: str) -> dict[DateOrder | None, tuple[str | None, int, int]]:
@@ -89,7 +91,7 @@ def _split_date(text: str) -> dict[DateOrder | None, tuple[str | None, int, int]
         text = (SERIAL_DATE_EPOCH + timedelta(days=int(serial[1]))).isoformat()
     elif compact := COMPACT_DATE.fullmatch(text):
         text = "-".join(compact.groups())
-    tokens = [token for token in TOKEN.findall(text) if token not in FILLER_WORDS]
+    tokens = [token for token in TOKEN.findall(text) if token not in STOP_WORDS]
     numbers = [token for token in tokens if token.isdecimal()]
     words = [token for token in tokens if not token.isdecimal()]
 

@@ -1,4 +1,4 @@
-"""Guesses each column's field from its header."""
+"""Infers each column's field from its header."""
 
 import re
 import unicodedata
@@ -16,7 +16,7 @@ def normalize_header(header: str) -> str:
     return "".join(filter(str.isalpha, HEADER_SUFFIXES.sub("", text.replace("#", "number"))))
 
 
-class HeaderVocabulary:
+class HeaderAliases:
     """The known headers of each field, comma-separated, with the most specific one first."""
 
     def __init__(self, headers_by_field: Mapping[str, str], repeatable_fields: Sequence[str] = ()):
@@ -28,7 +28,7 @@ class HeaderVocabulary:
             for rank, header in enumerate(headers.split(","))
         }
 
-    def guess_fields(self, headers: Sequence[str]) -> list[str]:
+    def infer_fields(self, headers: Sequence[str]) -> list[str]:
         """Return one field for each of `headers`. The best header of a single field wins."""
         ranked_columns = sorted(
             (*match, index)
@@ -42,4 +42,4 @@ class HeaderVocabulary:
         return fields
 
     def count_matches(self, headers: Sequence[str]) -> int:
-        return len(set(self.guess_fields(headers)) - {IGNORED})
+        return len(set(self.infer_fields(headers)) - {IGNORED})

@@ -26,7 +26,9 @@ FILE_BODY = {
         "content": {"application/octet-stream": {"schema": {}}},
     }
 }
-FIELDS_QUERY = Query(description="One field for each column. Omit it to guess from the headers.")
+FIELDS_QUERY = Query(
+    description="One field for each column. Omit it to infer them from the headers."
+)
 
 
 def count_upload(consultant_id: ConsultantId, resources: ResourcesDependency) -> None:
@@ -53,7 +55,7 @@ def parse_customer_spreadsheet(
     fields: Annotated[list[CustomerField] | None, FIELDS_QUERY] = None,
     date_order: Annotated[DateOrder | None, Query(alias="dateOrder")] = None,
 ) -> CustomerSpreadsheet:
-    """Parse the file and store nothing. The app saves the rows that she confirms."""
+    """Parse the file and store nothing. The app saves the rows that the user confirms."""
     today = get_current_time().date()
     return read_customers(content, today=today, fields=fields, date_order=date_order)
 

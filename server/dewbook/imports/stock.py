@@ -4,7 +4,7 @@ from collections.abc import Sequence
 
 from dewbook.imports.cells import parse_line, parse_quantity, parse_short_text, parse_sku
 from dewbook.imports.errors import CellError
-from dewbook.imports.headers import HeaderVocabulary
+from dewbook.imports.headers import HeaderAliases
 from dewbook.imports.records import Record, describe_columns, parse_records
 from dewbook.imports.schemas import ImportedCount, StockSpreadsheet
 from dewbook.imports.table import read_table
@@ -15,7 +15,7 @@ PRODUCT_HEADERS = {
     "name": "product name, item name, name, product, item, title",
     "shade": "shade, shade name, color, colour, variant",
 }
-VOCABULARY = HeaderVocabulary(
+HEADER_ALIASES = HeaderAliases(
     PRODUCT_HEADERS
     | {
         "name": f"{PRODUCT_HEADERS['name']}, description",
@@ -28,9 +28,9 @@ VOCABULARY = HeaderVocabulary(
 
 
 def read_stock(content: bytes, *, fields: Sequence[str] | None = None) -> StockSpreadsheet:
-    """Without `fields`, each column's field is guessed from its header."""
-    table = read_table(content, VOCABULARY)
-    fields = fields or VOCABULARY.guess_fields(table.headers)
+    """Without `fields`, each column's field is inferred from its header."""
+    table = read_table(content, HEADER_ALIASES)
+    fields = fields or HEADER_ALIASES.infer_fields(table.headers)
     rows, problems = parse_records(table, fields, _parse_count)
     return StockSpreadsheet(
         sheet_name=table.sheet_name,

@@ -8,8 +8,9 @@ from itertools import islice
 
 from dewbook.core.limits import MAX_IMPORT_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT
 from dewbook.imports.errors import RowLimitError, SpreadsheetError
-from dewbook.imports.headers import HeaderVocabulary
-from dewbook.imports.sheets import Row, Sheet, open_sheets
+from dewbook.imports.headers import HeaderAliases
+from dewbook.imports.rows import Row, Sheet
+from dewbook.imports.sheets import open_sheets
 
 MAX_HEADER_ROW_INDEX = 30
 # Skipped rows count here, so that a file of nothing else is also refused quickly.
@@ -27,7 +28,7 @@ class Table:
     rows: list[Row]
 
 
-def read_table(content: bytes, vocabulary: HeaderVocabulary) -> Table:
+def read_table(content: bytes, aliases: HeaderAliases) -> Table:
     """The header is the row, among the first of each sheet, that names the most known fields."""
     sheets = open_sheets(content)
     candidates = [(sheet, row) for sheet in sheets for row in _read_first_rows(sheet)]
@@ -36,12 +37,13 @@ def read_table(content: bytes, vocabulary: HeaderVocabulary) -> Table:
         for sheet in sheets:
             next(sheet.iterate_rows(), None)
         raise _create_empty_file_error()
-    sheet, first_row = max(
-        candidates, key=lambda candidate: _score_header(candidate[1], vocabulary)
-    )
-    has_header = vocabulary.count_matches(first_row.cells) > 0 or not any(
+    sheet, first_row = max(candidates, key=lambda candidate: _score_header(candidate[1], aliases))
+    has_header = aliases.count_matches(first_row.cells) > 0 or not any(
         DATA_CHARACTERS.search(cell) for cell in first_row.cells
     )
+    # The first `first_row.number` rows include every title row and the header.
+    if sheet.count_rows and sheet.count_rows() - first_row.number > MAX_IMPORT_ROW_COUNT:
+        raise RowLimitError
     rows = list(islice(_iterate_data_rows(sheet, first_row, has_header), MAX_IMPORT_ROW_COUNT + 1))
     if not rows:
         raise _create_empty_file_error()
@@ -60,13 +62,13 @@ def read_table(content: bytes, vocabulary: HeaderVocabulary) -> Table:
     return Table(sheet.name, headers, rows)
 
 
-def _score_header(row: Row, vocabulary: HeaderVocabulary) -> tuple[int, bool]:
+def _score_header(row: Row, aliases: HeaderAliases) -> tuple[int, bool]:
     """Without known headers, the first row with several values outranks a title."""
     value_count = sum(map(bool, row.cells))
-    match_count = vocabulary.count_matches(row.cells)
+    match_count = aliases.count_matches(row.cells)
     # One known word among other values can be data, such as the tag "Customer".
-    is_coincidence = match_count == 1 and value_count > 1
-    return 0 if is_coincidence else match_count, value_count > 1
+    is_false_positive = match_count == 1 and value_count > 1
+    return 0 if is_false_positive else match_count, value_count > 1
 
 
 def _read_first_rows(sheet: Sheet) -> list[Row]:

@@ -3,7 +3,7 @@ from zipfile import ZIP_DEFLATED, ZipFile
 
 import pytest
 
-from tests.imports.files import build_csv
+from tests.imports.files import build_csv, build_workbook, build_xlsx, save_workbook
 
 
 def upload_file(device, content, kind="customers", **parameters):
@@ -37,7 +37,7 @@ def test_stock_counts_are_parsed(device):
     ]
 
 
-def test_fields_replace_the_guess(device):
+def test_fields_replace_the_inferred_ones(device):
     response = upload_file(device, b"Name,Who\nLipstick,Maria", fields=["ignored", "firstName"])
     assert response.json()["rows"][0]["firstName"] == "Maria"
 
@@ -57,6 +57,23 @@ def test_refusal_states_the_row_limit(device):
         "too_many_rows",
         "The file exceeds the limit of 20,000 rows",
     )
+
+
+def test_workbook_above_the_row_limit_is_refused(device):
+    content = build_xlsx([["Name"], *[["Maria"]] * 20_001])
+    assert upload_file(device, content).json()["code"] == "too_many_rows"
+
+
+def test_formatted_empty_rows_do_not_count_toward_the_row_limit(device):
+    workbook = build_workbook([["Name"], ["Maria"]])
+    for row_number in range(3, 20_100):
+        workbook.active.cell(row_number, 1).number_format = "0.00"
+    assert len(upload_file(device, save_workbook(workbook)).json()["rows"]) == 1
+
+
+def test_refusal_of_an_unknown_encoding_says_how_to_save_the_file(device):
+    body = upload_file(device, "Name\nAna".encode("utf-16-le")).json()
+    assert body["message"].endswith("byte order mark; save it as .xlsx or as CSV in UTF-8")
 
 
 def test_refusal_states_the_size_limit(device):
