@@ -14,7 +14,8 @@ from dewbook.core.access_log import install_access_log_filter
 from dewbook.core.body_limit import BodyLimitMiddleware
 from dewbook.core.cache_control import NoStoreMiddleware
 from dewbook.core.celery_app import create_celery_app
-from dewbook.core.errors import ERROR_RESPONSES, register_error_handlers
+from dewbook.core.error_handlers import register_error_handlers
+from dewbook.core.errors import ERROR_RESPONSES
 from dewbook.core.resources import create_resources
 from dewbook.core.settings import Settings
 from dewbook.delivery_orders.router import router as delivery_orders_router

@@ -77,7 +77,7 @@ def test_push_refuses_a_payment_for_another_consultants_ticket(device, other_dev
     assert other_device.push_record("payment", build_payment(sale))["code"] == "ticket_not_found"
 
 
-def test_pull_with_another_consultants_cursor_returns_none_of_her_records(device, other_device):
+def test_pull_with_another_consultants_cursor_returns_no_foreign_records(device, other_device):
     cursor = device.get_cursor()
     device.push_record("customer", build_customer())
     assert other_device.pull_records(since=cursor)["customer"] == []

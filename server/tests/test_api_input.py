@@ -29,7 +29,7 @@ JSON_OPERATIONS = [
     if "application/json"
     in DOCUMENT["paths"][path][method.lower()].get("requestBody", {}).get("content", {})
 ]
-HOSTILE_VALUES = [
+EDGE_CASE_VALUES = [
     "a\x00b",
     "\ud800",
     "x" * 6000,
@@ -42,7 +42,7 @@ HOSTILE_VALUES = [
     None,
     [[]],
 ]
-HOSTILE_BODIES = {
+MALFORMED_BODIES = {
     "deep_array": b"[" * 100_000 + b"]" * 100_000,
     "deep_payload": b'{"changes":[{"payload":' + b'{"a":' * 900 + b"1" + b"}" * 900 + b"}]}",
     "long_integer": b'{"changes":[' + b"9" * 50_000 + b"]}",
@@ -126,10 +126,10 @@ def test_generated_request_gets_no_server_error(send_request, method, path):
 
 
 @pytest.mark.parametrize(("method", "path"), JSON_OPERATIONS)
-def test_hostile_value_in_a_generated_body_gets_no_server_error(send_request, method, path):
+def test_edge_case_value_in_a_generated_body_gets_no_server_error(send_request, method, path):
     def check_case(case):
-        for hostile_value in HOSTILE_VALUES:
-            for body in replace_each_value(case.body, hostile_value):
+        for edge_case_value in EDGE_CASE_VALUES:
+            for body in replace_each_value(case.body, edge_case_value):
                 assert send_request(method, path, body=body).status_code < 500
 
     run_with_generated_cases(method, path, 2, check_case)
@@ -137,7 +137,7 @@ def test_hostile_value_in_a_generated_body_gets_no_server_error(send_request, me
 
 @pytest.mark.parametrize(("method", "path"), OPERATIONS)
 @pytest.mark.parametrize("text", ["%00", "%ED%A0%80", "9" * 5000], ids=["nul", "surrogate", "long"])
-def test_hostile_url_gets_no_server_error(send_request, method, path, text):
+def test_malformed_url_gets_no_server_error(send_request, method, path, text):
     parameters = DOCUMENT["paths"][path][method.lower()].get("parameters", [])
     for parameter in parameters or [{"name": "unknown", "in": "query"}]:
         if parameter["in"] == "path":
@@ -148,8 +148,8 @@ def test_hostile_url_gets_no_server_error(send_request, method, path, text):
 
 
 @pytest.mark.parametrize(("method", "path"), JSON_OPERATIONS)
-@pytest.mark.parametrize("body", HOSTILE_BODIES.values(), ids=HOSTILE_BODIES)
-def test_hostile_body_gets_no_server_error(send_request, method, path, body):
+@pytest.mark.parametrize("body", MALFORMED_BODIES.values(), ids=MALFORMED_BODIES)
+def test_malformed_body_gets_no_server_error(send_request, method, path, body):
     assert send_request(method, path, body=body).status_code < 500
 
 
@@ -159,14 +159,14 @@ def test_oversized_body_is_refused(send_request, method, path):
 
 
 @pytest.mark.parametrize("entity", ENTITIES, ids=lambda entity: entity.name)
-def test_hostile_value_in_a_record_leaves_sync_working(client, demo_device, device, entity):
+def test_edge_case_value_in_a_record_leaves_sync_working(client, demo_device, device, entity):
     records = demo_device.pull_records()[entity.name]
     record = next(iter(records), None) or build_sample_record(entity)
     if entity.name == "profile":
         record["id"] = device.session["consultantId"]
-    for hostile_value in HOSTILE_VALUES:
+    for edge_case_value in EDGE_CASE_VALUES:
         changes = []
-        for variant in replace_each_value(record, hostile_value):
+        for variant in replace_each_value(record, edge_case_value):
             # A new key makes the server store each valid variant instead of merging it.
             is_keyed_by_variant = variant[entity.key_field] != record[entity.key_field]
             if entity.name != "profile" and not is_keyed_by_variant:

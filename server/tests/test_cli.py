@@ -27,7 +27,7 @@ def request_with_key(client, key):
     return client.get("/company/consultants", headers={"Authorization": f"Bearer {key}"})
 
 
-def test_created_key_opens_the_company_api(client, run_command):
+def test_created_key_authenticates_to_the_company_api(client, run_command):
     _, key = run_command("api-key", "create", token_hex(4))
     assert request_with_key(client, key).status_code == 200
 

@@ -38,7 +38,7 @@ def test_concurrent_requests_for_one_attempt_create_one_order(client, account, d
     assert len(list_orders(client, account)) == 1
 
 
-def test_deleting_a_customer_erases_the_recipient_of_only_her_order(client, account, device):
+def test_deleting_a_customer_erases_the_recipient_of_only_its_own_order(client, account, device):
     tickets = [push_ticket(device), push_ticket(device)]
     for ticket in tickets:
         submit_order(device, ticket)

@@ -25,6 +25,6 @@ def test_api_key_above_its_rate_gets_retry_after(company, monkeypatch):
     assert 1 <= int(response.headers["Retry-After"]) <= 60
 
 
-def test_consultant_above_her_rate_is_refused(device, monkeypatch):
+def test_consultant_above_the_rate_limit_is_refused(device, monkeypatch):
     monkeypatch.setattr(auth_dependencies, "CONSULTANT_REQUEST_LIMIT", RateLimitItemPerMinute(1))
     assert [device.request_page().status_code for _ in range(2)] == [200, 429]

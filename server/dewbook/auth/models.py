@@ -8,7 +8,7 @@ from dewbook.core.database import TIMESTAMP_COLUMN, UUID_COLUMN
 
 
 class Consultant(SQLModel, table=True):
-    """An account. The fields that she edits are in her synced profile."""
+    """An account. The editable fields are in the synced `Profile`."""
 
     id: str = Field(default_factory=lambda: str(uuid4()), primary_key=True, sa_type=UUID_COLUMN)
     company_account_id: str = Field(unique=True)

@@ -1,14 +1,14 @@
 from collections.abc import Collection, Iterable
 
-from sqlmodel import Session, select
+from sqlmodel import Session
 
 from dewbook.catalog.models import ProductRow
 from dewbook.catalog.schemas import Product
 from dewbook.core.change_events import BROADCAST_TOPIC, mark_changed
 from dewbook.core.database import get_table
 from dewbook.core.upsert import upsert_rows
-from dewbook.sync.models import ServerState
 from dewbook.sync.record_json import convert_to_row, select_fields
+from dewbook.sync.server_state import lock_server_state
 
 PRODUCTS = get_table(ProductRow)
 
@@ -29,7 +29,7 @@ def list_products(session: Session, *, after: str, limit: int) -> list[Product]:
 
 def upsert_products(session: Session, *, products: Iterable[Product]) -> int:
     """Store the products that differ from the catalog, and return their count."""
-    state = session.exec(select(ServerState).with_for_update()).one()
+    state = lock_server_state(session)
     products_by_sku = {product.sku: product for product in products}
     stored_products = load_products(session, skus=products_by_sku.keys())
     changed_products = [

@@ -42,13 +42,13 @@ def create_account(arguments: Namespace, resources: Resources) -> None:
 
 
 def set_password(arguments: Namespace, resources: Resources) -> None:
-    """Change the password, which signs her out on every device."""
+    """Change the password, which revokes the tokens of every device."""
     _update_account(resources, arguments.account_id, ConsultantInput(password=_read_password()))
     print(f"Set the password of {arguments.account_id}")
 
 
 def deactivate_account(arguments: Namespace, resources: Resources) -> None:
-    """Block sign-in and sign her out on every device. Her records are kept."""
+    """Block sign-in and revoke the tokens of every device. The records are kept."""
     _update_account(resources, arguments.account_id, ConsultantInput(is_active=False))
     print(f"Deactivated {arguments.account_id}")
 

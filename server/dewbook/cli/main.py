@@ -35,8 +35,7 @@ def run_cli(argv: Sequence[str], settings: Settings | None = None) -> int:
         with closing(create_resources(settings or Settings())) as resources:
             handler(arguments, resources)
     except ValidationError as error:
-        details = convert_validation_errors(error.errors()).body
-        return _report_error(": ".join(filter(None, [details.field, details.message])))
+        return _report_error(convert_validation_errors(error.errors()).body.format_text())
     except ApiError as error:
         return _report_error(error.body.message)
     except (OperationalError, ProgrammingError) as error:

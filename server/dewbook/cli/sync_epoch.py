@@ -1,13 +1,11 @@
 from argparse import Namespace
 from uuid import uuid4
 
-from sqlmodel import select
-
 from dewbook.cli.commands import Subparsers, add_command, add_group
 from dewbook.core.change_events import BROADCAST_TOPIC, mark_changed
 from dewbook.core.database import begin_transaction
 from dewbook.core.resources import Resources
-from dewbook.sync.models import ServerState
+from dewbook.sync.server_state import lock_server_state
 
 
 def register_commands(groups: Subparsers) -> None:
@@ -18,7 +16,7 @@ def register_commands(groups: Subparsers) -> None:
 def replace_sync_epoch(_: Namespace, resources: Resources) -> None:
     """Expire every cursor, so that each phone uploads what the backup lacks."""
     with begin_transaction(resources.engine) as session:
-        state = session.exec(select(ServerState).with_for_update()).one()
+        state = lock_server_state(session)
         state.sync_epoch = str(uuid4())
         mark_changed(session, BROADCAST_TOPIC)
     print(f"The sync epoch is now {state.sync_epoch}")

@@ -41,7 +41,7 @@ def get_consultant(
 def save_consultant(
     company_account_id: AccountIdParameter, body: ConsultantInput, resources: ResourcesDependency
 ) -> ConsultantSummary:
-    """Create or update an account. A new password or a deactivation revokes her tokens."""
+    """Create or update an account. A new password or a deactivation revokes its tokens."""
     return consultants.save_consultant(
         resources.engine, company_account_id=company_account_id, values=body
     )

@@ -11,7 +11,7 @@ from dewbook.company.schemas import ConsultantInput, ConsultantSummary
 from dewbook.core.database import begin_transaction
 from dewbook.core.errors import InvalidInputError
 from dewbook.profiles.models import ProfileRow
-from dewbook.profiles.sync import PROFILE
+from dewbook.profiles.sync import PROFILE, get_profile
 from dewbook.sync.cursor import Cursor
 from dewbook.sync.field_merge import update_fields
 from dewbook.sync.models import ServerState, SyncCounter
@@ -101,6 +101,5 @@ def _update_profile(session: Session, consultant_id: str, values: ConsultantInpu
     if "email" in values.model_fields_set:
         changes["email"] = values.email
     with write_records(session, consultant_id=consultant_id) as unit:
-        profile = unit.get_record(PROFILE, consultant_id)
-        assert profile is not None
+        profile = get_profile(unit)
         update_fields(unit, PROFILE, profile, changes)

@@ -24,7 +24,7 @@ from dewbook.sync.service import push_changes
 from dewbook.sync.unit_of_work import AnyEntity
 from dewbook.tickets.sync import TICKET
 
-# Her notes, tags, reminders, lists, messages and settings are private.
+# Notes, tags, reminders, lists, messages and settings are private.
 WRITABLE_ENTITIES: list[AnyEntity] = [CUSTOMER, INVENTORY_ITEM, MOVEMENT, TICKET, PAYMENT]
 READABLE_ENTITIES: list[AnyEntity] = [*WRITABLE_ENTITIES, SHIPMENT]
 

@@ -55,7 +55,7 @@ class ConsultantSummary(ApiModel):
     display_name: str
     email: str | None
     is_active: bool
-    cursor: str = Field(description="Equals your last pull's cursor unless her records changed.")
+    cursor: str = Field(description="Equals the last pull's cursor unless a record changed.")
 
 
 class ProductInput(CompanyInput, Product):

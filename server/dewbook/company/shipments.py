@@ -3,21 +3,20 @@ from sqlmodel import Session
 from dewbook.company.order_lines import require_line_products
 from dewbook.company.schemas import OrderedLine
 from dewbook.core.errors import ConflictError, InvalidInputError
+from dewbook.core.limits import MAX_IDENTIFIER_LENGTH
 from dewbook.inventory.schemas import Shipment, ShipmentLine
 from dewbook.inventory.sync import SHIPMENT
 from dewbook.inventory.tracking_number import normalize_tracking_number
 from dewbook.sync.service import write_records
 
-MAX_NUMBER_LENGTH = 64
-
 
 def register_shipment(
     session: Session, *, consultant_id: str, number: str, lines: list[OrderedLine]
 ) -> Shipment:
-    """Create a shipment, or replace its lines until she adds it to her stock."""
+    """Create a shipment, or replace its lines until it is added to the stock."""
     number = normalize_tracking_number(number)
-    if not 1 <= len(number) <= MAX_NUMBER_LENGTH:
-        message = f"number needs 1 to {MAX_NUMBER_LENGTH} characters other than spaces"
+    if not 1 <= len(number) <= MAX_IDENTIFIER_LENGTH:
+        message = f"number needs 1 to {MAX_IDENTIFIER_LENGTH} characters other than spaces"
         raise InvalidInputError(message, field="number")
     require_line_products(session, lines)
     quantities = [(line.sku, line.quantity) for line in lines]

@@ -62,4 +62,4 @@ class WebOrder(CompanyInput):
 class WebOrderResult(ApiModel):
     status: Literal["created", "repeated"]
     ticket_id: str
-    customer_id: str | None = Field(description="Null when she has deleted the draft.")
+    customer_id: str | None = Field(description="Null when the draft was deleted.")

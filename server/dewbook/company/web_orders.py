@@ -1,4 +1,4 @@
-"""Turns an order from her web site into a draft ticket, with its customer and payment."""
+"""Turns a web site order into a draft ticket, with its customer and payment."""
 
 from sqlmodel import Session
 
@@ -13,7 +13,7 @@ from dewbook.customers.schemas import Customer
 from dewbook.customers.sync import CUSTOMER
 from dewbook.payments.schemas import Payment
 from dewbook.payments.sync import PAYMENT
-from dewbook.profiles.sync import PROFILE
+from dewbook.profiles.sync import get_profile
 from dewbook.sync.field_merge import update_fields
 from dewbook.sync.service import write_records
 from dewbook.sync.unit_of_work import UnitOfWork
@@ -26,7 +26,7 @@ from dewbook.tickets.validation import validate_ticket
 def receive_web_order(
     session: Session, *, consultant_id: str, remote_id: str, order: WebOrder, phone_region: str
 ) -> WebOrderResult:
-    """A repeated `remote_id` changes nothing, even after she edited or deleted the draft."""
+    """A repeated `remote_id` changes nothing, even after the draft was edited or deleted."""
     ticket_id = derive_id("webOrder", remote_id)
     with write_records(session, consultant_id=consultant_id) as unit:
         stored = unit.get_record(TICKET, ticket_id)
@@ -84,8 +84,7 @@ def _save_customer(unit: UnitOfWork, customer_id: str, buyer: WebOrderCustomer) 
 def _build_lines(
     unit: UnitOfWork, ticket_id: str, order: WebOrder, products: dict[str, Product]
 ) -> list[TicketLine]:
-    profile = unit.get_record(PROFILE, unit.consultant_id)
-    assert profile is not None
+    profile = get_profile(unit)
     cost_rate_ppm = PPM_SCALE - profile.wholesale_discount_ppm
     return [
         TicketLine(
@@ -136,7 +135,7 @@ def _build_draft(
 
 
 def _get_tax_rate(order: WebOrder, *, taxable_cents: int) -> int:
-    """The rate is displayed, and applies only if she changes the draft's amounts."""
+    """The rate is displayed, and applies only if the draft's amounts are edited."""
     if order.tax_rate_ppm is not None:
         return order.tax_rate_ppm
     if taxable_cents == 0:

@@ -1,27 +1,21 @@
 """Typed errors. Every error response has the body `ErrorResponse` and a stable `code`."""
 
-import logging
 from collections.abc import Mapping, Sequence
 from http import HTTPStatus
 from typing import Any
 
-from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
-from fastapi.responses import JSONResponse
-from redis import RedisError
-from sqlalchemy.exc import OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
-from starlette.exceptions import HTTPException
 
 from dewbook.core.schemas import ApiModel
-
-logger = logging.getLogger(__name__)
 
 
 class ErrorResponse(ApiModel):
     code: str
     message: str
     field: str | None = None
+
+    def format_text(self) -> str:
+        return f"{self.field}: {self.message}" if self.field else self.message
 
 
 ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {
@@ -86,42 +80,8 @@ def convert_validation_errors(errors: Sequence[Mapping[str, Any]]) -> InvalidInp
     return InvalidInputError(message, field=field or None)
 
 
-def create_error_response(error: ApiError) -> JSONResponse:
-    return JSONResponse(error.body.model_dump(), error.status_code, error.headers)
-
-
-def register_error_handlers(app: FastAPI) -> None:
-    @app.exception_handler(ApiError)
-    async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
-        return create_error_response(error)
-
-    @app.exception_handler(RequestValidationError)
-    async def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
-        # The first part of `loc` is the input's source, such as "body" or "query".
-        errors = [{**details, "loc": details["loc"][1:]} for details in error.errors()]
-        return create_error_response(convert_validation_errors(errors))
-
-    @app.exception_handler(HTTPException)
-    async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
-        body = ErrorResponse(code=HTTPStatus(error.status_code).name.lower(), message=error.detail)
-        return JSONResponse(body.model_dump(), error.status_code, error.headers)
-
-    @app.exception_handler(HTTPStatus.REQUEST_ENTITY_TOO_LARGE)
-    async def handle_oversized_body(_: Request, error: HTTPException) -> JSONResponse:
-        # The name of this status differs between Python versions, so it cannot be the code.
-        body = ErrorResponse(code="body_too_large", message=error.detail)
-        return JSONResponse(body.model_dump(), error.status_code)
-
-    @app.exception_handler(OperationalError)
-    @app.exception_handler(PoolTimeoutError)
-    @app.exception_handler(RedisError)
-    async def handle_connection_error(_: Request, error: Exception) -> JSONResponse:
-        service_name = "Redis" if isinstance(error, RedisError) else "PostgreSQL"
-        logger.warning("%s is unavailable: %s", service_name, error)
-        return create_error_response(ServiceUnavailableError(f"{service_name} is unavailable"))
-
-    @app.exception_handler(Exception)
-    async def handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:
-        # Starlette raises the exception again after this response, and uvicorn logs it.
-        body = ErrorResponse(code="server_error", message="The request failed unexpectedly")
-        return JSONResponse(body.model_dump(), HTTPStatus.INTERNAL_SERVER_ERROR)
+def convert_request_error(error: RequestValidationError) -> InvalidInputError:
+    # The first part of `loc` is the input's source, such as "body" or "query".
+    return convert_validation_errors(
+        [{**details, "loc": details["loc"][1:]} for details in error.errors()]
+    )

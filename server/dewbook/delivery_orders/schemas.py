@@ -26,7 +26,7 @@ class DeliveryOrderRequest(TicketAttempt):
     address: ConfirmedAddress | None = Field(
         default=None, description="Defaults to the customer's address."
     )
-    sale_date: date = Field(description="Her local date. Applies when the ticket is a draft.")
+    sale_date: date = Field(description="The consultant's local date. Applies to a draft.")
     payment_method: Literal[PaymentMethod, "later"] = Field(
         default="later", description="Pays the unpaid amount when the ticket is a draft."
     )

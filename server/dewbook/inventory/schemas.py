@@ -12,7 +12,7 @@ MAX_DELTA = 1_000_000_000
 
 
 class InventoryItem(SyncedRecord):
-    """Her settings for one SKU. The on-hand quantity is the sum of the SKU's movements."""
+    """The settings of one SKU. Its on-hand quantity is the sum of its movements."""
 
     sku: Identifier
     low_threshold: Quantity = 0
@@ -43,7 +43,7 @@ class ShipmentLine(ApiModel):
 
 
 class Shipment(SyncedRecord):
-    """The company registers it. `applied_at` is set when she adds it to her stock."""
+    """The company registers it. `applied_at` is set when it is added to the stock."""
 
     number: Identifier
     lines: list[ShipmentLine] = Field(min_length=1, max_length=MAX_LINE_COUNT)

@@ -10,7 +10,7 @@ from dewbook.core.identifiers import derive_id
 from dewbook.customers.schemas import Customer
 from dewbook.outbound.schemas import Attachment, DeliveryResult, EmailContent, OutboundMessage
 from dewbook.profiles.schemas import Profile
-from dewbook.profiles.sync import PROFILE
+from dewbook.profiles.sync import get_profile
 from dewbook.sync.unit_of_work import UnitOfWork
 from dewbook.tickets.attempts import TicketAttempt, check_attempt, require_customer, require_ticket
 from dewbook.tickets.schemas import Ticket
@@ -30,8 +30,7 @@ def start_email(unit: UnitOfWork, request: TicketAttempt, *, pdf: bytes) -> Outb
     if request.attempt <= ticket.invoice_email_attempt_count:
         return None
     check_attempt(request.attempt, expected_attempt=ticket.invoice_email_attempt_count + 1)
-    seller = unit.get_record(PROFILE, unit.consultant_id)
-    assert seller is not None
+    seller = get_profile(unit)
     content = _build_content(ticket, require_customer(unit, ticket), seller)
 
     ticket.invoice_email_status = "sending"

@@ -1,9 +1,9 @@
-from sqlmodel import Session, select
+from sqlmodel import Session
 
 from dewbook.core.change_events import BROADCAST_TOPIC, mark_changed
 from dewbook.invoices.models import InvoiceTermsRow
 from dewbook.invoices.schemas import InvoiceTerms
-from dewbook.sync.models import ServerState
+from dewbook.sync.server_state import lock_server_state
 
 TERMS_ROW_ID = 1
 
@@ -25,7 +25,7 @@ def load_changed_terms(
 
 def save_terms(session: Session, *, terms: InvoiceTerms) -> None:
     """The terms take the next catalog version, so each phone receives them in its next pull."""
-    state = session.exec(select(ServerState).with_for_update()).one()
+    state = lock_server_state(session)
     state.catalog_version += 1
     session.merge(InvoiceTermsRow(id=TERMS_ROW_ID, text=terms.text, version=state.catalog_version))
     mark_changed(session, BROADCAST_TOPIC)

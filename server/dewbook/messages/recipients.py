@@ -1,4 +1,4 @@
-"""Decides where a customer is reached, or why she is skipped."""
+"""Resolves a recipient's address, or the reason to skip the recipient."""
 
 from collections.abc import Collection
 
@@ -8,7 +8,7 @@ from dewbook.outbound.schemas import Channel, SkipCode
 
 
 def find_address(customer: Customer, channel: Channel, phone_region: str) -> str | None:
-    """Return her email address, or her first complete phone number in E.164 format."""
+    """Return the email address, or the first complete phone number in E.164 format."""
     if channel == "email":
         return customer.email
     numbers = (normalize_phone_number(phone, phone_region) for phone in customer.phones)

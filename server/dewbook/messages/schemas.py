@@ -8,7 +8,7 @@ from dewbook.core.schemas import ApiModel, ShortText, Timestamp, Uuid, constrain
 from dewbook.outbound.schemas import Channel, FailureCode, SkipCode
 from dewbook.sync.entity import SyncedRecord
 
-# "device": the server has no SMS gateway, so the consultant's phone opens each text for her.
+# "device": the server has no SMS gateway, so the consultant's phone opens each text.
 DeliveryMethod = Literal["server", "device"]
 Body = Annotated[str, constrain_text(limits.MAX_EMAIL_BODY_LENGTH)]
 CustomerIds = Annotated[

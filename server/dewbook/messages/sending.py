@@ -26,7 +26,7 @@ from dewbook.outbound.schemas import (
     OutboundMessage,
     SmsContent,
 )
-from dewbook.profiles.sync import PROFILE
+from dewbook.profiles.sync import get_profile
 from dewbook.sync.unit_of_work import UnitOfWork
 
 
@@ -138,8 +138,7 @@ def _build_messages(
     unit: UnitOfWork, backend: SendBackend, send: MessageSend, addresses: dict[str, str]
 ) -> list[OutboundMessage]:
     """Build one message for each entry of `addresses`, which is keyed by customer ID."""
-    sender = unit.get_record(PROFILE, unit.consultant_id)
-    assert sender is not None, "A profile is created with its account"
+    sender = get_profile(unit)
     is_email = send.channel == "email"
     urls = backend.issue_unsubscribe_urls(addresses.values()) if is_email else {}
     messages = []

@@ -12,11 +12,10 @@ from dewbook.core.resources import ResourcesDependency
 from dewbook.messages.content import TEMPLATES
 from dewbook.messages.models import EmailSubscription
 from dewbook.messages.subscriptions import find_subscription
-from dewbook.profiles.sync import PROFILE
+from dewbook.profiles.sync import get_profile
 from dewbook.sync.service import read_records
 
 PAGE_HEADERS = {
-    "Cache-Control": "no-store",
     "Content-Security-Policy": "default-src 'none'; style-src 'unsafe-inline'; form-action 'self'",
     "X-Frame-Options": "DENY",
 }
@@ -48,8 +47,7 @@ def _render_page(session: Session, subscription: EmailSubscription | None) -> HT
     if subscription is None:
         return HTMLResponse(template.render(sender_name=None), HTTPStatus.NOT_FOUND, PAGE_HEADERS)
     unit = read_records(session, consultant_id=subscription.consultant_id)
-    sender = unit.get_record(PROFILE, subscription.consultant_id)
-    assert sender is not None, "A profile is created with its account"
+    sender = get_profile(unit)
     page = template.render(
         sender_name=sender.display_name, is_unsubscribed=subscription.is_unsubscribed
     )

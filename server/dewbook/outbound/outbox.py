@@ -1,4 +1,4 @@
-"""The API's side of sending: it stores messages and wakes a worker."""
+"""The API's side of sending: it stores messages and notifies a worker."""
 
 import logging
 from collections.abc import Sequence
@@ -73,7 +73,7 @@ class Outbox:
         consultant_id: str,
         messages: Sequence[OutboundMessage],
     ) -> None:
-        """Store the `messages` whose IDs are new, and wake a worker after the response.
+        """Store the `messages` whose IDs are new, and notify a worker after the response.
 
         Call this inside `write_records`, whose lock serializes the ID and quota checks.
         Raises `ChannelUnavailableError` or `QuotaExceededError`.
@@ -97,9 +97,9 @@ class Outbox:
             )
         now = get_current_time()
         session.add_all(_build_row(message, kind, consultant_id, now) for message in new_messages)
-        self.background_tasks.add_task(self._wake_worker)
+        self.background_tasks.add_task(self._notify_worker)
 
-    def _wake_worker(self) -> None:
+    def _notify_worker(self) -> None:
         try:
             # Without the limit, each request holds a thread for seconds while Redis is down.
             with self.celery_app.connection_for_write(

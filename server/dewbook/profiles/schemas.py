@@ -3,14 +3,14 @@ from dewbook.sync.entity import SyncedRecord
 
 
 class Profile(SyncedRecord):
-    """The consultant's contact details and settings. `id` is her consultant ID."""
+    """The consultant's contact details and settings. `id` is the consultant ID."""
 
     id: Uuid
     display_name: FullName
     email: Email | None = None
     phone: Phone | None = None
     address: Address | None = None
-    # Null until she sets it, which distinguishes a new account from a rate of 0.
+    # Null until the consultant sets it, which distinguishes a new account from a rate of 0.
     default_tax_rate_ppm: RatePpm | None = None
     wholesale_discount_ppm: RatePpm = 500_000
     is_follow_up_enabled: bool = True

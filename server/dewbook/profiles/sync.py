@@ -13,3 +13,9 @@ def merge_profile(unit: UnitOfWork, upsert: Upsert[Profile]) -> MergeResult:
 
 
 PROFILE = SyncEntity("profile", Profile, ProfileRow, merge_profile)
+
+
+def get_profile(unit: UnitOfWork) -> Profile:
+    profile = unit.get_record(PROFILE, unit.consultant_id)
+    assert profile is not None, "A profile is created with its account"
+    return profile

@@ -1,35 +1,15 @@
-"""Validates pushed changes and applies them to a unit of work. Performs no I/O of its own."""
+"""Applies validated changes to a unit of work. Performs no I/O of its own."""
 
 from collections import defaultdict
 from collections.abc import Sequence
-from dataclasses import dataclass
 from typing import Any
 
-from pydantic import ValidationError
-
-from dewbook.core.errors import ApiError, InvalidInputError, convert_validation_errors
+from dewbook.core.errors import ApiError, InvalidInputError
 from dewbook.sync.entity import ACCEPTED, SUPERSEDED, MergeResult, Upsert
 from dewbook.sync.registry import ENTITIES, POST_MERGE_RULES
-from dewbook.sync.schemas import Change, ChangeResult
+from dewbook.sync.schemas import ChangeResult
 from dewbook.sync.unit_of_work import AnyEntity, UnitOfWork
-
-
-@dataclass(frozen=True)
-class ValidChange:
-    id: str
-    entity: AnyEntity
-    key: str
-    # None for a delete.
-    payload: Any | None
-    changed_fields: list[str]
-
-
-def validate_changes(
-    raw_changes: Sequence[object], entities: Sequence[AnyEntity] = ENTITIES
-) -> list[ValidChange | ChangeResult]:
-    """Return each change validated, or its rejection. Only `entities` may be changed."""
-    entities_by_name = {entity.name: entity for entity in entities}
-    return [_validate_change(raw_change, entities_by_name) for raw_change in raw_changes]
+from dewbook.sync.validation import ValidChange, reject_change
 
 
 def apply_changes(
@@ -53,47 +33,6 @@ def apply_changes(
     ]
 
 
-def _reject_change(change_id: str | None, error: ApiError) -> ChangeResult:
-    return ChangeResult(id=change_id, status="rejected", **error.body.model_dump())
-
-
-def _validate_change(
-    raw_change: object, entities_by_name: dict[str, AnyEntity]
-) -> ValidChange | ChangeResult:
-    change_id = None
-    try:
-        change = Change.model_validate(raw_change)
-        change_id = change.id
-        entity = entities_by_name.get(change.entity)
-        if entity is None:
-            message = f"entity {change.entity!r} cannot be pushed"
-            raise InvalidInputError(message, code="unknown_entity", field="entity")
-        return _validate_payload(change, entity)
-    except ValidationError as error:
-        return _reject_change(change_id, convert_validation_errors(error.errors()))
-    except ApiError as error:
-        return _reject_change(change_id, error)
-
-
-def _validate_payload(change: Change, entity: AnyEntity) -> ValidChange:
-    key = entity.key_adapter.validate_python(change.entity_id)
-    if change.op == "delete":
-        return ValidChange(change.id, entity, key, None, [])
-
-    record = entity.schema.model_validate(change.payload)
-    if entity.get_key(record) != key:
-        message = f"entityId differs from payload.{entity.key_field}"
-        raise InvalidInputError(message, field="entityId")
-    aliases = change.payload or {} if change.changed_fields is None else change.changed_fields
-    field_names = entity.field_names_by_alias
-    changed_fields = [
-        field_names[alias]
-        for alias in aliases
-        if alias in field_names and field_names[alias] not in (entity.key_field, "updated_at")
-    ]
-    return ValidChange(change.id, entity, key, record, changed_fields)
-
-
 def _apply_change_once(
     unit: UnitOfWork, change: ValidChange, applied_results: dict[str, MergeResult]
 ) -> ChangeResult:
@@ -102,7 +41,7 @@ def _apply_change_once(
         try:
             applied_results[change.id] = apply_operation(unit, change)
         except ApiError as error:
-            return _reject_change(change.id, error)
+            return reject_change(change.id, error)
     result = applied_results[change.id]
     return ChangeResult(id=change.id, status=result.status, code=result.code)
 

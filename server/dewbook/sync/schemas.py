@@ -21,12 +21,12 @@ class Change(ApiModel):
 
 
 class PushRequest(ApiModel):
-    # `apply_changes` validates each change, so that an invalid one does not fail the batch.
+    # `validate_changes` checks each change, so that an invalid one does not fail the batch.
     changes: list[SkipValidation[Change]] = Field(max_length=MAX_PUSH_CHANGE_COUNT)
 
 
 class ChangeResult(ApiModel):
-    id: str | None = Field(description="Null when the change had no valid ID.")
+    id: str | None = Field(description="Null when the change is malformed outside `payload`.")
     status: Literal["accepted", "superseded", "rejected"]
     code: str | None = None
     field: str | None = None

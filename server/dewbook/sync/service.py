@@ -8,12 +8,13 @@ from sqlmodel import Session
 from dewbook.core.change_events import mark_changed
 from dewbook.core.clock import get_current_time
 from dewbook.sync.applied_changes import load_applied_results, save_applied_results
-from dewbook.sync.changes import ValidChange, apply_changes, validate_changes
+from dewbook.sync.changes import apply_changes
 from dewbook.sync.postgres_store import PostgresStore
 from dewbook.sync.registry import ENTITIES
 from dewbook.sync.schemas import PushResponse
 from dewbook.sync.statements import LOCK_COUNTER, UPDATE_COUNTER
 from dewbook.sync.unit_of_work import AnyEntity, UnitOfWork
+from dewbook.sync.validation import ValidChange, validate_changes
 
 
 @contextmanager

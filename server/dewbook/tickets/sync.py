@@ -3,12 +3,11 @@
 from dewbook.inventory.sync import MOVEMENT
 from dewbook.sync.entity import ACCEPTED, SUPERSEDED, MergeResult, SyncEntity, Upsert
 from dewbook.sync.unit_of_work import UnitOfWork
+from dewbook.tickets.completion import apply_new_deductions, compare_completions, complete_ticket
 from dewbook.tickets.models import TicketRow
 from dewbook.tickets.schemas import SERVER_OWNED_FIELDS, Ticket
-from dewbook.tickets.stock import deduct_stock, list_line_movements, restore_stock
+from dewbook.tickets.stock import restore_stock
 from dewbook.tickets.validation import validate_ticket
-
-COMPLETION_CONFLICT = MergeResult("superseded", "completion_conflict")
 
 
 def merge_ticket(unit: UnitOfWork, upsert: Upsert[Ticket]) -> MergeResult:
@@ -24,17 +23,11 @@ def merge_ticket(unit: UnitOfWork, upsert: Upsert[Ticket]) -> MergeResult:
         ticket = _replace_draft(unit, incoming, stored)
         result = ACCEPTED
     else:
-        ticket = stored.model_copy(deep=True)
-        ticket.updated_at = max(stored.updated_at, incoming.updated_at)
-        ticket.remote_id = incoming.remote_id or stored.remote_id
-        result = _compare_completions(incoming, stored)
-        if ticket.status == "completed":
-            _apply_new_deductions(unit, ticket, incoming)
+        ticket = _update_sale(unit, incoming, stored)
+        result = compare_completions(incoming, stored)
 
     if incoming.status == "voided" and ticket.status == "completed":
-        ticket.status = "voided"
-        ticket.voided_at = min(incoming.voided_at or incoming.updated_at, unit.now)
-        restore_stock(unit, ticket, reason="ticketVoid", occurred_at=ticket.voided_at)
+        _void_ticket(unit, ticket, incoming)
     unit.put_record(TICKET, ticket)
     return result
 
@@ -61,53 +54,24 @@ def _replace_draft(unit: UnitOfWork, incoming: Ticket, stored: Ticket | None) ->
         for line in ticket.lines:
             line.backordered_quantity = 0
     else:
-        _complete_ticket(unit, ticket, incoming)
+        complete_ticket(unit, ticket, incoming)
     return ticket
 
 
-def _complete_ticket(unit: UnitOfWork, ticket: Ticket, incoming: Ticket) -> None:
-    ticket.status = "completed"
-    ticket.completed_at = completed_at = min(incoming.completed_at or unit.now, unit.now)
-    # Only a ticket that is pushed again after a database restore can be a delivery order here.
-    is_delivery_order = incoming.delivery_order_status != "none"
-    needs_default_movements = incoming.status == "completed" and not is_delivery_order
-
-    for line in ticket.lines:
-        handed_over_quantity = line.quantity - line.backordered_quantity
-        line.backordered_quantity = line.quantity
-        has_movements = bool(list_line_movements(incoming, line))
-        if needs_default_movements and handed_over_quantity > 0 and not has_movements:
-            deduct_stock(
-                unit, ticket, line, quantity=handed_over_quantity, occurred_at=completed_at
-            )
-    _apply_new_deductions(unit, ticket, incoming)
-    if is_delivery_order:
-        restore_stock(unit, ticket, reason="deliveryOrder", occurred_at=incoming.updated_at)
+def _update_sale(unit: UnitOfWork, incoming: Ticket, stored: Ticket) -> Ticket:
+    """After completion, a push can only set `remote_id` and fulfill backorders."""
+    ticket = stored.model_copy(deep=True)
+    ticket.updated_at = max(stored.updated_at, incoming.updated_at)
+    ticket.remote_id = incoming.remote_id or stored.remote_id
+    if ticket.status == "completed":
+        apply_new_deductions(unit, ticket, incoming)
+    return ticket
 
 
-def _apply_new_deductions(unit: UnitOfWork, ticket: Ticket, incoming: Ticket) -> None:
-    """Apply each line's sale movements beyond those stored, so that a repeat has no effect."""
-    for line in ticket.lines:
-        stored_count = len(list_line_movements(ticket, line))
-        for movement in list_line_movements(incoming, line)[stored_count:]:
-            if movement.reason == "sale":
-                deduct_stock(
-                    unit, ticket, line, quantity=-movement.delta, occurred_at=movement.occurred_at
-                )
-
-
-def _compare_completions(incoming: Ticket, stored: Ticket) -> MergeResult:
-    """The first completion wins. A later one that differs is reported to its device."""
-    if incoming.completion_id == stored.completion_id:
-        return ACCEPTED
-    return (
-        SUPERSEDED if _summarize_sale(incoming) == _summarize_sale(stored) else COMPLETION_CONFLICT
-    )
-
-
-def _summarize_sale(ticket: Ticket) -> object:
-    lines = sorted((line.sku, line.quantity, line.unit_price_cents) for line in ticket.lines)
-    return (ticket.customer_id, ticket.total_cents, ticket.payment_method, lines)
+def _void_ticket(unit: UnitOfWork, ticket: Ticket, incoming: Ticket) -> None:
+    ticket.status = "voided"
+    ticket.voided_at = min(incoming.voided_at or incoming.updated_at, unit.now)
+    restore_stock(unit, ticket, reason="ticketVoid", occurred_at=ticket.voided_at)
 
 
 TICKET: SyncEntity[Ticket] = SyncEntity(

@@ -40,7 +40,7 @@ def test_order_becomes_a_draft_with_the_amounts_of_the_web_site(company, device)
     assert {name: ticket[name] for name in expected} == expected
 
 
-def test_line_has_the_price_of_the_web_site_and_her_wholesale_cost(company, device):
+def test_line_has_the_price_of_the_web_site_and_the_wholesale_cost(company, device):
     submit_order(company)
     (line,) = device.pull_record("ticket")["lines"]
     assert (line["unitPriceCents"], line["unitCostCents"]) == (1500, 950)

@@ -98,7 +98,7 @@ def test_deletion_wins_over_a_later_edit(device):
     assert (result["code"], device.pull_records()["customer"]) == ("record_deleted", [])
 
 
-def test_deleting_a_customer_deletes_her_notes(device):
+def test_deleting_a_customer_deletes_its_notes(device):
     customer = build_customer()
     device.push_changes(
         build_upsert("customer", customer), build_upsert("note", build_note(customer))

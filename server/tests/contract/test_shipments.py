@@ -60,7 +60,7 @@ def test_lookup_requires_an_access_token(client):
     assert client.get(f"/shipments/{NUMBER}").status_code == 401
 
 
-def test_short_box_adds_the_received_quantity(device):
+def test_partial_shipment_adds_the_received_quantity(device):
     lines = [{"sku": SKU, "quantity": 4, "receivedQuantity": 3}]
     push_shipment(device, lines=lines, appliedAt=get_timestamp())
     assert device.get_on_hand(SKU) == 3

@@ -20,7 +20,7 @@ pytestmark = pytest.mark.usefixtures("worker")
 
 @pytest.fixture
 def receive_email(device, captured):
-    """Send to one new customer, and return her and her email."""
+    """Send to one new customer, and return the customer and the email."""
 
     def send_to_new_customer(**customer_values):
         customer = add_recipient(device, **customer_values)
@@ -54,14 +54,14 @@ def test_acceptance_9_each_email_holds_only_its_own_recipient(device, captured):
             assert text not in email.model_dump_json()
 
 
-def test_email_goes_out_under_her_name_with_her_reply_to(receive_email):
+def test_email_has_the_consultants_name_and_reply_to(receive_email):
     _, email = receive_email()
 
     assert email.headers["From"] == "Joanna Reed <mail@dewbook.example.com>"
     assert email.headers["Reply-To"] == "Joanna Reed <joanna@example.com>"
 
 
-def test_both_parts_have_her_postal_address_and_the_unsubscribe_link(receive_email):
+def test_both_parts_have_the_postal_address_and_the_unsubscribe_link(receive_email):
     _, email = receive_email()
 
     for part in [email.text, email.html]:

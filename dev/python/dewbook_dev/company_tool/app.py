@@ -7,7 +7,7 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import PlainTextResponse
 from fastapi.staticfiles import StaticFiles
 
-from dewbook.core.errors import ApiError, convert_validation_errors
+from dewbook.core.errors import ApiError, convert_request_error
 from dewbook_dev.company_tool.client import CompanyClient
 from dewbook_dev.company_tool.page import TOOL_PATH, render_template
 from dewbook_dev.company_tool.pages import (
@@ -54,12 +54,11 @@ def _register_error_handlers(tool: FastAPI) -> None:
     @tool.exception_handler(ApiError)
     async def show_error(request: Request, error: ApiError) -> Response:
         """A form is submitted by `tool.js`, which shows the text beside its button."""
-        message = ": ".join(filter(None, [error.body.field, error.body.message]))
+        message = error.body.format_text()
         if request.method == "POST":
             return PlainTextResponse(message, error.status_code)
         return render_template("error.html", status_code=error.status_code, message=message)
 
     @tool.exception_handler(RequestValidationError)
     async def show_validation_error(request: Request, error: RequestValidationError) -> Response:
-        errors = [{**details, "loc": details["loc"][1:]} for details in error.errors()]
-        return await show_error(request, convert_validation_errors(errors))
+        return await show_error(request, convert_request_error(error))

@@ -10,9 +10,9 @@ from fastapi import Depends, Request
 from fastapi.responses import HTMLResponse, RedirectResponse
 from jinja2 import Environment, FileSystemLoader, StrictUndefined
 
-from dewbook_dev.company_tool.book import Book, pull_book
 from dewbook_dev.company_tool.client import CompanyClient, JsonObject
 from dewbook_dev.company_tool.formatting import FILTERS
+from dewbook_dev.company_tool.records import ConsultantRecords, pull_records
 
 TOOL_PATH = "/tool"
 MAX_ROW_COUNT = 100
@@ -56,8 +56,8 @@ class ConsultantPage:
     def base_url(self) -> str:
         return f"{TOOL_PATH}/{quote(self.consultant['companyAccountId'])}"
 
-    async def load_book(self) -> Book:
-        return await pull_book(self.client, self.api_path)
+    async def load_records(self) -> ConsultantRecords:
+        return await pull_records(self.client, self.api_path)
 
     async def load_products(self) -> dict[str, JsonObject]:
         return {product["sku"]: product for product in await self.client.list_items("/products")}

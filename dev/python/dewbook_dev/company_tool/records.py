@@ -10,7 +10,7 @@ KEY_FIELDS = {"inventoryItem": "sku", "shipment": "number"}
 
 
 @dataclass(frozen=True)
-class Book:
+class ConsultantRecords:
     records_by_entity: defaultdict[str, dict[str, JsonObject]]
 
     def list_records(self, entity: str) -> list[JsonObject]:
@@ -31,7 +31,7 @@ class Book:
         return quantities
 
 
-async def pull_book(client: CompanyClient, consultant_path: str) -> Book:
+async def pull_records(client: CompanyClient, consultant_path: str) -> ConsultantRecords:
     records_by_entity: defaultdict[str, dict[str, JsonObject]] = defaultdict(dict)
     query: JsonObject = {}
     while True:
@@ -42,5 +42,5 @@ async def pull_book(client: CompanyClient, consultant_path: str) -> Book:
         for tombstone in page["tombstones"]:
             records_by_entity[tombstone["entity"]].pop(tombstone["entityId"], None)
         if not page["hasMore"]:
-            return Book(records_by_entity)
+            return ConsultantRecords(records_by_entity)
         query["since"] = page["cursor"]

@@ -2,7 +2,7 @@
 
 from fastapi import FastAPI
 
-from dewbook.core.errors import register_error_handlers
+from dewbook.core.error_handlers import register_error_handlers
 from dewbook_dev.fake_api import (
     auth_routes,
     delivery_routes,

@@ -3,11 +3,12 @@ from typing import Any
 from fastapi import APIRouter
 
 from dewbook.core.clock import get_current_time
-from dewbook.sync.changes import apply_changes, validate_changes
+from dewbook.sync.changes import apply_changes
 from dewbook.sync.cursor import Cursor, calculate_page_range, validate_cursor
 from dewbook.sync.registry import ENTITIES
 from dewbook.sync.router import DEFAULT_PAGE_SIZE, PageSize
 from dewbook.sync.schemas import PushRequest, PushResponse, Tombstone
+from dewbook.sync.validation import validate_changes
 from dewbook_dev.fake_api.memory_store import serialize_record
 from dewbook_dev.fake_api.state import State, Store
 

@@ -1,7 +1,7 @@
 from random import Random
 
 from dewbook.core.schemas import Address
-from dewbook.profiles.sync import PROFILE
+from dewbook.profiles.sync import PROFILE, get_profile
 from dewbook.sync.unit_of_work import UnitOfWork
 from dewbook_dev.seed.catalog import generate_catalog
 from dewbook_dev.seed.context import DATASET_SIZES, DatasetName, SeedContext
@@ -31,8 +31,7 @@ def seed_business(unit: UnitOfWork, dataset: DatasetName, seed: int) -> None:
 
 
 def _seed_profile(unit: UnitOfWork) -> None:
-    profile = unit.get_record(PROFILE, unit.consultant_id)
-    assert profile is not None
+    profile = get_profile(unit)
     address = Address(street="418 Larkspur Way", city="Austin", region="TX", postal_code="78748")
     values = {"phone": "(512) 555-0188", "address": address, "default_tax_rate_ppm": TAX_RATE_PPM}
     unit.put_record(PROFILE, profile.model_copy(update=values))

@@ -13,5 +13,5 @@ async def show_consultants(client: Client) -> Response:
 
 @router.get("/{account_id}/cursor")
 async def get_cursor(page: Page) -> Response:
-    """An open page polls this, and reloads when her records have changed."""
+    """An open page polls this, and reloads when the cursor has changed."""
     return PlainTextResponse(page.consultant["cursor"])

@@ -49,7 +49,7 @@ class CustomerForm(BaseModel):
 async def show_customers(page: Page, search: str = "") -> Response:
     customers = [
         customer
-        for customer in (await page.load_book()).list_records("customer")
+        for customer in (await page.load_records()).list_records("customer")
         if search.casefold() in format_customer_name(customer).casefold()
     ]
     customers.sort(key=lambda customer: (customer["lastName"] or customer["firstName"]).casefold())
@@ -58,7 +58,7 @@ async def show_customers(page: Page, search: str = "") -> Response:
 
 @router.get("/{customer_id}")
 async def show_customer(page: Page, customer_id: str) -> Response:
-    customer = (await page.load_book()).require_record("customer", customer_id)
+    customer = (await page.load_records()).require_record("customer", customer_id)
     return page.render_page("customer.html", customer=customer, original=json.dumps(customer))
 
 

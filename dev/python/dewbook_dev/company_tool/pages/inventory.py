@@ -12,7 +12,7 @@ router = APIRouter()
 
 @router.get("")
 async def show_inventory(page: Page, search: str = "") -> Response:
-    book = await page.load_book()
+    records = await page.load_records()
     products = [
         product
         for product in (await page.load_products()).values()
@@ -21,8 +21,8 @@ async def show_inventory(page: Page, search: str = "") -> Response:
     return page.render_page(
         "inventory.html",
         products=products,
-        on_hand=book.count_on_hand(),
-        items=book.records_by_entity["inventoryItem"],
+        on_hand=records.count_on_hand(),
+        items=records.records_by_entity["inventoryItem"],
         search=search,
     )
 

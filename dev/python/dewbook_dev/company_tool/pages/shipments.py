@@ -21,7 +21,7 @@ class ShipmentForm(LinesForm):
 
 @router.get("")
 async def show_shipments(page: Page) -> Response:
-    shipments = (await page.load_book()).list_records("shipment")
+    shipments = (await page.load_records()).list_records("shipment")
     shipments.sort(key=lambda shipment: shipment["updatedAt"], reverse=True)
     return page.render_page(
         "shipments.html",
@@ -43,7 +43,7 @@ async def create_shipment(page: Page, form: Annotated[ShipmentForm, Form()]) -> 
 
 @router.get("/{number:path}")
 async def show_label(page: Page, number: str) -> Response:
-    shipment = (await page.load_book()).require_record("shipment", number)
+    shipment = (await page.load_records()).require_record("shipment", number)
     # Code 128 encodes only ASCII.
     barcode_svg = Code128(number).render(BARCODE_OPTIONS) if number.isascii() else b""
     return page.render_page(

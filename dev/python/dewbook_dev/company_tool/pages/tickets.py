@@ -9,11 +9,11 @@ router = APIRouter()
 
 @router.get("")
 async def show_tickets(page: Page) -> Response:
-    book = await page.load_book()
+    records = await page.load_records()
     paid_cents: Counter[str] = Counter()
-    for payment in book.list_records("payment"):
+    for payment in records.list_records("payment"):
         paid_cents[payment["ticketId"]] += payment["amountCents"]
     tickets = sorted(
-        book.list_records("ticket"), key=lambda ticket: ticket["createdAt"], reverse=True
+        records.list_records("ticket"), key=lambda ticket: ticket["createdAt"], reverse=True
     )
     return page.render_page("tickets.html", tickets=tickets, paid_cents=paid_cents)
