@@ -118,9 +118,6 @@ async function emailTaggedCustomers(phone: Phone): Promise<void> {
   await phone.openTab('Customers');
   await phone.tapControl('checkbox', 'VIP 2');
   await phone.tapButton('Group message');
-  await phone.tapButton(/^Choose recipients/);
-  await phone.tapControl('checkbox', 'Select all 2');
-  await phone.tapButton('Done · 2 chosen');
   await phone.tapButton('New arrivals');
   await phone.tapButton('Review');
   await phone.tapButton('Add your address');

@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { getCompanyToolUrl } from '../../dev/testing/companyApi';
+import { addCustomer } from '../../dev/testing/factories';
 import { createTestAccount } from '../../dev/testing/testAccount';
+import { createSyncedDevice, disposeTestDevices } from '../../dev/testing/testDevice';
+import { saveRecord } from '../../src/storage/localWrites';
 import { addCompanyCustomers, openCompose } from '../support/messages';
 import { expect, type Phone, test } from '../support/phone';
 import { captureScreen } from '../support/screenshot';
@@ -131,4 +134,54 @@ test('texts from her own phone', async ({ installApp }) => {
   await phone.tapButton(/^Text /);
   await expect(phone.getText(/^1 of \d+ done/)).toBeVisible();
   await captureScreen(phone, 'message-device');
+  await phone.tapButton('Skip');
+  await expect(phone.getControl('button', 'Undo')).toBeVisible();
+  await captureScreen(phone, 'message-device-skipped');
+});
+
+test('an unconfirmed email and a deleted recipient', async ({ installApp }) => {
+  const device = await createSyncedDevice();
+  const customerId = await addCustomer(device, { email: 'maria@example.com' });
+  await device.write((transaction) =>
+    saveRecord(transaction, 'messageSend', {
+      id: randomUUID(),
+      channel: 'email',
+      deliveryMethod: 'server',
+      subject: 'New shades are in',
+      body: 'Hi {firstName}, the new shades are here.',
+      createdAt: transaction.now,
+      recipients: [
+        { customerId, status: 'failed', errorCode: 'unconfirmed', retryCount: 0 },
+        { customerId: randomUUID(), status: 'sent', errorCode: null, retryCount: 0 },
+      ],
+    }),
+  );
+  await device.sync();
+  await disposeTestDevices();
+  const phone = await installApp(device.testAccount);
+  await phone.signIn();
+  await phone.openTab('More');
+  await phone.tapButton('Group messages');
+  await phone.tapButton(/^New shades are in/);
+  await captureScreen(phone, 'message-unconfirmed');
+  await phone.tapButton('Retry failed');
+  await captureScreen(phone, 'message-retry-warning');
+});
+
+test('a filtered list whose customers have no email', async ({ installApp }) => {
+  const phone = await installApp(await createTestAccount());
+  await addCompanyCustomers(phone.account, [{ firstName: 'Maria' }, { firstName: 'Priya' }]);
+  await phone.signIn();
+  await openCompose(phone);
+  await chooseEveryone(phone);
+  await phone.tapButton('Back');
+  await phone.fillField('Search by name', 'priya');
+  await expect(phone.getText('1 of 2 in your book')).toBeVisible();
+  await phone.tapButton('Group message');
+  await captureScreen(phone, 'message-replace-recipients');
+  await phone.tapButton('Write to 1 customer');
+  await phone.tapButton('Thank you');
+  await phone.tapButton('Review');
+  await expect(phone.getControl('button', 'Back to your draft')).toBeVisible();
+  await captureScreen(phone, 'message-review-nobody');
 });

@@ -8,6 +8,15 @@ export function normalizePhoneNumber(text: string, regionCode: CountryCode): str
   return phoneNumber?.isPossible() ? phoneNumber.number : null;
 }
 
+/** Formats an E.164 number for display, with its calling code only outside `regionCode`. */
+export function formatPhoneNumber(text: string, regionCode: CountryCode): string {
+  const phoneNumber = parsePhoneNumberFromString(text);
+  if (!phoneNumber) return text;
+  return phoneNumber.country === regionCode
+    ? phoneNumber.formatNational()
+    : phoneNumber.formatInternational();
+}
+
 /** Returns the digits of the first number in `text` with its "+", and its extension's digits. */
 export function splitPhoneNumber(text: string): { mainNumber: string; extension: string } {
   const [, mainText = '', extension = ''] =

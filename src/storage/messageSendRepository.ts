@@ -9,6 +9,11 @@ import { messageSends } from './schema/messages';
 
 export type RecipientResult = Pick<MessageRecipient, 'status' | 'errorCode'>;
 
+interface RecipientKey {
+  sendId: string;
+  customerId: string;
+}
+
 export interface SendRecipient extends MessageRecipient {
   /** Null when she is deleted. */
   customer: Customer | null;
@@ -16,12 +21,12 @@ export interface SendRecipient extends MessageRecipient {
 
 export interface SendDetail {
   send: MessageSend;
-  /** The customers that did not fit into this send and wait for the next one. */
+  /** The customers that exceeded the limit of this send and remain in the draft. */
   remainingCount: number;
 }
 
-/** What needs her attention comes first. */
-const STATUS_ORDER: MessageRecipient['status'][] = [
+/** The statuses that require an action come first. */
+const STATUSES_BY_PRIORITY: MessageRecipient['status'][] = [
   'failed',
   'queued',
   'sent',
@@ -43,7 +48,7 @@ export async function listSendRecipients(reader: Reader, sendId: string): Promis
   const customerIds = recipients.map(({ customerId }) => customerId);
   const customers = await getRecords(reader, 'customer', customerIds);
   const customersById = new Map(customers.map((customer) => [customer.id, customer]));
-  return STATUS_ORDER.flatMap((status) =>
+  return STATUSES_BY_PRIORITY.flatMap((status) =>
     recipients
       .filter((recipient) => recipient.status === status)
       .map((recipient) => ({
@@ -60,13 +65,31 @@ export async function storeNewSend(transaction: Transaction, send: MessageSend):
 }
 
 /** Records the result of a text that this phone opened or skipped. */
-export async function saveRecipientResult(
+export function saveRecipientResult(
   transaction: Transaction,
-  { sendId, customerId, result }: { sendId: string; customerId: string; result: RecipientResult },
+  { result, ...key }: RecipientKey & { result: RecipientResult },
+): Promise<void> {
+  return updateRecipient(transaction, key, (recipient) => ({ ...recipient, ...result }));
+}
+
+/** Undoes a skip. The server accepts that only with a higher `retryCount`. */
+export function requeueRecipient(transaction: Transaction, key: RecipientKey): Promise<void> {
+  return updateRecipient(transaction, key, (recipient) => ({
+    ...recipient,
+    status: 'queued',
+    errorCode: null,
+    retryCount: recipient.retryCount + 1,
+  }));
+}
+
+async function updateRecipient(
+  transaction: Transaction,
+  { sendId, customerId }: RecipientKey,
+  applyEdit: (recipient: MessageRecipient) => MessageRecipient,
 ): Promise<void> {
   const send = await getRecord(transaction, 'messageSend', sendId);
   const recipients = send?.recipients.map((recipient) =>
-    recipient.customerId === customerId ? { ...recipient, ...result } : recipient,
+    recipient.customerId === customerId ? applyEdit(recipient) : recipient,
   );
   await updateRecord(transaction, 'messageSend', sendId, { recipients });
 }

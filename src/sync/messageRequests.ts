@@ -1,15 +1,14 @@
 /** The requests of a group send. Each syncs first, because the server resolves the addresses. */
 import type { Account } from '../account/account';
+import { type MessageText, toSendText } from '../domain/messageText';
 import type { MessageSend, SendCheck } from '../domain/records';
 import { RuleError } from '../domain/ruleError';
 import {
-  type DraftRecipient,
   finishMessageDraft,
   getMessageDraft,
-  type MessageText,
   reserveSendId,
-  toSendText,
 } from '../storage/messageDraftRepository';
+import type { DraftRecipient } from '../storage/messageRecipientRepository';
 import { storeNewSend } from '../storage/messageSendRepository';
 import { getRecord } from '../storage/recordStore';
 import { requireSync, runOnlineRequest } from './onlineRequest';

@@ -14,6 +14,7 @@ import {
 import { createSyncedDevice, type TestDevice } from '../../../dev/testing/testDevice';
 import type { DeviceFakes } from '../../../dev/fakes/deviceFakes';
 import { createCustomers, updateCustomer } from '../../storage/customerRepository';
+import { addCustomerTags } from '../../storage/tagRepository';
 import { updateProfile } from '../../storage/profileRepository';
 
 const ADDRESS = { street: '418 Larkspur Way', city: 'Austin', region: 'TX', postalCode: '78748' };
@@ -195,6 +196,43 @@ describe('email', () => {
   });
 });
 
+describe('from a list that is filtered to one of two customers', () => {
+  beforeEach(async () => {
+    phone = await createSyncedDevice();
+    await addCustomer(phone);
+    const customerId = await addCustomer(phone, { firstName: 'Priya', lastName: 'Chandra' });
+    await phone.write(addCustomerTags, [{ customerId, tagName: 'VIP' }]);
+  });
+
+  async function composeWithExistingDraft(): Promise<void> {
+    await openCompose();
+    await chooseEveryone();
+    await pressButton('Back');
+    await pressControl('checkbox', 'VIP 1');
+    await pressButton('Group message');
+  }
+
+  it('addresses an empty draft to the matches', async () => {
+    await renderApp(phone);
+    await openTab('Customers');
+    await pressControl('checkbox', 'VIP 1');
+    await pressButton('Group message');
+    expect(await screen.findByRole('button', { name: /1 customer.*Priya/ })).toBeOnTheScreen();
+  });
+
+  it("replaces a draft's recipients after confirmation", async () => {
+    await composeWithExistingDraft();
+    await pressButton('Write to 1 customer');
+    expect(await screen.findByRole('button', { name: /1 customer.*Priya/ })).toBeOnTheScreen();
+  });
+
+  it("keeps a draft's recipients when the confirmation is declined", async () => {
+    await composeWithExistingDraft();
+    await pressButton('Keep as it is');
+    expect(await screen.findByText('2 customers')).toBeOnTheScreen();
+  });
+});
+
 describe('texts without a gateway', () => {
   let fakes: DeviceFakes;
   let priyaId: string;
@@ -236,6 +274,26 @@ describe('texts without a gateway', () => {
     fakes.links.composeResult = 'cancelled';
     await pressButton('Text Maria');
     expect(await screen.findByRole('button', { name: /Maria Alvarez.*Waiting/ })).toBeOnTheScreen();
+  });
+
+  it('queues a skipped recipient again on Undo', async () => {
+    await pressButton('Skip');
+    await screen.findByRole('button', { name: 'Text Priya' });
+    await pressButton('Undo');
+    expect(await screen.findByRole('button', { name: 'Text Maria' })).toBeOnTheScreen();
+  });
+
+  it('skips one recipient on a double tap', async () => {
+    const skipButton = await screen.findByRole('button', { name: 'Skip' });
+    const tapTime = new Date();
+    await fireEvent.press(skipButton);
+    await screen.findByRole('button', { name: 'Text Priya' });
+    phone.setClock(tapTime);
+    await fireEvent.press(skipButton);
+    const [send] = await act(() => listRecords(phone, 'messageSend'));
+    expect(send?.recipients.filter(({ status }) => status === 'queued')).toMatchObject([
+      { customerId: priyaId },
+    ]);
   });
 
   it('resumes from the list of past sends', async () => {

@@ -7,7 +7,6 @@ import { Keyboard } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { Chip, ChipGroup } from '../../../components/Chip';
 import { useConfirmation } from '../../../components/ConfirmationProvider';
 import { Field } from '../../../components/form/Field';
 import { FormTextField } from '../../../components/form/FormTextField';
@@ -19,6 +18,7 @@ import { IconTile, Row } from '../../../components/Row';
 import { FormScreen } from '../../../components/Screen';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Stack } from '../../../components/Stack';
+import { EMPTY_MESSAGE_TEXT } from '../../../domain/messageText';
 import { selectLongestNames } from '../../../domain/smsSegments';
 import { formatCount } from '../../../domain/text';
 import { useAccount } from '../../../hooks/appContext';
@@ -27,13 +27,12 @@ import { useLocalWrite } from '../../../hooks/useLocalWrite';
 import type { StackScreenProps } from '../../../navigation/routes';
 import {
   clearMessageDraft,
-  EMPTY_MESSAGE_TEXT,
   getMessageDraft,
   type MessageDraft,
 } from '../../../storage/messageDraftRepository';
 import { CHANNEL_LABELS } from '../message.model';
 import { describeSegments, summarizeRecipients } from './compose.model';
-import { STARTER_TEXTS, type StarterText } from './starterTexts';
+import { StarterChips } from './StarterChips';
 import { useMessageForm } from './useMessageForm';
 
 const TITLE = 'Group message';
@@ -71,7 +70,7 @@ function ComposeForm({ draft, navigation, route }: ComposeProps & { draft: Messa
   const openReview = form.handleSubmit(async () => {
     Keyboard.dismiss();
     if (!(await saveText())) return;
-    // Just after she returns from choosing recipients, `draft` can still be the earlier result.
+    // `draft` can be stale just after the recipients screen closes.
     const storedDraft = await database.read(getMessageDraft);
     if (storedDraft.recipientCount > 0) navigation.navigate('MessageReview');
   });
@@ -80,22 +79,6 @@ function ComposeForm({ draft, navigation, route }: ComposeProps & { draft: Messa
     Keyboard.dismiss();
     await saveText();
     navigation.navigate('MessageRecipients', route.params);
-  }
-
-  async function applyStarter(starter: StarterText): Promise<void> {
-    const isUnedited = !hasText || STARTER_TEXTS.some((text) => body === signText(text));
-    const isConfirmed =
-      isUnedited ||
-      (await confirmAction({
-        title: 'Replace what you wrote?',
-        message: `Your message will be replaced with "${starter.label}".`,
-        confirmLabel: 'Replace',
-      }));
-    if (isConfirmed) replaceText({ channel, subject: starter.subject, body: signText(starter) });
-  }
-
-  function signText(starter: StarterText): string {
-    return `${starter.body}\n\n${senderName}`;
   }
 
   async function discardDraft(): Promise<void> {
@@ -149,6 +132,7 @@ function ComposeForm({ draft, navigation, route }: ComposeProps & { draft: Messa
           formControl={control}
           name="subject"
           label="Subject"
+          placeholder="What’s the news?"
           {...trackCursor('subject')}
         />
       )}
@@ -173,13 +157,11 @@ function ComposeForm({ draft, navigation, route }: ComposeProps & { draft: Messa
           />
         </Stack>
       </Stack>
-      <Field label="Start from an idea">
-        <ChipGroup>
-          {STARTER_TEXTS.map((starter) => (
-            <Chip key={starter.label} label={starter.label} onPress={() => applyStarter(starter)} />
-          ))}
-        </ChipGroup>
-      </Field>
+      <StarterChips
+        text={{ channel, subject, body }}
+        senderName={senderName}
+        onReplace={replaceText}
+      />
     </FormScreen>
   );
 }

@@ -1,7 +1,6 @@
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { memo, useCallback, useState } from 'react';
+import { useCallback, useState } from 'react';
 
-import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { CheckboxRow } from '../../../components/CheckboxRow';
@@ -10,24 +9,22 @@ import { MessageView } from '../../../components/MessageView';
 import { QueryList } from '../../../components/QueryList';
 import { Screen } from '../../../components/Screen';
 import { EMPTY_CUSTOMER_FILTER, isFilterActive } from '../../../domain/customerFilter';
-import { formatFullName } from '../../../domain/personName';
 import { formatInteger, joinDetails } from '../../../domain/text';
 import { useGoBack } from '../../../hooks/useGoBack';
 import { useLocalQuery, usePagedQuery } from '../../../hooks/useLocalQuery';
 import { useLocalWrite } from '../../../hooks/useLocalWrite';
 import type { StackScreenProps } from '../../../navigation/routes';
+import { getMessageText } from '../../../storage/messageDraftRepository';
 import {
   clearRecipients,
   countRecipientOptions,
-  getMessageText,
   listRecipientOptions,
-  type RecipientOption,
   selectMatchingRecipients,
   toggleRecipient,
-} from '../../../storage/messageDraftRepository';
+} from '../../../storage/messageRecipientRepository';
 import { getSectionLetter } from '../../customers/customerList.model';
 import { CustomerSearchBar } from '../../customers/filter/CustomerSearchBar';
-import { type Channel, describeErrorCode } from '../message.model';
+import { RecipientOptionRow } from './RecipientOptionRow';
 
 export function MessageRecipientsScreen({
   navigation,
@@ -54,7 +51,7 @@ export function MessageRecipientsScreen({
     );
   }
 
-  function showEveryone(): void {
+  function clearFilters(): void {
     setFilter(EMPTY_CUSTOMER_FILTER);
     setSearchText('');
   }
@@ -102,7 +99,7 @@ export function MessageRecipientsScreen({
         renderItem={(option) => (
           <RecipientOptionRow option={option} channel={channel} onToggle={toggleCustomer} />
         )}
-        onClearFilters={searchText || isFilterActive(filter) ? showEveryone : undefined}
+        onClearFilters={searchText || isFilterActive(filter) ? clearFilters : undefined}
         emptyView={
           <MessageView
             icon={UsersRound}
@@ -116,34 +113,3 @@ export function MessageRecipientsScreen({
     </Screen>
   );
 }
-
-function describeContact(option: RecipientOption, channel: Channel): string {
-  if (channel === 'sms' && option.isSmsOptedOut) return describeErrorCode('sms_opted_out', channel);
-  const address = channel === 'email' ? option.email : option.phones[0];
-  return address ?? describeErrorCode('no_address', channel);
-}
-
-interface RecipientOptionRowProps {
-  option: RecipientOption;
-  channel: Channel;
-  onToggle(customerId: string): void;
-}
-
-const RecipientOptionRow = memo(function RecipientOptionRow({
-  option,
-  channel,
-  onToggle,
-}: RecipientOptionRowProps) {
-  const name = formatFullName(option);
-  return (
-    <Card>
-      <CheckboxRow
-        leading={<Avatar name={name} />}
-        title={name}
-        subtitle={describeContact(option, channel)}
-        value={option.isSelected}
-        onChange={() => onToggle(option.id)}
-      />
-    </Card>
-  );
-});

@@ -4,8 +4,9 @@ import { useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 
+import type { MessageText } from '../../../domain/messageText';
 import { useLocalWrite } from '../../../hooks/useLocalWrite';
-import { type MessageText, saveMessageText } from '../../../storage/messageDraftRepository';
+import { saveMessageText } from '../../../storage/messageDraftRepository';
 import { insertPlaceholder, messageFormSchema, type TextSelection } from './compose.model';
 
 const SAVE_DELAY_MS = 400;

@@ -1,19 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { format } from 'date-fns/format';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useCallback } from 'react';
 
-import { Button } from '../../../components/Button';
-import { useConfirmation } from '../../../components/ConfirmationProvider';
 import { StackHeader } from '../../../components/Headers';
 import { QueryList } from '../../../components/QueryList';
 import { QueryScreen } from '../../../components/QueryScreen';
 import { Screen } from '../../../components/Screen';
-import { useSnackbar } from '../../../components/SnackbarProvider';
-import { formatCount, formatInteger } from '../../../domain/text';
+import { formatCount } from '../../../domain/text';
 import { useAccount } from '../../../hooks/appContext';
-import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
-import { useGoBack } from '../../../hooks/useGoBack';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
 import type { StackScreenProps } from '../../../navigation/routes';
 import {
@@ -21,12 +15,10 @@ import {
   listSendRecipients,
   type SendDetail,
 } from '../../../storage/messageSendRepository';
-import { retryFailedMessages } from '../../../sync/messageRequests';
-import { describeRequestError } from '../../../sync/onlineRequest';
 import { CHANNEL_LABELS, countStatuses } from '../message.model';
 import { DeviceTextActions } from './DeviceTextActions';
 import { RecipientResultRow } from './RecipientResultRow';
-import { getRetryConfirmation } from './retry.model';
+import { SendActions } from './SendActions';
 import { SendSummary } from './SendSummary';
 
 const POLL_INTERVAL_MS = 3_000;
@@ -41,7 +33,7 @@ export function MessageResultsScreen({ navigation, route }: ResultsProps) {
   );
 }
 
-/** Live events bring results sooner. Polling covers a network that drops the event stream. */
+/** Live events deliver results sooner. Polling covers a network that drops the event stream. */
 function usePolling(isEnabled: boolean): void {
   const { sync } = useAccount();
   useFocusEffect(
@@ -58,48 +50,15 @@ function SendResults({
   remainingCount,
   navigation,
 }: SendDetail & Pick<ResultsProps, 'navigation'>) {
-  const account = useAccount();
-  const confirmAction = useConfirmation();
-  const goBack = useGoBack();
-  const showSnackbar = useSnackbar();
   const query = useLocalQuery(listSendRecipients, send.id);
   const counts = countStatuses(send);
   const isFromDevice = send.deliveryMethod === 'device';
   const nextRecipient = isFromDevice && query.data?.find(({ status }) => status === 'queued');
   usePolling(!isFromDevice && counts.queued > 0);
 
-  const [retryFailed, isRetrying] = useExclusiveAction(async () => {
-    const confirmation = getRetryConfirmation(send.recipients);
-    if (confirmation && !(await confirmAction(confirmation))) return;
-    await retryFailedMessages(account, send.id).catch((error: unknown) =>
-      showSnackbar(describeRequestError(error)),
-    );
-  });
   const openCustomer = useCallback(
     (customerId: string) => navigation.navigate('CustomerDetail', { customerId }),
     [navigation],
-  );
-
-  const sendActions = (
-    <>
-      {counts.failed > 0 && (
-        <Button
-          label="Retry failed"
-          icon={RotateCw}
-          variant="tonal"
-          isLoading={isRetrying}
-          onPress={retryFailed}
-        />
-      )}
-      {remainingCount > 0 ? (
-        <Button
-          label={`Send to the other ${formatInteger(remainingCount)}`}
-          onPress={() => navigation.replace('MessageReview')}
-        />
-      ) : (
-        <Button label="Done" onPress={goBack} />
-      )}
-    </>
   );
 
   return (
@@ -111,7 +70,11 @@ function SendResults({
         />
       }
       footer={
-        nextRecipient ? <DeviceTextActions send={send} recipient={nextRecipient} /> : sendActions
+        nextRecipient ? (
+          <DeviceTextActions send={send} recipient={nextRecipient} />
+        ) : (
+          <SendActions send={send} remainingCount={remainingCount} />
+        )
       }
     >
       <QueryList

@@ -63,7 +63,7 @@ export function SendSummary({ send }: { send: MessageSend }) {
           <Stack gap="xs">
             {send.subject ? <Text variant="label">{send.subject}</Text> : null}
             <Text color="textMuted" numberOfLines={isExpanded ? undefined : COLLAPSED_LINE_COUNT}>
-              {send.body}
+              {isExpanded ? send.body : send.body.replace(/\s+/g, ' ')}
             </Text>
           </Stack>
         </Card>

@@ -5,9 +5,14 @@ import type { Customer } from '../../../domain/records';
 import type { RecipientResult } from '../../../storage/messageSendRepository';
 import type { ErrorCode } from '../message.model';
 
-type TextTarget = { phone: string; firstName: string } | { skipCode: ErrorCode };
+export interface TextAddressee {
+  phone: string;
+  firstName: string;
+}
 
-/** A send can be resumed days later, so this checks the customer as she is now. */
+type TextTarget = TextAddressee | { skipCode: ErrorCode };
+
+/** A send can be resumed days later, so this checks the customer's current record. */
 export function findTextTarget(customer: Customer | null): TextTarget {
   if (!customer) return { skipCode: 'customer_deleted' };
   if (customer.isSmsOptedOut) return { skipCode: 'sms_opted_out' };
@@ -17,7 +22,7 @@ export function findTextTarget(customer: Customer | null): TextTarget {
   return phone ? { phone, firstName: customer.firstName } : { skipCode: 'no_address' };
 }
 
-/** The other results leave her waiting. */
+/** After any other result the recipient stays queued. */
 export const RESULTS_BY_COMPOSE_RESULT: Partial<Record<ComposeResult, RecipientResult>> = {
   sent: { status: 'sent', errorCode: null },
   unknown: { status: 'opened', errorCode: null },

@@ -8,13 +8,15 @@ import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { MARKET } from '../../../config/market';
 import { formatAddressLines } from '../../../domain/address';
 import { personalizeText } from '../../../domain/messageTemplate';
+import { type MessageText, toSendText } from '../../../domain/messageText';
 import { formatFullName } from '../../../domain/personName';
+import { formatPhoneNumber } from '../../../domain/phoneNumber';
 import type { Profile } from '../../../domain/records';
 import { countSegments } from '../../../domain/smsSegments';
 import { formatCount } from '../../../domain/text';
-import { type MessageText, toSendText } from '../../../storage/messageDraftRepository';
 import { createStylesHook } from '../../../theme/themeContext';
 import type { CheckedRecipient } from './review.model';
 
@@ -31,6 +33,8 @@ export function MessagePreview({ text, recipients, sender }: MessagePreviewProps
   const recipient = recipients[index];
   if (!recipient) return null;
   const name = formatFullName(recipient);
+  const address = recipient.address ?? '';
+  const isEmail = text.channel === 'email';
   const { subject, body } = toSendText(text);
   const personalBody = personalizeText(body, recipient.firstName);
   const emailFooterLines = [
@@ -60,18 +64,22 @@ export function MessagePreview({ text, recipients, sender }: MessagePreviewProps
         />
       </Stack>
       <RowGroup>
-        <Row leading={<Avatar name={name} />} title={name} subtitle={recipient.address} />
+        <Row
+          leading={<Avatar name={name} />}
+          title={name}
+          subtitle={isEmail ? address : formatPhoneNumber(address, MARKET.phoneRegionCode)}
+        />
         <Stack aria-live="polite" style={styles.message}>
           {subject ? (
             <Text variant="heading">{personalizeText(subject, recipient.firstName)}</Text>
           ) : null}
           <Text>{personalBody}</Text>
-          <Text variant="caption" color="textMuted">
-            {text.channel === 'email'
-              ? emailFooterLines.filter(Boolean).join('\n')
-              : `Counts as ${formatCount(countSegments(personalBody), 'text')}`}
-          </Text>
         </Stack>
+        <Text variant="caption" color="textMuted" style={styles.footer}>
+          {isEmail
+            ? emailFooterLines.filter(Boolean).join('\n')
+            : `Counts as ${formatCount(countSegments(personalBody), 'text')}`}
+        </Text>
       </RowGroup>
     </>
   );
@@ -79,5 +87,6 @@ export function MessagePreview({ text, recipients, sender }: MessagePreviewProps
 
 const useStyles = createStylesHook(({ spacing }) => ({
   title: { flex: 1 },
-  message: { padding: spacing.lg },
+  message: { paddingHorizontal: spacing.md, paddingVertical: spacing.lg },
+  footer: { padding: spacing.md },
 }));

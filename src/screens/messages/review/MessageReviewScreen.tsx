@@ -2,40 +2,18 @@ import { CommonActions } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MailCheck from 'lucide-react-native/icons/mail-check';
-import Send from 'lucide-react-native/icons/send';
-import { useState } from 'react';
 
 import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { FieldError } from '../../../components/form/Field';
 import { StackHeader } from '../../../components/Headers';
 import { MessageView, ReadErrorView } from '../../../components/MessageView';
-import { Screen, ScrollContent } from '../../../components/Screen';
-import { SectionTitle } from '../../../components/SectionTitle';
+import { Screen } from '../../../components/Screen';
 import { SkeletonRows } from '../../../components/SkeletonRows';
-import { Text } from '../../../components/Text';
-import type { Profile } from '../../../domain/records';
-import { joinDetails } from '../../../domain/text';
-import { useAccount, useServices, useSyncStatus } from '../../../hooks/appContext';
-import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
+import { useSyncStatus } from '../../../hooks/appContext';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { getProfile } from '../../../storage/profileRepository';
-import { type CheckedDraft, sendMessageDraft } from '../../../sync/messageRequests';
-import { describeRequestError } from '../../../sync/onlineRequest';
-import { describeErrorCode } from '../message.model';
-import { MessagePreview } from './MessagePreview';
-import {
-  getReviewState,
-  getSendLabel,
-  groupSkippedNames,
-  listReachableRecipients,
-} from './review.model';
-import { ReviewNotices } from './ReviewNotices';
-import { SenderSheet } from './SenderSheet';
+import { DraftReview } from './DraftReview';
 import { useDraftCheck } from './useDraftCheck';
-
-const TITLE = 'Review';
 
 export function MessageReviewScreen({ navigation }: StackScreenProps<'MessageReview'>) {
   const [check, repeatCheck] = useDraftCheck();
@@ -60,10 +38,10 @@ export function MessageReviewScreen({ navigation }: StackScreenProps<'MessageRev
   }
 
   if (check.type === 'checked' && profileQuery.data) {
-    return <ReviewContent draft={check.draft} profile={profileQuery.data} onSent={openResults} />;
+    return <DraftReview draft={check.draft} profile={profileQuery.data} onSent={openResults} />;
   }
   return (
-    <Screen header={<StackHeader title={TITLE} />}>
+    <Screen header={<StackHeader title="Review" />}>
       {check.type === 'loading' && <SkeletonRows />}
       {check.type === 'checked' && profileQuery.isError && (
         <ReadErrorView onRetry={profileQuery.refetch} />
@@ -85,82 +63,6 @@ export function MessageReviewScreen({ navigation }: StackScreenProps<'MessageRev
         >
           <Button label="See results" onPress={() => openResults(check.sendId)} />
         </MessageView>
-      )}
-    </Screen>
-  );
-}
-
-interface ReviewContentProps {
-  draft: CheckedDraft;
-  profile: Profile;
-  onSent(sendId: string): void;
-}
-
-function ReviewContent({ draft, profile, onSent }: ReviewContentProps) {
-  const account = useAccount();
-  const { haptics } = useServices();
-  const [isSenderSheetOpen, setIsSenderSheetOpen] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const state = getReviewState(draft, profile);
-  const recipients = listReachableRecipients(draft);
-  const skippedCount = draft.recipients.length - recipients.length;
-
-  const [sendDraft, isSending] = useExclusiveAction(async () => {
-    setErrorMessage(null);
-    try {
-      const send = await sendMessageDraft(account, draft);
-      haptics.playEffect('success');
-      onSent(send.id);
-    } catch (error) {
-      setErrorMessage(describeRequestError(error));
-    }
-  });
-
-  return (
-    <Screen
-      header={
-        <StackHeader
-          title={TITLE}
-          subtitle={joinDetails(
-            `${recipients.length} will get it`,
-            skippedCount > 0 && `${skippedCount} skipped`,
-          )}
-        />
-      }
-      footer={
-        <>
-          {errorMessage && <FieldError message={errorMessage} />}
-          {state === 'senderIncomplete' ? (
-            <Button label="Add your address" onPress={() => setIsSenderSheetOpen(true)} />
-          ) : (
-            <Button
-              label={getSendLabel(draft)}
-              icon={Send}
-              isDisabled={state !== 'ready'}
-              isLoading={isSending}
-              onPress={sendDraft}
-            />
-          )}
-        </>
-      }
-    >
-      <ScrollContent>
-        <ReviewNotices draft={draft} state={state} />
-        <MessagePreview text={draft.text} recipients={recipients} sender={profile} />
-        {skippedCount > 0 && <SectionTitle title="Skipped" />}
-        {groupSkippedNames(draft).map(([skipCode, names]) => (
-          <Card key={skipCode} isPadded>
-            <Text variant="label">
-              {joinDetails(describeErrorCode(skipCode, draft.text.channel), String(names.length))}
-            </Text>
-            <Text variant="caption" color="textMuted">
-              {names.join(', ')}
-            </Text>
-          </Card>
-        ))}
-      </ScrollContent>
-      {isSenderSheetOpen && (
-        <SenderSheet profile={profile} onClose={() => setIsSenderSheetOpen(false)} />
       )}
     </Screen>
   );

@@ -18,7 +18,7 @@ export function ReviewNotices({ draft, state }: { draft: CheckedDraft; state: Re
           icon={CircleAlert}
           tone="warning"
           title="Nobody here can get this."
-          message="Go back to choose other customers, or another way to send."
+          message="Choose other customers, or another way to send."
         />
       )}
       {state === 'overQuota' && (
