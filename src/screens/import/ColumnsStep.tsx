@@ -14,7 +14,7 @@ import { Sheet } from '../../components/Sheet';
 import { joinDetails } from '../../domain/text';
 import { DateOrderField } from './DateOrderField';
 import type { Importer } from './importer';
-import { assignField, FIELD_LABELS, formatColumnName } from './importFields';
+import { assignField, FIELD_LABELS, formatColumnName, getDateQuestion } from './importFields';
 import type { ParsedFile } from './useImportFlow';
 
 interface ColumnsStepProps {
@@ -32,7 +32,7 @@ export function ColumnsStep({
   onConfirm,
   onChooseFile,
 }: ColumnsStepProps) {
-  const { sheetName, dateQuestion } = file.spreadsheet;
+  const { sheetName } = file.spreadsheet;
   const [fields, setFields] = useState(() => file.spreadsheet.columns.map(({ field }) => field));
   const [dateOrder, setDateOrder] = useState(file.request.dateOrder);
   const [openIndex, setOpenIndex] = useState<number | null>(null);
@@ -47,6 +47,7 @@ export function ColumnsStep({
     }))
     .filter(({ sampleText }) => sampleText);
   const openColumn = columns.find(({ index }) => index === openIndex);
+  const dateQuestion = getDateQuestion(file.spreadsheet, fields);
   const error =
     importer.checkFields(fields) ??
     (dateQuestion && !dateOrder ? `Choose which date ${dateQuestion.value} is.` : null);

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -10,6 +9,7 @@ import { Meter } from '../../components/Meter';
 import { Spinner } from '../../components/Spinner';
 import { formatCount, formatInteger } from '../../domain/text';
 import { useSyncStatus } from '../../hooks/appContext';
+import { useGoBack } from '../../hooks/useGoBack';
 import type { Importer } from './importer';
 import { CONNECTION_NEEDED } from './importMessages';
 import type { ImportState } from './useImportFlow';
@@ -22,7 +22,7 @@ interface ImportStatusViewProps {
 
 /** The steps of an import that show one message. */
 export function ImportStatusView({ importer, state, onChooseFile }: ImportStatusViewProps) {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const isOffline = useSyncStatus((status) => status.outcome === 'offline');
   const chooseButton = <Button label="Choose a file" onPress={onChooseFile} />;
   switch (state.step) {
@@ -65,9 +65,9 @@ export function ImportStatusView({ importer, state, onChooseFile }: ImportStatus
         <MessageView
           icon={CircleCheck}
           title={`${formatCount(state.savedCount, importer.noun)} imported`}
-          message="Saved on this phone. Syncing carries on by itself."
+          message="Saved on this phone, and syncing automatically."
         >
-          <Button label="Done" onPress={navigation.goBack} />
+          <Button label="Done" onPress={goBack} />
         </MessageView>
       );
   }

@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { usePreventRemove } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Columns3 from 'lucide-react-native/icons/columns-3';
@@ -15,12 +15,14 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
-import { formatCount, formatInteger } from '../../domain/text';
+import { formatCount } from '../../domain/text';
 import { useAccount } from '../../hooks/appContext';
+import { useGoBack } from '../../hooks/useGoBack';
 import { type Importer, previewImport, type RowStatus } from './importer';
 import type { ParsedFile } from './useImportFlow';
 
 const STATUSES: RowStatus[] = ['new', 'duplicate', 'invalid'];
+const PLURAL_LABELS = { new: 'new', duplicate: 'duplicates', invalid: 'invalid' };
 const STATUS_TONES = { new: 'success', duplicate: 'neutral', invalid: 'error' } as const;
 const EMPTY_MESSAGES: Record<RowStatus, string> = {
   new: 'Every row is already in Dewbook, or needs fixing first.',
@@ -28,20 +30,20 @@ const EMPTY_MESSAGES: Record<RowStatus, string> = {
   invalid: 'Every row could be read.',
 };
 
-interface ReviewStepProps<Row, Value> {
-  importer: Importer<Row, Value>;
-  file: ParsedFile<Row>;
+interface ReviewStepProps<ParsedRow, Value> {
+  importer: Importer<ParsedRow, Value>;
+  file: ParsedFile<ParsedRow>;
   onChangeColumns(): void;
   onImport(newCount: number): void;
 }
 
-export function ReviewStep<Row, Value>({
+export function ReviewStep<ParsedRow, Value>({
   importer,
   file,
   onChangeColumns,
   onImport,
-}: ReviewStepProps<Row, Value>) {
-  const navigation = useNavigation();
+}: ReviewStepProps<ParsedRow, Value>) {
+  const goBack = useGoBack();
   const { database } = useAccount();
   const [status, setStatus] = useState<RowStatus>('new');
   // `useLocalQuery` would serialize all the rows into its cache key on every render.
@@ -72,7 +74,7 @@ export function ReviewStep<Row, Value>({
         label="Rows"
         options={STATUSES.map((value) => ({
           value,
-          label: `${formatInteger(countRows(value))} ${value}`,
+          label: formatCount(countRows(value), value, PLURAL_LABELS[value]),
         }))}
         value={status}
         onChange={setStatus}
@@ -92,7 +94,7 @@ export function ReviewStep<Row, Value>({
           onPress={() => onImport(newCount)}
         />
       ) : (
-        <Button label="Done" variant="tonal" onPress={navigation.goBack} />
+        <Button label="Done" variant="tonal" onPress={goBack} />
       )}
     </>
   );

@@ -43,6 +43,14 @@ it('does not continue while an ambiguous date is unanswered', async () => {
   expect(await screen.findByText('Choose which date 3/4 is.')).toBeOnTheScreen();
 });
 
+it('does not ask about the dates of an ignored column', async () => {
+  await chooseFile('Name,Birthday\nMaria,3/4');
+  await pressButton('Birthday: Birthday');
+  await pressControl('checkbox', 'Leave out');
+  await pressButton('Continue');
+  expect(await screen.findByRole('button', { name: 'Import 1 customer' })).toBeOnTheScreen();
+});
+
 it('reads ambiguous dates in the order that she chooses', async () => {
   await chooseFile('Name,Birthday\nMaria,3/4');
   await pressControl('checkbox', 'Apr 3');

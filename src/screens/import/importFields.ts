@@ -1,4 +1,4 @@
-import type { ImportField } from '../../api/spreadsheets';
+import type { DateQuestion, ImportField, Spreadsheet } from '../../api/spreadsheets';
 
 export const FIELD_LABELS: Record<ImportField, string> = {
   fullName: 'Full name',
@@ -37,6 +37,16 @@ export function assignField(
     if (index === columnIndex) return field;
     return otherField === field && !REPEATABLE_FIELDS.includes(field) ? 'ignored' : otherField;
   });
+}
+
+/** Returns null once `fields` gives the question's column another field than the parse did. */
+export function getDateQuestion(
+  { columns, dateQuestion }: Spreadsheet<unknown>,
+  fields: readonly ImportField[],
+): DateQuestion | null {
+  if (!dateQuestion) return null;
+  const { columnIndex } = dateQuestion;
+  return fields[columnIndex] === columns[columnIndex]?.field ? dateQuestion : null;
 }
 
 /** Returns the name that a spreadsheet gives a column: "Column A", or "Column AB" for index 27. */

@@ -44,8 +44,8 @@ const FILE_MESSAGES: Record<string, ImportMessage> = {
     detail: 'Save it as .xlsx or CSV without a password, then choose it again.',
   },
   unreadable_file: {
-    title: 'This is not a CSV or Excel file',
-    detail: 'Open it in your spreadsheet app, save it as .xlsx or CSV, then choose it again.',
+    title: 'This file can’t be read',
+    detail: 'Open it in your spreadsheet app, save it as .xlsx or CSV UTF-8, then choose it again.',
   },
   rate_limited: { title: 'Too many tries', detail: 'Wait a minute, then try again.' },
 };

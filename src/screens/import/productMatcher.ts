@@ -10,20 +10,20 @@ export function createProductMatcher(
   products: readonly Product[],
 ): (reference: ProductReference) => Product[] {
   const bySku = groupProducts(products, ({ sku }) => sku);
-  const byLooseSku = groupProducts(products, ({ sku }) => getLooseSku(sku));
+  const byNormalizedSku = groupProducts(products, ({ sku }) => normalizeSku(sku));
   const byNameAndShade = groupProducts(products, (product) =>
     normalizeSearchText(formatProductName(product)),
   );
   const byName = groupProducts(products, ({ name }) => normalizeSearchText(name));
   return ({ sku, name, shade }) => {
-    if (sku) return bySku.get(sku) ?? byLooseSku.get(getLooseSku(sku)) ?? [];
+    if (sku) return bySku.get(sku) ?? byNormalizedSku.get(normalizeSku(sku)) ?? [];
     const nameKey = normalizeSearchText(formatProductName({ name: name ?? '', shade }));
     return byNameAndShade.get(nameKey) ?? byName.get(nameKey) ?? [];
   };
 }
 
 /** A spreadsheet drops the leading zeros of an item number that it stores as a number. */
-function getLooseSku(sku: string): string {
+function normalizeSku(sku: string): string {
   return sku.toLowerCase().replace(/^#?0*/, '');
 }
 

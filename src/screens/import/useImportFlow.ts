@@ -34,10 +34,10 @@ export function useImportFlow<Row, Value>(importer: Importer<Row, Value>) {
   const { api } = useAccount();
   const { documentPicker, haptics } = useServices();
   const showSnackbar = useSnackbar();
-  const write = useLocalWrite();
+  const writeLocally = useLocalWrite();
   const [state, setState] = useState<ImportState<Row>>({ step: 'start' });
 
-  async function readFile(name: string, content: ParseRequest['content']): Promise<void> {
+  async function parseChosenFile(name: string, content: ParseRequest['content']): Promise<void> {
     setState({ step: 'reading', fileName: name });
     try {
       const spreadsheet = await importer.parseFile(api, { content });
@@ -50,7 +50,7 @@ export function useImportFlow<Row, Value>(importer: Importer<Row, Value>) {
   const [chooseFile] = useExclusiveAction(async () => {
     try {
       const document = await documentPicker.pickSpreadsheet(MAX_IMPORT_BYTES);
-      if (document?.content) await readFile(document.name, document.content);
+      if (document?.content) await parseChosenFile(document.name, document.content);
       else if (document) setState({ step: 'refused', message: FILE_TOO_LARGE });
     } catch {
       setState({ step: 'refused', message: FILE_NOT_OPENED });
@@ -80,7 +80,7 @@ export function useImportFlow<Row, Value>(importer: Importer<Row, Value>) {
   const [saveRows] = useExclusiveAction(async (file: ParsedFile<Row>, totalCount: number) => {
     const showProgress = (progress: ImportProgress) => setState({ step: 'saving', progress });
     showProgress({ savedCount: 0, totalCount });
-    const result = await write((transaction) =>
+    const result = await writeLocally((transaction) =>
       importRows(transaction, importer, file.spreadsheet.rows, showProgress),
     );
     if (result.isSaved) haptics.playEffect('success');
