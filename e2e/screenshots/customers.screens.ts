@@ -1,5 +1,8 @@
 import type { DeviceFakes } from '../../dev/fakes/deviceFakes';
+import { addCustomer } from '../../dev/testing/factories';
 import { createTestAccount } from '../../dev/testing/testAccount';
+import { createSyncedDevice, disposeTestDevices } from '../../dev/testing/testDevice';
+import { deleteCustomer } from '../../src/storage/customerRepository';
 import { expect, type Phone, test } from '../support/phone';
 import { captureScreen } from '../support/screenshot';
 
@@ -35,6 +38,9 @@ test('customer list and filters', async ({ installApp }) => {
   await phone.tapButton('Import');
   await phone.tapControl('checkbox', /^Amara Bennett/);
   await captureScreen(phone, 'contact-import');
+  await phone.fillField('Search contacts', 'zzz');
+  await expect(phone.getText('Nothing matches')).toBeVisible();
+  await captureScreen(phone, 'contact-no-match');
 });
 
 test('customer page', async ({ installApp }) => {
@@ -43,6 +49,7 @@ test('customer page', async ({ installApp }) => {
   await phone.tapButton(/^(Add a tag|Edit tags)/);
   await phone.fillField('New tag', 'Book club');
   await phone.tapButton('Add tag');
+  await expect(phone.getControl('button', 'Remove tag Book club')).toBeVisible();
   await captureScreen(phone, 'customer-tags');
   await phone.tapButton('Done');
   await phone.tapButton('Add note');
@@ -99,8 +106,25 @@ test('empty book and contact access', async ({ installApp }) => {
   await captureImport(phone, 'contact-limited', { sharedCount: 3, unreadableCount: 1 });
   await captureImport(phone, 'contact-empty', { sharedCount: null, entries: [] });
   await phone.tapButton('Add');
+  await phone.fillField('Email', 'wren@');
+  await phone.tapButton('Save');
+  await captureScreen(phone, 'customer-form-errors');
+  await phone.fillField('Email', '');
   await phone.fillField('First name', 'Wren');
   await phone.tapButton('Save');
   await phone.tapButton(/^Wren/);
   await captureScreen(phone, 'customer-detail-new');
+});
+
+test('a customer who is deleted on another device', async ({ installApp }) => {
+  const device = await createSyncedDevice();
+  const customerId = await addCustomer(device);
+  await device.sync();
+  const phone = await openCustomers(await installApp(device.testAccount));
+  await phone.tapButton(/^Maria Alvarez/);
+  await device.write(deleteCustomer, customerId);
+  await device.sync();
+  await disposeTestDevices();
+  await expect(phone.getControl('button', 'Go back')).toBeVisible();
+  await captureScreen(phone, 'customer-deleted');
 });

@@ -102,6 +102,20 @@ test('Today with a rejected delivery and an overdue reminder', async ({ installA
   await captureScreen(phone, 'reminders-overdue');
 });
 
+test('Today with more due reminders than it lists', async ({ installApp }) => {
+  const device = await createSyncedDevice();
+  const dueAt = new Date().toISOString();
+  for (let number = 1; number <= 34; number += 1) {
+    await device.write(createReminder, { title: `Pack gift bag ${number}`, dueAt });
+  }
+  await device.sync();
+  await disposeTestDevices();
+  const phone = await installApp(device.testAccount);
+  await phone.signIn();
+  await scrollTo(phone, '4 more reminders');
+  await captureScreen(phone, 'today-more-reminders');
+});
+
 test('notification settings', async ({ installApp }) => {
   const phone = await installApp(await createTestAccount());
   await phone.signIn();

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { getInitials } from '../domain/personName';
+import { formatInitials } from '../domain/personName';
 import { PASTEL_COLORS } from '../theme/colors';
 import { RADII, SIZES } from '../theme/theme';
 import { Text } from './Text';
@@ -32,7 +32,7 @@ export function Avatar({ name, size = SIZES.touchTarget }: { name: string; size?
         allowFontScaling={false}
         style={{ fontSize: 15 * scale, lineHeight: 20 * scale }}
       >
-        {getInitials(name)}
+        {formatInitials(name)}
       </Text>
     </View>
   );

@@ -24,7 +24,7 @@ export function buildFollowUps(sale: Ticket): Omit<Reminder, 'updatedAt'>[] {
   const products = describeProducts(sale.lines);
   return STAGES.map(({ name, delay }) => ({
     id: deriveId('followUp', sale.id, name),
-    title: Array.from(joinDetails(`${name} check-in`, products))
+    title: Array.from(joinDetails(formatStage(name), products))
       .slice(0, MAX_SHORT_TEXT_LENGTH)
       .join(''),
     dueAt: getMorningTime(toLocalDate(add(parseLocalDate(sale.saleDate), delay))).toISOString(),
@@ -35,13 +35,24 @@ export function buildFollowUps(sale: Ticket): Omit<Reminder, 'updatedAt'>[] {
   }));
 }
 
-/** Returns undefined for a reminder that no sale created. */
+/**
+ * Returns undefined for a reminder that no sale created. An edit changes `title` and an undone
+ * deletion changes `id`, so either one identifies the stage.
+ */
 export function getFollowUpStage({
   id,
+  title,
   ticketId,
-}: Pick<Reminder, 'id' | 'ticketId'>): FollowUpStage | undefined {
+}: Pick<Reminder, 'id' | 'title' | 'ticketId'>): FollowUpStage | undefined {
   if (!ticketId) return undefined;
-  return STAGES.find(({ name }) => deriveId('followUp', ticketId, name) === id)?.name;
+  return STAGES.find(
+    ({ name }) =>
+      title.startsWith(formatStage(name)) || deriveId('followUp', ticketId, name) === id,
+  )?.name;
+}
+
+function formatStage(stage: FollowUpStage): string {
+  return `${stage} check-in`;
 }
 
 /** Returns "Night Cream", "Night Cream and Lip Balm" or "Night Cream and 2 more", by price. */

@@ -12,7 +12,7 @@ export function splitFullName(fullName: string): PersonName {
   return { firstName, lastName: otherWords.join(' ') || null };
 }
 
-export function getInitials(fullName: string): string {
+export function formatInitials(fullName: string): string {
   const words = fullName.trim().split(/\s+/);
   const initialWords = words.length > 1 ? [words[0], words.at(-1)] : words;
   return initialWords.map((word = '') => Array.from(word)[0]?.toUpperCase() ?? '').join('');

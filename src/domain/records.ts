@@ -6,7 +6,6 @@ type Schemas = components['schemas'];
 export type Address = Schemas['Address'];
 export type AnnualDate = Schemas['AnnualDate'];
 export type Customer = Schemas['Customer'];
-export type CustomerTag = Schemas['CustomerTag'];
 export type InventoryItem = Schemas['InventoryItem'];
 export type MessageRecipient = Schemas['MessageRecipient'];
 export type MessageSend = Schemas['MessageSend'];

@@ -87,17 +87,14 @@ export async function countOpenReminders(
 
 /** Lists what is due today or overdue, earliest first, without lapsed follow-ups. */
 export async function listDueReminders(reader: Reader, today: string): Promise<AgendaReminder[]> {
-  const isDue = and(
-    isOpenReminder,
-    lt(reminders.dueAt, getDayStart(today, 1)),
-    or(
-      isNull(reminders.ticketId),
-      gte(reminders.dueAt, getDayStart(today, 1 - FOLLOW_UP_LAPSE_DAYS)),
-    ),
-  );
   const priority = sql`${reminders.ticketId} is not null, ${reminders.dueAt} desc`;
-  const rows = await selectReminders(reader, isDue, priority, MAX_DUE_REMINDER_COUNT);
+  const rows = await selectReminders(reader, matchDue(today), priority, MAX_DUE_REMINDER_COUNT);
   return rows.sort((left, right) => Date.parse(left.dueAt) - Date.parse(right.dueAt));
+}
+
+/** Includes the due reminders beyond the limit of `listDueReminders`. */
+export async function countDueReminders({ db }: Reader, today: string): Promise<number> {
+  return db.$count(reminders, matchDue(today));
 }
 
 /** Lists the birthdays, then the anniversaries, that occur on `date`. */
@@ -121,6 +118,17 @@ export async function listOccasions({ db }: Reader, date: string): Promise<Custo
     rows
       .filter((row) => row[occasion] && getNextOccurrence(row[occasion], date) === date)
       .map(({ customer }) => ({ occasion, customer })),
+  );
+}
+
+function matchDue(today: string): SQL | undefined {
+  return and(
+    isOpenReminder,
+    lt(reminders.dueAt, getDayStart(today, 1)),
+    or(
+      isNull(reminders.ticketId),
+      gte(reminders.dueAt, getDayStart(today, 1 - FOLLOW_UP_LAPSE_DAYS)),
+    ),
   );
 }
 

@@ -12,7 +12,7 @@ import { formatFullName } from '../../domain/personName';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useToday } from '../../hooks/useToday';
 import { getCustomer, listCustomers } from '../../storage/customerRepository';
-import { CustomerRow } from './CustomerRow';
+import { CustomerSummaryRow } from './CustomerSummaryRow';
 
 const MAX_RESULT_COUNT = 20;
 
@@ -68,7 +68,12 @@ function CustomerChoices({ onSelect }: { onSelect(customerId: string): void }) {
     <Stack gap="sm">
       <SearchField placeholder="Find a customer" searchText={searchText} onSearch={setSearchText} />
       {customers?.map((customer) => (
-        <CustomerRow key={customer.id} customer={customer} today={today} onPress={onSelect} />
+        <CustomerSummaryRow
+          key={customer.id}
+          customer={customer}
+          today={today}
+          onPress={onSelect}
+        />
       ))}
       <Text variant="caption" color="textMuted" align="center">
         {customers?.length === 0 && (searchText ? 'No one has that name.' : 'No customers yet.')}

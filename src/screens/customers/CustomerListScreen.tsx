@@ -13,27 +13,33 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { EMPTY_CUSTOMER_FILTER, isFilterActive } from '../../domain/customerFilter';
-import { formatInteger } from '../../domain/text';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useLocalQuery, usePagedQuery } from '../../hooks/useLocalQuery';
 import { useToday } from '../../hooks/useToday';
 import type { TabScreenProps } from '../../navigation/routes';
-import { countCustomers, listCustomers } from '../../storage/customerRepository';
-import { getSectionLetter } from './customerList.model';
-import { CustomerRow } from './CustomerRow';
+import {
+  countCustomers,
+  countMatchingCustomers,
+  listCustomers,
+} from '../../storage/customerRepository';
+import { useComposeForCustomers } from '../messages/useComposeForCustomers';
+import { describeCustomerCount, getSectionLetter } from './customerList.model';
+import { CustomerSummaryRow } from './CustomerSummaryRow';
 import { CustomerSearchBar } from './filter/CustomerSearchBar';
 
 export function CustomerListScreen({ navigation }: TabScreenProps<'Customers'>) {
   const today = useToday();
   const isNarrow = useIsNarrow();
+  const composeMessage = useComposeForCustomers();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState(EMPTY_CUSTOMER_FILTER);
   const customers = usePagedQuery(listCustomers, { searchText, filter });
   const { data: customerCount } = useLocalQuery(countCustomers);
-  const isNarrowed = searchText !== '' || isFilterActive(filter);
-  const isBookEmpty = customerCount === 0 && !isNarrowed;
+  const { data: matchCount } = useLocalQuery(countMatchingCustomers, { searchText, filter });
+  const isFiltered = searchText !== '' || isFilterActive(filter);
+  const isBookEmpty = customerCount === 0 && !isFiltered;
   const countText =
-    customerCount === undefined ? undefined : `${formatInteger(customerCount)} in your book`;
+    customerCount === undefined ? undefined : describeCustomerCount(customerCount, matchCount);
 
   const addCustomer = () => navigation.navigate('CustomerForm');
   const importCustomers = () => navigation.navigate('ContactImport');
@@ -51,21 +57,21 @@ export function CustomerListScreen({ navigation }: TabScreenProps<'Customers'>) 
     <Screen
       header={
         <>
-          <TabHeader title="Customers" subtitle={isBookEmpty ? 'Your book starts here' : countText}>
+          <TabHeader title="Customers" subtitle={countText}>
             {!isBookEmpty && (
-              <IconButton
-                icon={BookUser}
-                label="Import"
-                isLabelVisible={!isNarrow}
-                onPress={importCustomers}
-              />
-            )}
-            {!isBookEmpty && (
-              <IconButton
-                icon={Send}
-                label="Group message"
-                onPress={() => navigation.navigate('MessageCompose', { filter })}
-              />
+              <>
+                <IconButton
+                  icon={BookUser}
+                  label="Import"
+                  isLabelVisible={!isNarrow}
+                  onPress={importCustomers}
+                />
+                <IconButton
+                  icon={Send}
+                  label="Group message"
+                  onPress={() => composeMessage({ searchText, filter })}
+                />
+              </>
             )}
           </TabHeader>
           <OfflineBanner />
@@ -85,9 +91,9 @@ export function CustomerListScreen({ navigation }: TabScreenProps<'Customers'>) 
         getKey={({ id }) => id}
         getSectionTitle={getSectionLetter}
         renderItem={(customer) => (
-          <CustomerRow customer={customer} today={today} onPress={openCustomer} />
+          <CustomerSummaryRow customer={customer} today={today} onPress={openCustomer} />
         )}
-        onClearFilters={isNarrowed ? clearFilters : undefined}
+        onClearFilters={isFiltered ? clearFilters : undefined}
         hasFloatingButton
         emptyView={
           <MessageView

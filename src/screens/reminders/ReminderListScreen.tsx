@@ -1,8 +1,6 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -25,6 +23,7 @@ import {
   listReminders,
   type ReminderView,
 } from '../../storage/agendaRepository';
+import { DoneButton } from './DoneButton';
 import { ReminderRow } from './ReminderRow';
 import { ReminderSheet } from './ReminderSheet';
 import { useReminderActions } from './useReminderActions';
@@ -50,34 +49,12 @@ export function ReminderListScreen({ navigation }: StackScreenProps<'ReminderLis
   const [selectedReminder, setSelectedReminder] = useState<AgendaReminder | null>(null);
   const source = usePagedQuery(listReminders, { view, today });
   const { data: counts } = useLocalQuery(countOpenReminders, today);
-  const { toggleDone } = useReminderActions();
   const addReminder = () => navigation.navigate('ReminderForm');
 
   function getChipLabel(chipView: ReminderView): string {
     const { label } = VIEWS[chipView];
-    return counts && chipView !== 'done' ? `${label} ${formatInteger(counts[chipView])}` : label;
-  }
-
-  function renderReminder(reminder: AgendaReminder) {
-    const { title, isDone, dueAt } = reminder;
-    return (
-      <Card>
-        <ReminderRow
-          reminder={reminder}
-          today={today}
-          dueText={formatDueTime(dueAt, today)}
-          onPress={() => setSelectedReminder(reminder)}
-          control={
-            <IconButton
-              icon={isDone ? RotateCcw : Check}
-              label={`${isDone ? 'Reopen' : 'Mark done'}: ${title}`}
-              variant={isDone ? 'outlined' : 'tonal'}
-              onPress={() => toggleDone(reminder)}
-            />
-          }
-        />
-      </Card>
-    );
+    const reminderCount = chipView === 'done' ? undefined : counts?.[chipView];
+    return reminderCount ? `${label} ${formatInteger(reminderCount)}` : label;
   }
 
   return (
@@ -111,7 +88,9 @@ export function ReminderListScreen({ navigation }: StackScreenProps<'ReminderLis
         source={source}
         getKey={({ id }) => id}
         getSectionTitle={(reminder) => getSectionTitle(reminder, today)}
-        renderItem={renderReminder}
+        renderItem={(reminder) => (
+          <ReminderCard reminder={reminder} today={today} onPress={setSelectedReminder} />
+        )}
         emptyView={
           <MessageView
             icon={BellRing}
@@ -128,3 +107,24 @@ export function ReminderListScreen({ navigation }: StackScreenProps<'ReminderLis
     </Screen>
   );
 }
+
+interface ReminderCardProps {
+  reminder: AgendaReminder;
+  today: string;
+  onPress(reminder: AgendaReminder): void;
+}
+
+const ReminderCard = memo(function ReminderCard({ reminder, today, onPress }: ReminderCardProps) {
+  const { toggleDone } = useReminderActions();
+  return (
+    <Card>
+      <ReminderRow
+        reminder={reminder}
+        today={today}
+        dueText={formatDueTime(reminder.dueAt, today)}
+        onPress={() => onPress(reminder)}
+        control={<DoneButton reminder={reminder} onToggle={toggleDone} />}
+      />
+    </Card>
+  );
+});

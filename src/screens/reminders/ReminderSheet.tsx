@@ -8,24 +8,28 @@ import { Chip, ChipGroup } from '../../components/Chip';
 import { Sheet } from '../../components/Sheet';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import type { ComposeResult } from '../../device/links';
 import { formatDueTime, listDueChoices } from '../../domain/reminderTime';
 import { useServices } from '../../hooks/appContext';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useToday } from '../../hooks/useToday';
 import type { AgendaReminder } from '../../storage/agendaRepository';
+import { getConsultantFirstName } from './consultantName';
 import { CustomerActionRows } from './CustomerActionRows';
+import { buildFollowUpMessage } from './textTemplates';
 import { useReminderActions } from './useReminderActions';
 
-export function ReminderSheet({
-  reminder,
-  onClose,
-}: {
+interface ReminderSheetProps {
   reminder: AgendaReminder;
   onClose(): void;
-}) {
+}
+
+export function ReminderSheet({ reminder, onClose }: ReminderSheetProps) {
   const navigation = useNavigation();
   const { getCurrentTime } = useServices();
   const today = useToday();
-  const { toggleDone, snoozeReminder } = useReminderActions();
+  const { data: senderName } = useLocalQuery(getConsultantFirstName);
+  const { toggleDone, completeAfterText, snoozeReminder } = useReminderActions();
   // Automatic follow-ups share one morning notification, so they move by whole days.
   const snoozeChoices = [
     ...(reminder.ticketId ? [] : [{ label: 'In 1 hour', dueTime: addHours(getCurrentTime(), 1) }]),
@@ -35,6 +39,12 @@ export function ReminderSheet({
   function closeAndRun(action: () => unknown): void {
     onClose();
     action();
+  }
+
+  /** Only a follow-up is completed by its text. Any other reminder can have a different purpose. */
+  function finishText(result: ComposeResult): void {
+    if (reminder.ticketId && result !== 'cancelled')
+      closeAndRun(() => completeAfterText(reminder, result));
   }
 
   return (
@@ -61,7 +71,14 @@ export function ReminderSheet({
         </Stack>
       }
     >
-      {reminder.customer && <CustomerActionRows customer={reminder.customer} onClose={onClose} />}
+      {reminder.customer && (
+        <CustomerActionRows
+          customer={reminder.customer}
+          message={senderName && buildFollowUpMessage(reminder, senderName)}
+          onComposed={finishText}
+          onClose={onClose}
+        />
+      )}
       {!reminder.isDone && snoozeChoices.length > 0 && (
         <Stack gap="xs">
           <Text variant="overline" color="textMuted">

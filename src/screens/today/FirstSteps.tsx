@@ -29,7 +29,7 @@ export function FirstSteps({ progress }: { progress: SetupProgress }) {
       isDone: progress.hasCustomers,
       icon: UsersRound,
       title: 'Import your customers',
-      subtitle: 'From contacts or a spreadsheet',
+      subtitle: 'From contacts or a file',
       onPress: () => navigation.navigate('ContactImport'),
     },
     {

@@ -4,15 +4,17 @@ import { useSnackbar } from '../../components/SnackbarProvider';
 import { useLocalWrite } from '../../hooks/useLocalWrite';
 import { type CustomerReorder, setReorderDismissal } from '../../storage/reorderRepository';
 import { CustomerActionRows } from '../reminders/CustomerActionRows';
+import { buildReorderMessage } from '../reminders/textTemplates';
 import { describeReorderReason } from './today.model';
 
 interface ReorderSheetProps {
   reorder: CustomerReorder;
   today: string;
+  senderName: string;
   onClose(): void;
 }
 
-export function ReorderSheet({ reorder, today, onClose }: ReorderSheetProps) {
+export function ReorderSheet({ reorder, today, senderName, onClose }: ReorderSheetProps) {
   const writeLocally = useLocalWrite();
   const showSnackbar = useSnackbar();
   const { customer, customerId, productName } = reorder;
@@ -39,7 +41,11 @@ export function ReorderSheet({ reorder, today, onClose }: ReorderSheetProps) {
       onClose={onClose}
       footer={<Button label="Dismiss suggestion" variant="tonal" onPress={dismissSuggestion} />}
     >
-      <CustomerActionRows customer={customer} onClose={onClose} />
+      <CustomerActionRows
+        customer={customer}
+        message={buildReorderMessage(productName, customer.firstName, senderName)}
+        onClose={onClose}
+      />
     </Sheet>
   );
 }

@@ -19,13 +19,13 @@ export function TodayMetrics({ webOrderCount, lowStockCount, balanceDueCents }: 
       <MetricCard
         value={formatInteger(webOrderCount)}
         label="Web orders"
-        color="info"
+        color={webOrderCount > 0 ? 'info' : 'textMuted'}
         onPress={() => navigation.navigate('FilteredTickets', WEB_ORDER_LIST)}
       />
       <MetricCard
         value={formatInteger(lowStockCount)}
         label="Low stock"
-        color="warning"
+        color={lowStockCount > 0 ? 'warning' : 'textMuted'}
         onPress={() =>
           navigation.navigate('Tabs', { screen: 'Inventory', params: { view: 'toOrder' } })
         }
@@ -33,7 +33,7 @@ export function TodayMetrics({ webOrderCount, lowStockCount, balanceDueCents }: 
       <MetricCard
         value={formatCompactMoney(balanceDueCents)}
         label="Owed to you"
-        color="primary"
+        color={balanceDueCents > 0 ? 'primary' : 'textMuted'}
         onPress={() => navigation.navigate('BalanceList')}
       />
     </Stack>

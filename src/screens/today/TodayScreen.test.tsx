@@ -57,6 +57,55 @@ it('names the product in the text of a check-in', async () => {
   ]);
 });
 
+it('completes a check-in once its text is sent', async () => {
+  await addSalesOn(new Date(2027, 2, 7, 12));
+  await renderApp(phone);
+  await pressButton('Text Maria Alvarez');
+  expect(await screen.findByText("You're all caught up")).toBeOnTheScreen();
+});
+
+it('offers to complete a check-in when the result of its text is unknown', async () => {
+  await addSalesOn(new Date(2027, 2, 7, 12));
+  const { links } = await renderApp(phone);
+  links.composeResult = 'unknown';
+  await pressButton('Text Maria Alvarez');
+  await pressButton('Mark done');
+  expect(await screen.findByText("You're all caught up")).toBeOnTheScreen();
+});
+
+it('keeps the text of a 2-day check-in whose deletion is undone', async () => {
+  await addSalesOn(new Date(2027, 2, 7, 12));
+  const { links } = await renderApp(phone);
+  await pressButton(/2-day check-in/);
+  await pressButton('Edit');
+  await pressButton('Delete reminder');
+  await screen.findByText("You're all caught up");
+  await pressButton('Undo');
+  await pressButton('Text Maria Alvarez');
+  expect(links.requests).toMatchObject([
+    { body: expect.stringContaining('Have you had a chance to try your Honey Lip Balm?') },
+  ]);
+});
+
+it('prefills the text of an upcoming check-in from the reminder list', async () => {
+  await addSalesOn(NOW);
+  const { links } = await renderApp(phone);
+  await pressButton('All reminders');
+  await pressButton(/Maria Alvarez.*2-week check-in/);
+  await pressButton(`Text ${PHONE_NUMBER}`);
+  expect(links.requests).toMatchObject([
+    { body: "Hi Maria, it's Joanna! How are you liking your Honey Lip Balm?" },
+  ]);
+});
+
+it('counts the due reminders beyond the first 30', async () => {
+  for (let index = 0; index < 32; index += 1) {
+    await phone.write(createReminder, { title: 'Order gift bags', dueAt: NOW.toISOString() });
+  }
+  await renderApp(phone);
+  expect(await screen.findByText('2 more reminders')).toBeOnTheScreen();
+});
+
 it('states the reason for a reorder suggestion and dismisses it', async () => {
   await addSalesOn(new Date(2026, 11, 1, 12), new Date(2027, 0, 12, 12));
   await renderApp(phone);

@@ -44,13 +44,7 @@ export function TodayScreen() {
         <FirstSteps progress={setup.data} />
         <TodayMetrics {...summary.data.metrics} />
         <RejectedDeliveries deliveries={summary.data.rejectedDeliveries} />
-        <ReachOutSection
-          today={today}
-          senderName={agenda.data.firstName}
-          occasions={agenda.data.occasions}
-          reminders={agenda.data.reminders}
-          reorders={reorders.data}
-        />
+        <ReachOutSection today={today} agenda={agenda.data} reorders={reorders.data} />
       </ScrollContent>
     );
   }

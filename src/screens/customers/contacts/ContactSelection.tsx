@@ -1,10 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Info from 'lucide-react-native/icons/info';
 import { useCallback, useMemo, useState } from 'react';
 
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
+import { StackHeader } from '../../../components/Headers';
+import { IconButton } from '../../../components/IconButton';
 import { NoMatchView } from '../../../components/MessageView';
 import { Meter } from '../../../components/Meter';
 import { Screen } from '../../../components/Screen';
@@ -14,17 +17,22 @@ import { Stack } from '../../../components/Stack';
 import { formatCount, formatInteger } from '../../../domain/text';
 import { createStylesHook } from '../../../theme/themeContext';
 import { searchCandidates } from './contactImport.model';
-import { ContactImportHeader } from './ContactImportHeader';
 import { ContactRow } from './ContactRow';
 import { useContactImport } from './useContactImport';
 import type { LoadedCandidates } from './useImportCandidates';
+
+interface ContactSelectionProps extends LoadedCandidates {
+  onExtendAccess(): void;
+  onUseSpreadsheet(): void;
+}
 
 export function ContactSelection({
   candidates,
   isAccessLimited,
   unreadableCount,
   onExtendAccess,
-}: LoadedCandidates & { onExtendAccess(): void }) {
+  onUseSpreadsheet,
+}: ContactSelectionProps) {
   const styles = useStyles();
   const { importCandidates, isImporting, progress } = useContactImport();
   const [searchText, setSearchText] = useState('');
@@ -74,7 +82,17 @@ export function ContactSelection({
     <Screen
       header={
         <>
-          <ContactImportHeader subtitle={`${formatInteger(selection.length)} selected`} />
+          <StackHeader
+            isClose
+            title="Import contacts"
+            subtitle={`${formatInteger(selection.length)} selected`}
+          >
+            <IconButton
+              icon={FileSpreadsheet}
+              label="Import from a spreadsheet"
+              onPress={onUseSpreadsheet}
+            />
+          </StackHeader>
           <SearchField
             placeholder="Search contacts"
             searchText={searchText}

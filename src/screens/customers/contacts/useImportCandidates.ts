@@ -15,7 +15,8 @@ export interface LoadedCandidates {
 }
 
 type CandidatesState =
-  { status: 'loading' | 'requestable' | 'denied' | 'error' } | LoadedCandidates;
+  | { status: 'loading' | 'requestable' | 'denied' | 'error' | 'noneShared' | 'empty' }
+  | LoadedCandidates;
 
 /** Reads the phone's contacts when the permission is granted. It prompts only on request. */
 export function useImportCandidates() {
@@ -23,16 +24,18 @@ export function useImportCandidates() {
   const { database } = useAccount();
   const [state, setState] = useState<CandidatesState>({ status: 'loading' });
 
-  async function readCandidates(): Promise<LoadedCandidates> {
+  async function readCandidates(): Promise<CandidatesState> {
     const customerIndex = new DuplicateIndex(await database.read(listCustomerContacts));
     const candidates: ImportCandidate[] = [];
     const { unreadableCount } = await contacts.readContacts((page) =>
       candidates.push(...page.flatMap((contact) => buildCandidate(contact, customerIndex) ?? [])),
     );
+    const isAccessLimited = await contacts.isAccessLimited();
+    if (candidates.length === 0) return { status: isAccessLimited ? 'noneShared' : 'empty' };
     return {
       status: 'loaded',
       candidates: candidates.sort(compareCandidates),
-      isAccessLimited: await contacts.isAccessLimited(),
+      isAccessLimited,
       unreadableCount,
     };
   }

@@ -37,6 +37,8 @@ const useStyles = createStylesHook(({ colors, spacing }) => ({
     left: 0,
     right: 0,
     zIndex: 1,
+    // A drag that starts between the buttons must reach the scroll view.
+    pointerEvents: 'box-none',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
@@ -49,6 +51,7 @@ const useStyles = createStylesHook(({ colors, spacing }) => ({
     backgroundColor: colors.background,
     borderBottomColor: colors.border,
     borderBottomWidth: 1,
+    pointerEvents: 'auto',
   },
   name: { flex: 1 },
 }));

@@ -10,9 +10,9 @@ import { ProductImage } from '../../../components/ProductImage';
 import { QueryList } from '../../../components/QueryList';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
 import { formatRelativeDate } from '../../../domain/dates';
 import { getVariantLabel } from '../../../domain/productText';
-import { joinDetails } from '../../../domain/text';
 import { usePagedQuery } from '../../../hooks/useLocalQuery';
 import { useToday } from '../../../hooks/useToday';
 import type { StackScreenProps } from '../../../navigation/routes';
@@ -34,14 +34,15 @@ export function CustomerProductsScreen({ route }: StackScreenProps<'CustomerProd
             <Row
               leading={<ProductImage product={product} />}
               title={product.name}
-              subtitle={joinDetails(
-                getVariantLabel(product),
-                `Last bought ${formatRelativeDate(product.lastPurchaseDate, today)}`,
-              )}
+              subtitle={getVariantLabel(product)}
               trailing={<Icon glyph={Plus} color="primary" />}
               accessibilityHint="Starts a ticket with this product"
               onPress={() => startTicket({ customerId, sku: product.sku })}
-            />
+            >
+              <Text variant="caption" color="textMuted">
+                {`Last bought ${formatRelativeDate(product.lastPurchaseDate, today)}`}
+              </Text>
+            </Row>
           </Card>
         )}
         emptyView={

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { RowGroup } from '../../../components/Card';
+import { EmptySectionCard } from '../../../components/EmptySectionCard';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { Text } from '../../../components/Text';
 import type { Customer } from '../../../domain/records';
 import { createStylesHook } from '../../../theme/themeContext';
 import { listDetailFields } from './customerDetail.model';
-import { EmptySectionCard } from '../../../components/EmptySectionCard';
 
 export function DetailsSection({ customer }: { customer: Customer }) {
   const styles = useStyles();
@@ -18,7 +18,7 @@ export function DetailsSection({ customer }: { customer: Customer }) {
     <>
       <SectionTitle title="Details" action={{ label: 'Edit details', onPress: editCustomer }} />
       {fields.length === 0 ? (
-        <EmptySectionCard message="Add her phone, email or address to reach her from here." />
+        <EmptySectionCard message="Add her phone, email or address." />
       ) : (
         <RowGroup>
           {fields.map(({ label, text }) => (

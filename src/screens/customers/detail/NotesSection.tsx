@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { Button } from '../../../components/Button';
 import { RowGroup } from '../../../components/Card';
+import { EmptySectionCard } from '../../../components/EmptySectionCard';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -11,7 +12,6 @@ import type { Note } from '../../../domain/records';
 import { capitalizeText } from '../../../domain/text';
 import { useToday } from '../../../hooks/useToday';
 import { createStylesHook } from '../../../theme/themeContext';
-import { EmptySectionCard } from '../../../components/EmptySectionCard';
 
 const COLLAPSED_NOTE_COUNT = 3;
 
@@ -27,7 +27,7 @@ export function NotesSection({ customerId, notes }: { customerId: string; notes:
     <>
       <SectionTitle title="Notes" action={{ label: 'Add note', onPress: openNote }} />
       {notes.length === 0 ? (
-        <EmptySectionCard message="No notes yet. Keep her likes, allergies and news here." />
+        <EmptySectionCard message="No notes yet. Add her likes and allergies." />
       ) : (
         <RowGroup>
           {visibleNotes.map(({ id, body, createdAt }) => (

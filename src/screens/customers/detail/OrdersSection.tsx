@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 
 import { RowGroup } from '../../../components/Card';
+import { EmptySectionCard } from '../../../components/EmptySectionCard';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { SectionTitle } from '../../../components/SectionTitle';
@@ -14,7 +15,6 @@ import { useToday } from '../../../hooks/useToday';
 import type { TicketSummary } from '../../../storage/ticketRepository';
 import { TicketBadges } from '../../tickets/TicketBadges';
 import { useOpenTicket } from '../../tickets/useOpenTicket';
-import { EmptySectionCard } from '../../../components/EmptySectionCard';
 
 interface OrdersSectionProps {
   customer: Customer;
@@ -29,7 +29,7 @@ export function OrdersSection({ customer, tickets }: OrdersSectionProps) {
     return (
       <>
         <SectionTitle title="Orders" />
-        <EmptySectionCard message="No orders yet. Start her first one with New ticket." />
+        <EmptySectionCard message="No orders yet. Start with New ticket." />
       </>
     );
   }

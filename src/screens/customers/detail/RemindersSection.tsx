@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
 
 import { RowGroup } from '../../../components/Card';
-import { IconButton } from '../../../components/IconButton';
+import { EmptySectionCard } from '../../../components/EmptySectionCard';
 import { Row } from '../../../components/Row';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { toLocalDate } from '../../../domain/dates';
@@ -10,8 +9,8 @@ import type { Reminder } from '../../../domain/records';
 import { formatDueTime } from '../../../domain/reminderTime';
 import { joinDetails } from '../../../domain/text';
 import { useToday } from '../../../hooks/useToday';
+import { DoneButton } from '../../reminders/DoneButton';
 import { useReminderActions } from '../../reminders/useReminderActions';
-import { EmptySectionCard } from '../../../components/EmptySectionCard';
 
 interface RemindersSectionProps {
   customerId: string;
@@ -28,7 +27,7 @@ export function RemindersSection({ customerId, reminders }: RemindersSectionProp
     <>
       <SectionTitle title="Reminders" action={{ label: 'Add reminder', onPress: addReminder }} />
       {reminders.length === 0 ? (
-        <EmptySectionCard message="Nothing planned. Add a reminder to follow up with her." />
+        <EmptySectionCard message="Nothing planned. Set a time to follow up." />
       ) : (
         <RowGroup>
           {reminders.map((reminder) => (
@@ -40,14 +39,7 @@ export function RemindersSection({ customerId, reminders }: RemindersSectionProp
                 formatDueTime(reminder.dueAt, today),
               )}
               onPress={() => navigation.navigate('ReminderForm', { reminderId: reminder.id })}
-              control={
-                <IconButton
-                  icon={Check}
-                  label={`Mark done: ${reminder.title}`}
-                  variant="tonal"
-                  onPress={() => toggleDone(reminder)}
-                />
-              }
+              control={<DoneButton reminder={reminder} onToggle={toggleDone} />}
             />
           ))}
         </RowGroup>

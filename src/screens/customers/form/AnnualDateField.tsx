@@ -1,19 +1,15 @@
-import { format } from 'date-fns/format';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
-import { Button } from '../../../components/Button';
-import { Chip, ChipGroup } from '../../../components/Chip';
 import { Field, FieldButton } from '../../../components/form/Field';
 import { INPUT_KINDS } from '../../../components/form/FormTextField';
 import { TextField } from '../../../components/form/TextField';
-import { Sheet } from '../../../components/Sheet';
 import { Stack } from '../../../components/Stack';
-import type { AnnualDateInput } from './customerForm.model';
+import { type AnnualDateInput, formatMonth } from './customerForm.model';
+import { MonthSheet } from './MonthSheet';
 import type { CustomerFormControl } from './useCustomerForm';
-
-const MONTH_NAMES = Array.from({ length: 12 }, (_, index) => format(new Date(2000, index), 'MMMM'));
 
 interface AnnualDateFieldProps {
   control: CustomerFormControl;
@@ -36,14 +32,17 @@ export function AnnualDateField({ control, name, label }: AnnualDateFieldProps) 
   return (
     <Field label={label} error={error?.message} hint="The year is optional.">
       <Stack direction="row" gap="sm">
-        <Stack flex={2.15}>
+        <Stack flex={1.7}>
           <FieldButton
             label={`${label} month`}
-            valueText={value.month === null ? null : (MONTH_NAMES[value.month - 1] ?? null)}
+            valueText={value.month === null ? null : formatMonth(value.month, 'MMM')}
             placeholder="Month"
             icon={ChevronDown}
             isInvalid={Boolean(error)}
-            onPress={() => setIsSheetOpen(true)}
+            onPress={() => {
+              Keyboard.dismiss();
+              setIsSheetOpen(true);
+            }}
           />
         </Stack>
         <TextField
@@ -51,7 +50,7 @@ export function AnnualDateField({ control, name, label }: AnnualDateFieldProps) 
           label={`${label} day`}
           isLabelHidden
           placeholder="Day"
-          flex={0.95}
+          flex={1}
           maxLength={2}
           {...INPUT_KINDS.integer}
           value={value.day}
@@ -61,7 +60,7 @@ export function AnnualDateField({ control, name, label }: AnnualDateFieldProps) 
           label={`${label} year`}
           isLabelHidden
           placeholder="Year"
-          flex={1.1}
+          flex={1.25}
           maxLength={4}
           {...INPUT_KINDS.integer}
           value={value.year}
@@ -69,28 +68,14 @@ export function AnnualDateField({ control, name, label }: AnnualDateFieldProps) 
         />
       </Stack>
       {isSheetOpen && (
-        <Sheet
+        <MonthSheet
           title={`${label} month`}
-          onClose={() => setIsSheetOpen(false)}
-          footer={
-            <Button
-              label="No date"
-              variant="tonal"
-              onPress={() => changeParts({ month: null, day: '', year: '' })}
-            />
+          selectedMonth={value.month}
+          onSelect={(month) =>
+            changeParts(month === null ? { month, day: '', year: '' } : { month })
           }
-        >
-          <ChipGroup>
-            {MONTH_NAMES.map((monthName, index) => (
-              <Chip
-                key={monthName}
-                label={monthName}
-                isSelected={value.month === index + 1}
-                onPress={() => changeParts({ month: index + 1 })}
-              />
-            ))}
-          </ChipGroup>
-        </Sheet>
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </Field>
   );

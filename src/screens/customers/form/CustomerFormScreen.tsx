@@ -1,21 +1,18 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { Controller } from 'react-hook-form';
 
-import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Chip, ChipGroup } from '../../../components/Chip';
 import { AddressFields } from '../../../components/form/AddressFields';
 import { Field } from '../../../components/form/Field';
 import { FormTextField, INPUT_KINDS } from '../../../components/form/FormTextField';
-import { StackHeader } from '../../../components/Headers';
 import { QueryScreen } from '../../../components/QueryScreen';
-import { FormScreen } from '../../../components/Screen';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { ToggleSettingRow } from '../../../components/ToggleSettingRow';
 import type { Customer } from '../../../domain/records';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { getCustomer } from '../../../storage/customerRepository';
+import { RecordFormScreen } from '../RecordFormScreen';
 import { AnnualDateField } from './AnnualDateField';
 import { SKIN_TYPES } from './customerForm.model';
 import { DuplicateWarning } from './DuplicateWarning';
@@ -42,14 +39,12 @@ function CustomerForm({ customer }: { customer?: Customer }) {
     ...new Set([...SKIN_TYPES, ...(customer?.skinType ? [customer.skinType] : [])]),
   ];
   return (
-    <FormScreen
-      header={<StackHeader isClose title={customer ? 'Edit customer' : 'New customer'} />}
-      footer={
-        <>
-          <DuplicateWarning control={control} excludedId={customer?.id} />
-          <Button label="Save" isLoading={isSaving} onPress={saveCustomer} />
-        </>
-      }
+    <RecordFormScreen
+      noun="customer"
+      warning={<DuplicateWarning control={control} excludedId={customer?.id} />}
+      isSaving={isSaving}
+      onSave={saveCustomer}
+      onDelete={customer && (() => confirmDeletion(customer))}
     >
       <FormTextField
         formControl={control}
@@ -112,14 +107,6 @@ function CustomerForm({ customer }: { customer?: Customer }) {
           </Card>
         )}
       />
-      {customer && (
-        <Button
-          label="Delete customer"
-          icon={Trash}
-          variant="danger"
-          onPress={() => confirmDeletion(customer)}
-        />
-      )}
-    </FormScreen>
+    </RecordFormScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
@@ -16,17 +16,22 @@ interface DuplicateWarningProps {
   excludedId?: string;
 }
 
-/** It does not prevent saving, because relatives can share a phone or an email address. */
+/**
+ * Relatives can share a phone or an email address, so the warning does not prevent saving and
+ * appears only after one of those fields is edited.
+ */
 export function DuplicateWarning({ control, excludedId }: DuplicateWarningProps) {
   const navigation = useNavigation();
   const [phones, emailText] = useWatch({ control, name: ['phones', 'email'] });
+  const { dirtyFields } = useFormState({ control, name: ['phones', 'email'] });
+  const isEdited = dirtyFields.email || dirtyFields.phones?.some((phone) => phone?.number);
   const email = emailText.trim();
   const { data: duplicate } = useLocalQuery(findDuplicateCustomer, {
     phones: phones.map(({ number }) => number),
     email: isValidEmail(email) ? email : null,
     excludedId,
   });
-  if (!duplicate) return null;
+  if (!duplicate || !isEdited) return null;
 
   const name = formatFullName(duplicate);
   const fieldName = duplicate.email?.toLowerCase() === email.toLowerCase() ? 'email' : 'phone';

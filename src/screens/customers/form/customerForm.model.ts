@@ -1,3 +1,4 @@
+import { format } from 'date-fns/format';
 import * as z from 'zod/mini';
 
 import { isValidAnnualDate } from '../../../domain/annualDate';
@@ -21,6 +22,11 @@ const annualDateParts = z.object({
 });
 
 export type AnnualDateInput = z.input<typeof annualDateParts>;
+
+/** `month` is from 1 to 12. */
+export function formatMonth(month: number, pattern: 'MMM' | 'MMMM'): string {
+  return format(new Date(2000, month - 1), pattern);
+}
 
 function convertAnnualDate({ month, day, year }: AnnualDateInput): AnnualDate | null {
   if (month === null && !day && !year) return null;

@@ -1,22 +1,21 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Trash from 'lucide-react-native/icons/trash';
 import { useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod/mini';
 
-import { Button } from '../../../components/Button';
 import { FormTextField } from '../../../components/form/FormTextField';
-import { StackHeader } from '../../../components/Headers';
 import { QueryScreen } from '../../../components/QueryScreen';
-import { FormScreen } from '../../../components/Screen';
 import { createRequiredTextField } from '../../../domain/formFields';
 import { MAX_NOTE_LENGTH } from '../../../domain/limits.generated';
+import { formatFullName } from '../../../domain/personName';
 import type { Note } from '../../../domain/records';
 import { formatInteger } from '../../../domain/text';
 import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
 import { useFormSubmission } from '../../../hooks/useFormSubmission';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
 import type { StackScreenProps } from '../../../navigation/routes';
+import { getCustomer } from '../../../storage/customerRepository';
 import { createNotes, deleteNote, getNote, updateNote } from '../../../storage/noteRepository';
+import { RecordFormScreen } from '../RecordFormScreen';
 
 const noteFormSchema = z.object({ body: createRequiredTextField(MAX_NOTE_LENGTH, 'Write a note') });
 
@@ -38,6 +37,7 @@ function NoteForm({ customerId, note }: { customerId: string; note?: Note }) {
     defaultValues: { body: note?.body ?? '' },
     resolver: zodResolver(noteFormSchema),
   });
+  const { data: customer } = useLocalQuery(getCustomer, customerId);
   const { isDirty } = formState;
   const submitForm = useFormSubmission(isDirty);
   const characterCount = useWatch({ control, name: 'body' }).length;
@@ -63,9 +63,12 @@ function NoteForm({ customerId, note }: { customerId: string; note?: Note }) {
   );
 
   return (
-    <FormScreen
-      header={<StackHeader isClose title={note ? 'Edit note' : 'New note'} />}
-      footer={<Button label="Save" isLoading={isSaving} onPress={saveNote} />}
+    <RecordFormScreen
+      noun="note"
+      subtitle={customer ? formatFullName(customer) : undefined}
+      isSaving={isSaving}
+      onSave={saveNote}
+      onDelete={note && (() => removeNote(note))}
     >
       <FormTextField
         formControl={control}
@@ -76,14 +79,6 @@ function NoteForm({ customerId, note }: { customerId: string; note?: Note }) {
         multiline
         autoFocus={!note}
       />
-      {note && (
-        <Button
-          label="Delete note"
-          icon={Trash}
-          variant="danger"
-          onPress={() => removeNote(note)}
-        />
-      )}
-    </FormScreen>
+    </RecordFormScreen>
   );
 }

@@ -1,16 +1,13 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { Controller } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { Button } from '../../../components/Button';
 import { FormTextField } from '../../../components/form/FormTextField';
-import { StackHeader } from '../../../components/Headers';
 import { QueryScreen } from '../../../components/QueryScreen';
-import { FormScreen } from '../../../components/Screen';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { getReminder } from '../../../storage/reminderRepository';
 import { CustomerField } from '../../customers/CustomerField';
+import { RecordFormScreen } from '../../customers/RecordFormScreen';
 import { DueTimeFields } from './DueTimeFields';
 import { type ReminderFormSource, useReminderForm } from './useReminderForm';
 
@@ -35,9 +32,11 @@ function ReminderForm(source: ReminderFormSource) {
   const { reminder } = source;
   const { control, saveReminder, isSaving, removeReminder } = useReminderForm(source);
   return (
-    <FormScreen
-      header={<StackHeader isClose title={reminder ? 'Edit reminder' : 'New reminder'} />}
-      footer={<Button label="Save" isLoading={isSaving} onPress={saveReminder} />}
+    <RecordFormScreen
+      noun="reminder"
+      isSaving={isSaving}
+      onSave={saveReminder}
+      onDelete={reminder && (() => removeReminder(reminder))}
     >
       <FormTextField
         formControl={control}
@@ -61,14 +60,6 @@ function ReminderForm(source: ReminderFormSource) {
           <CustomerField customerId={value} onChange={onChange} />
         )}
       />
-      {reminder && (
-        <Button
-          label="Delete reminder"
-          icon={Trash}
-          variant="danger"
-          onPress={() => removeReminder(reminder)}
-        />
-      )}
-    </FormScreen>
+    </RecordFormScreen>
   );
 }

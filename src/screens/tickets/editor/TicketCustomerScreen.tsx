@@ -17,7 +17,7 @@ import type { StackScreenProps } from '../../../navigation/routes';
 import { createCustomer } from '../../../storage/customerRepository';
 import { changeDraftCustomer } from '../../../storage/draftRepository';
 import { listRecentCustomers } from '../../../storage/recentCustomerRepository';
-import { CustomerRow } from '../../customers/CustomerRow';
+import { CustomerSummaryRow } from '../../customers/CustomerSummaryRow';
 import { useStartTicket } from '../useStartTicket';
 
 export function TicketCustomerScreen({ navigation, route }: StackScreenProps<'TicketCustomer'>) {
@@ -79,7 +79,7 @@ export function TicketCustomerScreen({ navigation, route }: StackScreenProps<'Ti
         getKey={({ id }) => id}
         getSectionTitle={({ lastOrderDate }) => (lastOrderDate ? 'Recent' : 'No orders yet')}
         renderItem={(customer) => (
-          <CustomerRow customer={customer} today={today} onPress={selectCustomer} />
+          <CustomerSummaryRow customer={customer} today={today} onPress={selectCustomer} />
         )}
         emptyView={
           typedName === '' && (

@@ -15,32 +15,32 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Bubble } from '../../../components/Bubble';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { splitFullName } from '../../../domain/personName';
 import { useServices } from '../../../hooks/appContext';
+import { useGoBack } from '../../../hooks/useGoBack';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
 import type { StackScreenProps } from '../../../navigation/routes';
 import type { Reader } from '../../../storage/database';
-import { getProfile } from '../../../storage/profileRepository';
 import { listSixThings } from '../../../storage/sixThingsRepository';
 import { ARTWORK_COLORS, CELEBRATION_COLORS, PASTEL_COLORS } from '../../../theme/colors';
 import { SPACING } from '../../../theme/theme';
 import { createStylesHook } from '../../../theme/themeContext';
+import { getConsultantFirstName } from '../../reminders/consultantName';
 import { describeCompletion } from './sixThings.model';
 
 const CONFETTI_COLORS = Object.values(PASTEL_COLORS);
 
 async function loadMessage(reader: Reader, date: string): Promise<string> {
   const lists = await listSixThings(reader, date);
-  const { displayName } = await getProfile(reader);
   return describeCompletion(
     lists.filter(({ completedAt }) => completedAt).length,
-    splitFullName(displayName).firstName,
+    await getConsultantFirstName(reader),
   );
 }
 
 export function CelebrationScreen({ navigation, route }: StackScreenProps<'Celebration'>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const goBack = useGoBack();
   const { haptics } = useServices();
   const isMotionReduced = useReducedMotion();
   const { data: message } = useLocalQuery(loadMessage, route.params.date);
@@ -71,7 +71,7 @@ export function CelebrationScreen({ navigation, route }: StackScreenProps<'Celeb
           Start another list
         </Text>
       </Touchable>
-      <Touchable onPress={navigation.goBack} style={styles.button}>
+      <Touchable onPress={goBack} style={styles.button}>
         <Text variant="button" style={styles.lightText}>
           Back to Today
         </Text>

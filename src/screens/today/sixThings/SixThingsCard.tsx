@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Bubble } from '../../../components/Bubble';
@@ -25,7 +26,7 @@ const ARTWORK_BUBBLES = [
 ];
 
 /** `lists` are today's lists, oldest first. */
-export function SixThingsCard({ lists }: { lists: SixThingsList[] }) {
+export const SixThingsCard = memo(function SixThingsCard({ lists }: { lists: SixThingsList[] }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const list = getCurrentList(lists);
@@ -52,7 +53,7 @@ export function SixThingsCard({ lists }: { lists: SixThingsList[] }) {
       )}
     </Card>
   );
-}
+});
 
 function ProgressButton({ list }: { list: SixThingsList }) {
   const navigation = useNavigation();

@@ -1,18 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { Bubble } from '../../../components/Bubble';
 import { Button } from '../../../components/Button';
-import { RowGroup } from '../../../components/Card';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { StackHeader } from '../../../components/Headers';
-import { Icon } from '../../../components/Icon';
 import { QueryScreen } from '../../../components/QueryScreen';
-import { Row } from '../../../components/Row';
 import { FormScreen } from '../../../components/Screen';
-import { SectionTitle } from '../../../components/SectionTitle';
 import { useSnackbar } from '../../../components/SnackbarProvider';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
@@ -29,6 +24,7 @@ import { SIZES } from '../../../theme/theme';
 import { BUBBLE_COLORS } from './BubbleCluster';
 import { type EditorData, loadEditorData } from './editorData';
 import { sixThingsFormSchema, toSixThingsFormInput } from './sixThings.model';
+import { SuggestionGroup } from './SuggestionGroup';
 
 const NUMBER_SIZE = 34;
 
@@ -122,27 +118,14 @@ function SixThingsForm({
           </Stack>
         ))}
       </Stack>
-      {suggestionGroups.map(({ title, texts }) => {
-        const unusedTexts = texts.filter((text) => !fieldTexts.includes(text));
-        return (
-          unusedTexts.length > 0 && (
-            <Stack key={title}>
-              <SectionTitle title={title} />
-              <RowGroup>
-                {unusedTexts.map((text) => (
-                  <Row
-                    key={text}
-                    title={text}
-                    aria-label={`Add: ${text}`}
-                    trailing={<Icon glyph={Plus} color="primary" />}
-                    onPress={() => addSuggestion(text)}
-                  />
-                ))}
-              </RowGroup>
-            </Stack>
-          )
-        );
-      })}
+      {suggestionGroups.map(({ title, texts }) => (
+        <SuggestionGroup
+          key={title}
+          title={title}
+          texts={texts.filter((text) => !fieldTexts.includes(text))}
+          onAdd={addSuggestion}
+        />
+      ))}
     </FormScreen>
   );
 }

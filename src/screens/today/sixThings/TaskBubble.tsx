@@ -1,16 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, useLongPressGesture } from 'react-native-gesture-handler';
 import Animated, {
-  cancelAnimation,
   Easing,
   interpolate,
-  type SharedValue,
   useAnimatedStyle,
   useSharedValue,
-  withRepeat,
   withTiming,
 } from 'react-native-reanimated';
 
@@ -20,18 +16,19 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { createStylesHook } from '../../../theme/themeContext';
 import { type BubbleFrame, LINE_HEIGHT_RATIO } from './bubbleLayout.model';
+import { Droplets } from './Droplets';
+import { useDriftStyle } from './useDriftStyle';
 
 const POP_DURATION_MS = 380;
-const DRIFT_DISTANCE = 2.5;
-const DROPLET_SIZE = 9;
-const DROPLET_ANGLES = [10, 55, 100, 145, 190, 235, 280, 325];
+/** The part of a done bubble's diameter that its check mark and the circle's curve occupy. */
+const DONE_TEXT_INSET = 30;
 
 interface TaskBubbleProps {
   text: string;
   isStoredDone: boolean;
   color: string;
   frame: BubbleFrame;
-  /** Differs between neighbors, so that they do not move in step. */
+  /** Differs between neighbors, so that they do not move in phase. */
   driftPeriodMs: number;
   /** Resolves to whether the state was saved. */
   onChange(isDone: boolean): Promise<boolean>;
@@ -51,6 +48,12 @@ export function TaskBubble({
   const styles = useStyles();
   const { left, top, diameter, fontSize, textWidth } = frame;
   const size = { width: diameter, height: diameter };
+  const lineHeight = fontSize * LINE_HEIGHT_RATIO;
+  const { fontScale } = useWindowDimensions();
+  const doneLineCount = Math.max(
+    1,
+    Math.floor((diameter - DONE_TEXT_INSET) / (lineHeight * fontScale)),
+  );
   const [isDone, toggleDone] = useOptimisticToggle(isStoredDone, onChange);
   // The release that ends a long press can still reach the button as a press.
   const isLongPressRef = useRef(false);
@@ -62,7 +65,7 @@ export function TaskBubble({
       onEdit();
     },
   });
-  const driftStyle = useDrift(driftPeriodMs, !isDone);
+  const driftStyle = useDriftStyle(driftPeriodMs, !isDone);
 
   const popProgress = useSharedValue(isDone ? 1 : 0);
   useEffect(() => {
@@ -98,15 +101,7 @@ export function TaskBubble({
             <Animated.View style={[StyleSheet.absoluteFill, sphereStyle]}>
               <Bubble size={diameter} color={color} />
             </Animated.View>
-            {DROPLET_ANGLES.map((angle) => (
-              <Droplet
-                key={angle}
-                angle={angle}
-                color={color}
-                radius={diameter / 2}
-                popProgress={popProgress}
-              />
-            ))}
+            <Droplets color={color} radius={diameter / 2} popProgress={popProgress} />
             {isDone && (
               <View style={styles.check}>
                 <Icon glyph={Check} color="textMuted" size={16} />
@@ -116,7 +111,8 @@ export function TaskBubble({
               variant="captionStrong"
               color={isDone ? 'textMuted' : 'onPastel'}
               align="center"
-              style={{ width: textWidth, fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }}
+              numberOfLines={isDone ? doneLineCount : undefined}
+              style={{ width: textWidth, fontSize, lineHeight }}
             >
               {text}
             </Text>
@@ -127,7 +123,7 @@ export function TaskBubble({
   );
 }
 
-/** Flips at the tap instead of after the commit, and flips back when the write fails. */
+/** Toggles at the tap instead of after the commit, and reverts when the write fails. */
 function useOptimisticToggle(
   storedValue: boolean,
   saveValue: (value: boolean) => Promise<boolean>,
@@ -140,44 +136,6 @@ function useOptimisticToggle(
     if (!(await saveValue(!state.value))) setState({ storedValue, value: storedValue });
   }
   return [state.value, toggleValue];
-}
-
-/** Moves the content along a small figure eight while the screen is visible. */
-function useDrift(periodMs: number, isEnabled: boolean) {
-  const isActive = useIsFocused() && isEnabled;
-  const phase = useSharedValue(0);
-  useEffect(() => {
-    if (!isActive) return;
-    const cycle = withTiming(phase.get() + 1, { duration: periodMs, easing: Easing.linear });
-    phase.set(withRepeat(cycle, -1));
-    return () => cancelAnimation(phase);
-  }, [isActive, periodMs, phase]);
-  return useAnimatedStyle(() => ({
-    transform: [
-      { translateX: Math.sin(2 * Math.PI * phase.get()) * DRIFT_DISTANCE * 0.6 },
-      { translateY: Math.sin(4 * Math.PI * phase.get()) * DRIFT_DISTANCE },
-    ],
-  }));
-}
-
-interface DropletProps {
-  angle: number;
-  color: string;
-  radius: number;
-  popProgress: SharedValue<number>;
-}
-
-function Droplet({ angle, color, radius, popProgress }: DropletProps) {
-  const flightStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(popProgress.get(), [0, 0.3, 0.5, 1], [0, 0, 1, 0]),
-    transform: [
-      { rotate: `${angle}deg` },
-      { translateX: radius * interpolate(popProgress.get(), [0, 1], [0.8, 1.45]) },
-    ],
-  }));
-  const offset = radius - DROPLET_SIZE / 2;
-  const placement = { left: offset, top: offset, backgroundColor: color };
-  return <Animated.View style={[useStyles().droplet, placement, flightStyle]} />;
 }
 
 const useStyles = createStylesHook(({ colors, radii, spacing }) => ({
@@ -193,10 +151,4 @@ const useStyles = createStylesHook(({ colors, radii, spacing }) => ({
     borderWidth: 1,
   },
   check: { marginTop: -spacing.sm },
-  droplet: {
-    position: 'absolute',
-    width: DROPLET_SIZE,
-    height: DROPLET_SIZE,
-    borderRadius: radii.pill,
-  },
 }));

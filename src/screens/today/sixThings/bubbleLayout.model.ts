@@ -1,4 +1,4 @@
-/** Places one to six bubbles so that each text fits inside its circle. Lengths are in dp. */
+/** Positions one to six bubbles so that each text fits inside its circle. Lengths are in dp. */
 
 export interface BubbleFrame {
   left: number;
@@ -60,26 +60,30 @@ function layOutCluster(texts: string[], width: number, fontScale: number): Bubbl
 function layOutZigzag(texts: string[], width: number, fontScale: number): BubbleFrame[] {
   const frames: BubbleFrame[] = [];
   for (const [index, text] of texts.entries()) {
-    const sizing = growToFit(text, width, fontScale);
+    const sizing = findMinBubbleSize(text, width, fontScale);
     const margin = (width - sizing.diameter) / 2;
     // The offset from the center keeps the two columns close together.
     const offset = texts.length === 1 ? 0 : Math.min(margin, sizing.diameter / 2 + GAP);
     const left = margin + (index % 2 === 0 ? -offset : offset);
-    const top = Math.max(0, ...frames.map((frame) => getClearTop(frame, left, sizing.diameter)));
+    const top = Math.max(0, ...frames.map((frame) => getMinTop(frame, left, sizing.diameter)));
     frames.push({ left, top, ...sizing });
   }
   return frames;
 }
 
-/** Returns the smallest `top` at which a circle is after `placed` and does not touch it. */
-function getClearTop(placed: BubbleFrame, left: number, diameter: number): number {
-  const minDistance = (placed.diameter + diameter) / 2 + GAP;
-  const distanceX = placed.left + placed.diameter / 2 - (left + diameter / 2);
+/** Returns the smallest `top` at which a circle is below `previous` and does not overlap it. */
+function getMinTop(previous: BubbleFrame, left: number, diameter: number): number {
+  const minDistance = (previous.diameter + diameter) / 2 + GAP;
+  const distanceX = previous.left + previous.diameter / 2 - (left + diameter / 2);
   const distanceY = Math.sqrt(Math.max(0, minDistance ** 2 - distanceX ** 2));
-  return placed.top + placed.diameter / 2 + Math.max(distanceY, 3 * GAP) - diameter / 2;
+  return previous.top + previous.diameter / 2 + Math.max(distanceY, 3 * GAP) - diameter / 2;
 }
 
-function growToFit(text: string, width: number, fontScale: number): TextBox & { diameter: number } {
+function findMinBubbleSize(
+  text: string,
+  width: number,
+  fontScale: number,
+): TextBox & { diameter: number } {
   // Only a word that no bubble can hold is split across lines.
   const canSplitWords = !fitText(text, 0.7 * width, fontScale, { canSplitWords: false });
   for (let diameter = 0.44 * Math.min(width, MAX_CLUSTER_WIDTH); diameter < width; diameter += 4) {

@@ -12,17 +12,17 @@ import { describeLastOrder } from './customerList.model';
 const MAX_BADGE_COUNT = 2;
 const MAX_BADGE_WIDTH = 88;
 
-interface CustomerRowProps {
+interface CustomerSummaryRowProps {
   customer: CustomerSummary;
   today: string;
   onPress(customerId: string): void;
 }
 
-export const CustomerRow = memo(function CustomerRow({
+export const CustomerSummaryRow = memo(function CustomerSummaryRow({
   customer,
   today,
   onPress,
-}: CustomerRowProps) {
+}: CustomerSummaryRowProps) {
   const name = formatFullName(customer);
   return (
     <Card>
