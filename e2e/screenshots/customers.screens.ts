@@ -1,7 +1,8 @@
 import type { DeviceFakes } from '../../dev/fakes/deviceFakes';
 import { addCustomer } from '../../dev/testing/factories';
+import { disposeTestDevices } from '../../dev/testing/openDevices';
 import { createTestAccount } from '../../dev/testing/testAccount';
-import { createSyncedDevice, disposeTestDevices } from '../../dev/testing/testDevice';
+import { createSyncedDevice } from '../../dev/testing/testDevice';
 import { deleteCustomer } from '../../src/storage/customerRepository';
 import { expect, type Phone, test } from '../support/phone';
 import { captureScreen } from '../support/screenshot';

@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { getCompanyToolUrl } from '../../dev/testing/companyApi';
 import { addCustomer } from '../../dev/testing/factories';
+import { disposeTestDevices } from '../../dev/testing/openDevices';
 import { createTestAccount } from '../../dev/testing/testAccount';
-import { createSyncedDevice, disposeTestDevices } from '../../dev/testing/testDevice';
+import { createSyncedDevice } from '../../dev/testing/testDevice';
 import { saveRecord } from '../../src/storage/localWrites';
 import { addCompanyCustomers, openCompose } from '../support/messages';
 import { expect, type Phone, test } from '../support/phone';

@@ -11,6 +11,7 @@ import { formatRelativeDate } from '../../../domain/dates';
 import { formatMoney } from '../../../domain/money';
 import type { Customer } from '../../../domain/records';
 import { capitalizeText, formatCount, joinDetails } from '../../../domain/text';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useToday } from '../../../hooks/useToday';
 import type { TicketSummary } from '../../../storage/ticketRepository';
 import { TicketBadges } from '../../tickets/TicketBadges';
@@ -24,6 +25,7 @@ interface OrdersSectionProps {
 export function OrdersSection({ customer, tickets }: OrdersSectionProps) {
   const navigation = useNavigation();
   const openTicket = useOpenTicket();
+  const isNarrow = useIsNarrow();
   const today = useToday();
   if (tickets.length === 0) {
     return (
@@ -50,12 +52,14 @@ export function OrdersSection({ customer, tickets }: OrdersSectionProps) {
             subtitle={joinDetails(ticket.number, formatCount(ticket.itemCount, 'item'))}
             onPress={() => openTicket(ticket)}
             control={
-              <IconButton
-                icon={FileText}
-                label={`Invoice ${ticket.number}`}
-                variant="tonal"
-                onPress={() => navigation.navigate('Invoice', { ticketId: ticket.id })}
-              />
+              !isNarrow && (
+                <IconButton
+                  icon={FileText}
+                  label={`Invoice ${ticket.number}`}
+                  variant="tonal"
+                  onPress={() => navigation.navigate('Invoice', { ticketId: ticket.id })}
+                />
+              )
             }
             trailing={
               <>

@@ -1,9 +1,10 @@
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { memo } from 'react';
 
 import { Avatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
-import { Row } from '../../../components/Row';
+import { IconTile, Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { formatFullName } from '../../../domain/personName';
 import type { SendRecipient } from '../../../storage/messageSendRepository';
@@ -24,7 +25,7 @@ export const RecipientResultRow = memo(function RecipientResultRow({
   return (
     <Card>
       <Row
-        leading={<Avatar name={name} />}
+        leading={customer ? <Avatar name={name} /> : <IconTile icon={UserRoundX} tone="neutral" />}
         title={name}
         trailing={<Badge {...STATUS_STYLES[status]} />}
         onPress={customer ? () => onPress(customer.id) : undefined}
