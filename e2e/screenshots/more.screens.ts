@@ -51,7 +51,7 @@ test('Sync status', async ({ installApp }) => {
   await captureScreen(phone, 'sync-offline');
 
   // The forms refuse what the server would, so the request is altered on its way.
-  await phone.page.route('**/sync/push', (route) =>
+  await phone.page.route('**/sync/push*', (route) =>
     route.continue({ postData: route.request().postData()?.replaceAll('@example.com', '@') }),
   );
   await phone.setOffline(false);

@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import { memo } from 'react';
+import { useStore } from 'zustand';
 
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
@@ -10,21 +11,23 @@ import { getVariantLabel } from '../../../domain/productText';
 import { formatInteger } from '../../../domain/text';
 import type { InventoryEntry } from '../../../storage/stockLevelRepository';
 import { createStylesHook } from '../../../theme/themeContext';
+import type { StockCountStore } from './stockCountStore';
 
 interface CountRowProps {
   product: InventoryEntry;
   isSelected: boolean;
-  isCounted: boolean;
+  store: StockCountStore;
   onSelect(sku: string): void;
 }
 
 export const CountRow = memo(function CountRow({
   product,
   isSelected,
-  isCounted,
+  store,
   onSelect,
 }: CountRowProps) {
   const styles = useStyles();
+  const isCounted = useStore(store, ({ countedSkus }) => countedSkus.has(product.sku));
   return (
     <Card style={isSelected && styles.selected}>
       <Row

@@ -1,26 +1,22 @@
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Package from 'lucide-react-native/icons/package';
 import { type ComponentRef, useCallback, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '../../../components/Button';
-import { StackHeader } from '../../../components/Headers';
-import { IconButton } from '../../../components/IconButton';
 import { MessageView } from '../../../components/MessageView';
 import { QueryList } from '../../../components/QueryList';
 import { Screen } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useSnackbar } from '../../../components/SnackbarProvider';
-import { formatCount } from '../../../domain/text';
-import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
 import { usePagedQuery } from '../../../hooks/useLocalQuery';
 import { useLocalWrite } from '../../../hooks/useLocalWrite';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { listInventory } from '../../../storage/inventoryRepository';
 import { PRODUCT_SEARCH_PLACEHOLDER } from '../inventory.model';
 import { CountField } from './CountField';
+import { CountHeader } from './CountHeader';
 import { CountRow } from './CountRow';
 import { createStockCountStore } from './stockCountStore';
 
@@ -32,7 +28,7 @@ const SCOPE_OPTIONS = [
 /** The next page loads when the selection is this close to the last loaded row. */
 const PREFETCH_ROW_COUNT = 20;
 
-export function CountStockScreen({ navigation, route }: StackScreenProps<'CountStock'>) {
+export function CountStockScreen({ route }: StackScreenProps<'CountStock'>) {
   const showSnackbar = useSnackbar();
   const writeLocally = useLocalWrite();
   const [store] = useState(() => createStockCountStore(writeLocally));
@@ -45,7 +41,6 @@ export function CountStockScreen({ navigation, route }: StackScreenProps<'CountS
     ({ input, selectedSku }) =>
       input?.product ?? products.find(({ sku }) => sku === selectedSku) ?? products[0],
   );
-  const countedSkus = useStore(store, (state) => state.countedSkus);
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
 
   const saveAndSelect = useCallback(
@@ -65,10 +60,6 @@ export function CountStockScreen({ navigation, route }: StackScreenProps<'CountS
     if (isSaved && !nextProduct) showSnackbar('That was the last product in this list');
   }
 
-  const [finishCount] = useExclusiveAction(async () => {
-    if (await store.getState().saveCount(product?.sku)) navigation.goBack();
-  });
-
   const scopeControl = (
     <SegmentedControl
       label="Products to count"
@@ -77,20 +68,11 @@ export function CountStockScreen({ navigation, route }: StackScreenProps<'CountS
       onChange={setScope}
     />
   );
-  const subtitle =
-    countedSkus.size > 0 ? `${formatCount(countedSkus.size, 'count')} saved` : 'Saves as you go';
   return (
     <Screen
       header={
         <>
-          <StackHeader title="Count stock" subtitle={subtitle}>
-            <IconButton
-              icon={FileSpreadsheet}
-              label="Import from a spreadsheet"
-              onPress={() => navigation.navigate('SpreadsheetImport', { kind: 'stock' })}
-            />
-            <Button label="Done" variant="tonal" isCompact onPress={finishCount} />
-          </StackHeader>
+          <CountHeader store={store} />
           <SearchField
             placeholder={PRODUCT_SEARCH_PLACEHOLDER}
             searchText={searchText}
@@ -116,7 +98,7 @@ export function CountStockScreen({ navigation, route }: StackScreenProps<'CountS
           <CountRow
             product={item}
             isSelected={item.sku === product?.sku}
-            isCounted={countedSkus.has(item.sku)}
+            store={store}
             onSelect={saveAndSelect}
           />
         )}

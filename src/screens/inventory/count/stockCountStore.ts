@@ -25,8 +25,8 @@ interface StockCountState {
 export type StockCountStore = StoreApi<StockCountState>;
 
 /**
- * Each count is saved at once, so it has its own time and an interruption loses nothing. Only the
- * field subscribes to the typed text, so a keystroke does not render the list.
+ * Each count is saved at once, so it has its own time and an interruption loses nothing. The
+ * field, the header and each row subscribe separately, so only a new selection renders the list.
  */
 export function createStockCountStore(writeLocally: LocalWrite): StockCountStore {
   async function writeCount(product: InventoryEntry, countedQuantity: number): Promise<boolean> {
