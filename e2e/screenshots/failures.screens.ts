@@ -8,8 +8,10 @@ test('a read error', async ({ installApp }) => {
   await phone.setOffline(true);
   // In a browser, expo-sqlite sends each statement to a worker.
   await phone.page.evaluate(() => {
-    Worker.prototype.postMessage = () => {
-      throw new Error('Simulated storage failure');
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (message: { data?: { source?: string } }) {
+      if (message.data?.source?.includes('"products"')) throw new Error('Simulated read failure');
+      Reflect.apply(postMessage, this, [message]);
     };
   });
   await phone.openTab('Inventory');

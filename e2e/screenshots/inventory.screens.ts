@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { sendCompanyRequest } from '../../dev/testing/companyApi';
 import { createTestAccount } from '../../dev/testing/testAccount';
 import { scanBarcode } from '../support/camera';
@@ -91,20 +93,55 @@ test('an empty shelf', async ({ installApp }) => {
   await captureScreen(phone, 'inventory-to-order-empty');
 });
 
-test('a long shipment of items that are not in the catalog', async ({ installApp }) => {
+test('a shipment that is taller than the screen', async ({ installApp }) => {
   const account = await createTestAccount();
-  const lines = Array.from({ length: 40 }, (_, index) => ({ sku: `9${100 + index}`, quantity: 2 }));
+  const lines = Array.from({ length: 40 }, (_, index) => ({
+    sku: `${10100 + index}`,
+    quantity: 2,
+  }));
   await sendCompanyRequest(account, 'PUT', '/shipments/MV-2051', { lines });
   const phone = await installApp(account);
   await phone.signIn();
   await phone.openTab('Inventory');
   await phone.tapButton('Scan label');
   await scanBarcode(phone, 'MV-2051');
-  await expect(phone.getText('Check your shipment')).toBeVisible();
-  await captureScreen(phone, 'scanner-uncataloged');
-  await phone.tapButton('Add 80 items to inventory');
+  await expect(phone.getControl('button', 'Add 80 items to inventory')).toBeInViewport();
+  await captureScreen(phone, 'scanner-long-shipment');
+});
+
+test('an item that is not in the catalog', async ({ installApp }) => {
+  const account = await createTestAccount();
+  const updatedAt = new Date().toISOString();
+  const sku = 'OLD-77';
+  const item = { sku, lowThreshold: 1, isTracked: true, updatedAt };
+  const movement = {
+    id: randomUUID(),
+    sku,
+    delta: 3,
+    reason: 'manual',
+    occurredAt: updatedAt,
+    updatedAt,
+  };
+  await sendCompanyRequest(account, 'POST', '/sync/push', {
+    changes: [
+      { id: randomUUID(), op: 'upsert', entity: 'inventoryItem', entityId: sku, payload: item },
+      {
+        id: randomUUID(),
+        op: 'upsert',
+        entity: 'movement',
+        entityId: movement.id,
+        payload: movement,
+      },
+    ],
+  });
+  const phone = await installApp(account);
+  await phone.signIn();
+  await phone.openTab('Inventory');
   await expect(phone.getText('Not in the catalog')).toBeVisible();
   await captureScreen(phone, 'inventory-uncataloged');
+  await phone.tapButton(/^Item OLD-77/);
+  await expect(phone.getText('History')).toBeVisible();
+  await captureScreen(phone, 'inventory-item-uncataloged');
 });
 
 test('an item that is owed', async ({ installApp }) => {

@@ -52,7 +52,13 @@ export function StackHeader({
     <Stack direction="row" align="center">
       <BackButton isClose={isClose} />
       <Stack flex={1} gap="none">
-        <Text role="heading" variant="heading" numberOfLines={1}>
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.75}
+        >
           {title}
         </Text>
         {subtitle ? (

@@ -1,6 +1,13 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { RefreshControl, View } from 'react-native';
 
 import { useAccount } from '../hooks/appContext';
@@ -53,13 +60,15 @@ export function QueryList<Item>({
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [parametersKey]);
   const entries = buildListEntries(query.data ?? [], getKey, getSectionTitle);
 
-  function centerVisibleItem(): void {
-    if (visibleKey === undefined) return;
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const centerVisibleItem = useEffectEvent(() => {
     const index = entries.findIndex(({ key }) => key === visibleKey);
-    if (listRef.current && index >= 0) centerItem(listRef.current, index);
-  }
-  const handleVisibleKeyChange = useEffectEvent(centerVisibleItem);
-  useEffect(() => handleVisibleKeyChange(), [visibleKey]);
+    if (listRef.current && index >= 0 && viewportHeight > 0)
+      centerItem(listRef.current, index, viewportHeight);
+  });
+  useEffect(() => {
+    if (visibleKey !== undefined) centerVisibleItem();
+  }, [visibleKey, viewportHeight]);
 
   const state = getListState({
     itemCount: query.data?.length,
@@ -95,7 +104,9 @@ export function QueryList<Item>({
       ListHeaderComponentStyle={listHeader && styles.item}
       // A new first row must come into view instead of staying above the scroll position.
       maintainVisibleContentPosition={{ disabled: true }}
-      onLayout={centerVisibleItem}
+      onLayout={({ nativeEvent }) => {
+        if (visibleKey !== undefined) setViewportHeight(nativeEvent.layout.height);
+      }}
       onEndReached={loadNextPage}
       onEndReachedThreshold={2}
       keyboardDismissMode={visibleKey === undefined ? 'on-drag' : 'none'}
@@ -115,11 +126,11 @@ export function QueryList<Item>({
 }
 
 /** FlashList's `scrollToIndex` renders five times per call, which is too slow between keystrokes. */
-function centerItem<Entry>(list: FlashListRef<Entry>, index: number): void {
+function centerItem<Entry>(list: FlashListRef<Entry>, index: number, viewportHeight: number): void {
   const layout = list.getLayout(index);
   if (!layout) return;
   const itemCenter = list.getFirstItemOffset() + layout.y + layout.height / 2;
-  const offset = Math.max(0, itemCenter - list.getWindowSize().height / 2);
+  const offset = Math.max(0, itemCenter - viewportHeight / 2);
   list.scrollToOffset({ offset, animated: true });
 }
 

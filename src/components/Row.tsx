@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 
 import type { Tone } from '../theme/colors';
 import { createStylesHook, useCurrentTheme } from '../theme/themeContext';
@@ -29,7 +29,8 @@ export interface RowProps extends Pick<
 
 /** A text without spaces, such as an email address, is truncated instead of broken mid-word. */
 function getMaxLineCount(text: string): number {
-  return text.includes(' ') ? 2 : 1;
+  if (!text.includes(' ')) return 1;
+  return PixelRatio.getFontScale() > 1 ? 3 : 2;
 }
 
 export function Row({
@@ -49,7 +50,7 @@ export function Row({
     <>
       {leading}
       <View style={styles.text}>
-        <Text variant="label" numberOfLines={2}>
+        <Text variant="label" numberOfLines={Math.max(2, getMaxLineCount(title))}>
           {title}
         </Text>
         {subtitle ? (

@@ -6,10 +6,8 @@ import { useAccount, useSyncStatus } from '../hooks/appContext';
 import { createLocalQueryClient, invalidateOnCommit } from '../hooks/localQueryCache';
 import { useForeground } from '../hooks/useForeground';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
-import { useLocalWrite } from '../hooks/useLocalWrite';
 import { useLowStockAlert } from '../hooks/useLowStockAlert';
 import { FirstSyncScreen } from '../screens/signIn/FirstSyncScreen';
-import { deleteEmptyDrafts } from '../storage/draftRepository';
 import { createNavigationTheme } from '../theme/libraryThemes';
 import { useCurrentTheme } from '../theme/themeContext';
 import { MainStack } from './MainStack';
@@ -35,10 +33,6 @@ function MainNavigation() {
   const [queryClient] = useState(createLocalQueryClient);
   useEffect(() => invalidateOnCommit(queryClient, database), [queryClient, database]);
   useLowStockAlert();
-
-  // The app can be killed while the editor shows a draft whose last line was removed.
-  const writeLocally = useLocalWrite();
-  useEffect(() => void writeLocally(deleteEmptyDrafts), [writeLocally]);
 
   const navigationRef = useNavigationContainerRef<StackRoutes>();
   const [isNavigationReady, setIsNavigationReady] = useState(false);

@@ -14,14 +14,13 @@ import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { useSnackbar } from '../../components/SnackbarProvider';
 import { quantityField } from '../../domain/formFields';
-import { formatProductName, getVariantLabel } from '../../domain/productText';
-import { joinDetails } from '../../domain/text';
+import { formatProductName } from '../../domain/productText';
 import { usePagedQuery } from '../../hooks/useLocalQuery';
 import { useLocalWrite } from '../../hooks/useLocalWrite';
 import { listInventory } from '../../storage/inventoryRepository';
 import type { InventoryEntry } from '../../storage/stockLevelRepository';
 import { adjustStock } from '../../storage/stockRepository';
-import { PRODUCT_SEARCH_PLACEHOLDER } from './inventory.model';
+import { describeProduct, PRODUCT_SEARCH_PLACEHOLDER } from './inventory.model';
 
 export function AddInventoryItemScreen() {
   const writeLocally = useLocalWrite();
@@ -90,7 +89,7 @@ const UntrackedRow = memo(function UntrackedRow({ product, onSelect }: Untracked
       <Row
         leading={<ProductImage product={product} />}
         title={product.name}
-        subtitle={joinDetails(getVariantLabel(product), `Item ${product.sku}`)}
+        subtitle={describeProduct(product)}
         aria-label={`Add ${formatProductName(product)}`}
         onPress={() => onSelect(product)}
         trailing={<IconTile icon={Plus} />}

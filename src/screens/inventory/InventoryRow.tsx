@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
@@ -14,6 +14,9 @@ import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { InventoryEntry } from '../../storage/stockLevelRepository';
 import { StockMeter } from './StockMeter';
 
+/** Fits "on hand", so that the meters of all rows have the same length. */
+const COUNT_COLUMN_WIDTH = 52;
+
 export const InventoryRow = memo(function InventoryRow({ item }: { item: InventoryEntry }) {
   const navigation = useNavigation();
   const isNarrow = useIsNarrow();
@@ -26,7 +29,12 @@ export const InventoryRow = memo(function InventoryRow({ item }: { item: Invento
         subtitle={joinDetails(getVariantLabel(item), `Alert at ${item.lowThreshold}`)}
         onPress={() => navigation.navigate('InventoryItem', { sku: item.sku })}
         trailing={
-          <View style={styles.count}>
+          <View
+            style={{
+              minWidth: COUNT_COLUMN_WIDTH * PixelRatio.getFontScale(),
+              alignItems: 'flex-end',
+            }}
+          >
             <Text variant="figure">{formatInteger(item.onHand)}</Text>
             {isLowStock(item) ? (
               <Badge label="Low" tone="warning" />
@@ -47,8 +55,4 @@ export const InventoryRow = memo(function InventoryRow({ item }: { item: Invento
       </Row>
     </Card>
   );
-});
-
-const styles = StyleSheet.create({
-  count: { minWidth: 52, alignItems: 'flex-end' },
 });

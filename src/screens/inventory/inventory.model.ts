@@ -1,5 +1,5 @@
 import { splitFullName } from '../../domain/personName';
-import { formatProductName } from '../../domain/productText';
+import { formatProductName, getVariantLabel } from '../../domain/productText';
 import { calculateOrderQuantity, calculateShortage, isLowStock } from '../../domain/stock';
 import { formatInteger, joinDetails } from '../../domain/text';
 import type { InventoryDetails } from '../../storage/inventoryRepository';
@@ -8,6 +8,13 @@ import type { Backorder, InventoryEntry } from '../../storage/stockLevelReposito
 export const PRODUCT_SEARCH_PLACEHOLDER = 'Product, shade or item number';
 
 const MAX_LISTED_CUSTOMER_COUNT = 3;
+
+/** Returns "Rosewood · Item 10100", or the category when the name is already the item number. */
+export function describeProduct(product: InventoryEntry): string {
+  const itemNumber = `Item ${product.sku}`;
+  if (product.name === itemNumber) return product.category;
+  return joinDetails(getVariantLabel(product), itemNumber);
+}
 
 export function formatOnHand(onHand: number): string {
   return `${onHand > 0 ? formatInteger(onHand) : 'None'} on hand`;

@@ -70,7 +70,7 @@ export function CameraScanner({
               Point at the tracking barcode
             </Text>
             <Text variant="caption" color="textMuted" align="center">
-              {"UPS, USPS, FedEx or your company's label"}
+              UPS, USPS, FedEx or company label
             </Text>
           </Stack>
         </View>

@@ -40,7 +40,7 @@ export function ManualEntry({
   return (
     <FormScreen
       header={
-        <StackHeader isClose title="Enter shipment number">
+        <StackHeader isClose title="Type the number">
           {cameraStatus !== 'denied' && (
             <IconButton icon={ScanBarcode} label="Use the camera" onPress={onOpenCamera} />
           )}

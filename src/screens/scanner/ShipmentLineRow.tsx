@@ -13,9 +13,16 @@ interface ShipmentLineRowProps extends Pick<RowProps, 'trailing' | 'control'> {
   product: Product | undefined;
   /** A line of text below the shade. */
   note?: string;
+  isNoteHighlighted?: boolean;
 }
 
-export function ShipmentLineRow({ line, product, note, ...rowProps }: ShipmentLineRowProps) {
+export function ShipmentLineRow({
+  line,
+  product,
+  note,
+  isNoteHighlighted,
+  ...rowProps
+}: ShipmentLineRowProps) {
   const difference = describeDifference(line);
   return (
     <Row
@@ -25,7 +32,7 @@ export function ShipmentLineRow({ line, product, note, ...rowProps }: ShipmentLi
       {...rowProps}
     >
       {note ? (
-        <Text variant="caption" color="primary">
+        <Text variant="caption" color={isNoteHighlighted ? 'primary' : 'textMuted'}>
           {note}
         </Text>
       ) : null}

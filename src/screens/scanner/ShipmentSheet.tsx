@@ -111,6 +111,7 @@ const EditableLine = memo(function EditableLine({
           line={line}
           product={product}
           note={describeIncomingLine(line, product)}
+          isNoteHighlighted={Boolean(product?.backorders.length)}
           control={
             <Stepper
               itemName={product ? formatProductName(product) : `item ${line.sku}`}

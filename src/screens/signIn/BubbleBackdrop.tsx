@@ -14,7 +14,7 @@ const REGULAR_BUBBLES = [
 const SHORT_WINDOW_BUBBLES = [
   { color: pink, size: 130, top: -76, right: -56 },
   { color: peach, size: 34, top: 6, right: 92 },
-  { color: lilac, size: 54, top: 70, right: -36 },
+  { color: lilac, size: 46, top: 60, right: -42 },
 ];
 
 /** Positioned from its parent's top right corner, so it stays clear of the text at any height. */

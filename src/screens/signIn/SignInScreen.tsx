@@ -67,7 +67,9 @@ export function SignInScreen({ expiredAccountId }: { expiredAccountId?: string }
           <Text role="heading" variant="display">
             Dewbook
           </Text>
-          <Text color="textMuted">{'Your customers, sales and stock,\neven with no signal.'}</Text>
+          <Text color="textMuted" style={styles.tagline}>
+            Your customers, sales and stock, even with no signal.
+          </Text>
         </Stack>
         {expiredAccountId ? (
           <Banner
@@ -107,8 +109,8 @@ export function SignInScreen({ expiredAccountId }: { expiredAccountId?: string }
         />
         {formError ? <FieldError message={formError} /> : null}
         <Button label="Sign in" isLoading={isSigningIn} onPress={signIn} />
-        <Text variant="caption" color="textMuted" align="center">
-          {"Use the same ID and password as\non your company's web site."}
+        <Text variant="caption" color="textMuted" align="center" style={styles.hint}>
+          {"Use the same ID and password as on your company's web site."}
         </Text>
       </View>
     </KeyboardAwareScrollView>
@@ -125,5 +127,7 @@ const useStyles = createStylesHook(({ colors, spacing }) => ({
     paddingHorizontal: spacing.xl,
     overflow: 'hidden',
   },
+  tagline: { maxWidth: 250 },
+  hint: { alignSelf: 'center', maxWidth: 240 },
   brand: { marginBottom: spacing.lg },
 }));

@@ -6,13 +6,12 @@ import { StackHeader } from '../../../components/Headers';
 import { QueryList } from '../../../components/QueryList';
 import { QueryScreen } from '../../../components/QueryScreen';
 import { Screen, ScrollContent } from '../../../components/Screen';
-import { getVariantLabel } from '../../../domain/productText';
-import { joinDetails } from '../../../domain/text';
 import { useLocalQuery, usePagedQuery } from '../../../hooks/useLocalQuery';
 import { useToday } from '../../../hooks/useToday';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { getInventoryDetails, type InventoryDetails } from '../../../storage/inventoryRepository';
 import { listStockHistory } from '../../../storage/stockHistoryRepository';
+import { describeProduct } from '../inventory.model';
 import { OrderQuantitySheet } from '../OrderQuantitySheet';
 import { AdjustmentSheet } from './AdjustmentSheet';
 import { HistoryRow } from './HistoryRow';
@@ -43,12 +42,7 @@ function ItemView({ item }: { item: InventoryDetails }) {
 
   return (
     <Screen
-      header={
-        <StackHeader
-          title={item.name}
-          subtitle={joinDetails(getVariantLabel(item), `Item ${item.sku}`)}
-        />
-      }
+      header={<StackHeader title={item.name} subtitle={describeProduct(item)} />}
       footer={<Button label="Set the count" onPress={() => setSheet('count')} />}
     >
       <QueryList
