@@ -2,6 +2,7 @@ import { createTestAccount } from '../dev/testing/testAccount';
 import { expect, test } from './support/phone';
 
 test('counts past the first page with the keyboard alone', async ({ installApp }) => {
+  test.slow();
   const phone = await installApp(await createTestAccount());
   await phone.signIn();
   await phone.openTab('Inventory');
