@@ -69,6 +69,7 @@ const useStyles = createStylesHook(({ colors, sizes, spacing }) => ({
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: spacing.xs,
+    paddingHorizontal: spacing.xs / 2,
   },
   bar: { width: spacing.xxl, borderRadius: spacing.sm, backgroundColor: colors.primaryTint },
   currentBar: { backgroundColor: colors.primary },

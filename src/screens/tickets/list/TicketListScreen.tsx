@@ -4,6 +4,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Chip, ScrollRow } from '../../../components/Chip';
 import { FloatingButton } from '../../../components/FloatingButton';
@@ -18,6 +19,7 @@ import { getPresetRange } from '../../../domain/dateRange';
 import { formatMoney } from '../../../domain/money';
 import type { TicketStatus } from '../../../domain/records';
 import { capitalizeText, formatInteger } from '../../../domain/text';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
 import { useToday } from '../../../hooks/useToday';
 import type { TabScreenProps } from '../../../navigation/routes';
@@ -36,6 +38,8 @@ const STATUSES: TicketStatus[] = ['draft', 'completed', 'voided'];
 
 export function TicketListScreen({ navigation }: TabScreenProps<'Tickets'>) {
   const today = useToday();
+  const { fontScale } = useWindowDimensions();
+  const isCrowded = useIsNarrow() && fontScale > 1;
   const startTicket = useStartTicket();
   const [filters, setFilters] = useState(INITIAL_LIST_FILTERS);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -70,7 +74,7 @@ export function TicketListScreen({ navigation }: TabScreenProps<'Tickets'>) {
               <IconButton
                 icon={HandCoins}
                 label="Owed to you"
-                isLabelVisible
+                isLabelVisible={!isCrowded}
                 onPress={() => navigation.navigate('BalanceList')}
               />
             )}
