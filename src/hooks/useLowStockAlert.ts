@@ -2,14 +2,18 @@ import { useEffect } from 'react';
 
 import { watchLowStock } from '../notifications/lowStockAlert';
 import { useAccount, useServices } from './appContext';
-import { isAppInForeground } from './appState';
+import { isAppInForeground, watchAppState } from './appState';
 
 /** Call it once, after the first sync. */
 export function useLowStockAlert(): void {
   const account = useAccount();
   const { notifications } = useServices();
-  useEffect(
-    () => watchLowStock(account, notifications, isAppInForeground),
-    [account, notifications],
-  );
+  useEffect(() => {
+    const watcher = watchLowStock(account, notifications, isAppInForeground);
+    const unsubscribe = watchAppState(watcher.flush);
+    return () => {
+      unsubscribe();
+      watcher.stop();
+    };
+  }, [account, notifications]);
 }

@@ -1,6 +1,7 @@
 import { FakeBackgroundTask } from '../../dev/fakes/fakeBackgroundTask';
 import { FakeNotifications } from '../../dev/fakes/fakeNotifications';
 import { addSale, addStock, BALM_SKU, LIPSTICK_SKU } from '../../dev/testing/factories';
+import { waitUntil } from '../../dev/testing/processes';
 import { addTrackedItem } from '../../dev/testing/stockFactories';
 import { createSyncedDevice, syncDevices, TestDevice } from '../../dev/testing/testDevice';
 import { AccountManager } from '../account/accountManager';
@@ -8,7 +9,7 @@ import type { DeviceServices } from '../device/deviceServices';
 import { updateProfile } from '../storage/profileRepository';
 import { updateInventoryItems } from '../storage/stockRepository';
 import { setUpBackgroundSync } from '../sync/backgroundSync';
-import { sendLowStockAlert } from './lowStockAlert';
+import { sendLowStockAlert, watchLowStock } from './lowStockAlert';
 
 let phone: TestDevice;
 let notifications: FakeNotifications;
@@ -151,4 +152,13 @@ it('does not prompt again after a refusal, although Android would allow it', asy
     await sendLowStockAlert(phone.account, notifications, { canPrompt: true });
   }
   expect(notifications.promptCount).toBe(1);
+});
+
+it('alerts for a change that was flushed before the watcher stopped', async () => {
+  const watcher = watchLowStock(phone.account, notifications, () => true);
+  await addStock(phone, -2);
+  watcher.flush();
+  watcher.stop();
+  await waitUntil('the alert', () => notifications.shown.length > 0);
+  expect(notifications.shown).toMatchObject([{ title: 'Honey Lip Balm is running low' }]);
 });

@@ -12,8 +12,8 @@ import { movements } from '../storage/schema/inventory';
 import type { InventoryEntry } from '../storage/stockLevelRepository';
 import { obtainPermission, type PromptOptions } from './notificationPermission';
 
-/** Lets the screen refresh first, and merges a burst of edits into one check. */
-const CHECK_DELAY_MS = 300;
+/** Lets the screen refresh first, and merges consecutive counts into one check. */
+const CHECK_DELAY_MS = 1_500;
 const MAX_LISTED_NAME_COUNT = 3;
 
 /** Shows one notification for the items that crossed their thresholds since the previous call. */
@@ -34,12 +34,18 @@ export async function sendLowStockAlert(
   );
 }
 
-/** Checks now and after each commit that writes movements. Returns the unsubscribe function. */
+interface LowStockWatcher {
+  /** Runs a delayed check now, because the system suspends timers in the background. */
+  flush(): void;
+  stop(): void;
+}
+
+/** Checks now and after each commit that writes movements. */
 export function watchLowStock(
   account: Account,
   notifications: Notifications,
   isInForeground: () => boolean,
-): () => void {
+): LowStockWatcher {
   function checkStock(): void {
     // A failed alert must not interrupt a sale, and the Inventory tab still shows the item as low.
     sendLowStockAlert(account, notifications, { canPrompt: isInForeground() }).catch(
@@ -51,9 +57,12 @@ export function watchLowStock(
     if (tableNames.has(getTableName(movements))) checkAfterDelay();
   });
   checkStock();
-  return () => {
-    unsubscribe();
-    checkAfterDelay.cancel();
+  return {
+    flush: checkAfterDelay.flush,
+    stop() {
+      unsubscribe();
+      checkAfterDelay.cancel();
+    },
   };
 }
 
