@@ -51,6 +51,8 @@ module.exports = {
   globalSetup: '<rootDir>/dev/testing/jestGlobalSetup.ts',
   globalTeardown: '<rootDir>/dev/testing/jestGlobalTeardown.ts',
   testTimeout: 120_000,
+  // A worker's heap otherwise grows to gigabytes, and freeing it outlasts Jest's 500 ms exit timeout.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...sharedConfig,
