@@ -23,10 +23,11 @@ const ALWAYS_RESTRICTED = [
   { regex: '(^|/)dev/', message: 'Production code imports nothing from dev/.' },
   { regex: '/device/expo/', message: 'Only an entry point imports an adapter.' },
   {
-    regex: '^(lucide-react-native|date-fns|zod)$',
+    regex: '^(lucide-react-native|date-fns)$',
     allowTypeImports: true,
-    message: 'Import the icon, the function or zod/mini; the barrel adds to the bundle.',
+    message: 'Import the icon or the function; the barrel adds to the bundle.',
   },
+  { regex: '^zod(?!/v3$)', message: 'Import zod/v3; the other entry points bundle every locale.' },
 ];
 
 const WEB_BRANCH = {

@@ -1,5 +1,5 @@
 /** Schemas that convert the text of a form field to the value that is stored. */
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import * as limits from './limits.generated';
 import { formatMoney, parseMoneyInput } from './money';
@@ -9,27 +9,24 @@ import type { Address } from './records';
 const EMAIL_REGEX = new RegExp(limits.EMAIL_PATTERN);
 
 function createTextField(maxLength: number) {
-  return z.string().check(z.trim(), z.maxLength(maxLength, `Use up to ${maxLength} characters`));
+  return z.string().trim().max(maxLength, `Use up to ${maxLength} characters`);
 }
 
 export function createRequiredTextField(maxLength: number, requiredMessage: string) {
-  return createTextField(maxLength).check(z.minLength(1, requiredMessage));
+  return createTextField(maxLength).min(1, requiredMessage);
 }
 
 /** Empty text becomes null. */
 export function createOptionalTextField(maxLength: number) {
-  return z.pipe(
-    createTextField(maxLength),
-    z.transform((text) => text || null),
-  );
+  return createTextField(maxLength).transform((text) => text || null);
 }
 
 /** `parseText` returns null for invalid text, which shows `message`. */
 function createParsedField<Value>(parseText: (text: string) => Value | null, message: string) {
-  return z.pipe(
-    z.string().check(z.refine((text) => parseText(text) !== null, message)),
-    z.transform((text) => parseText(text) as Value),
-  );
+  return z
+    .string()
+    .refine((text) => parseText(text) !== null, message)
+    .transform((text) => parseText(text) as Value);
 }
 
 export function isValidEmail(text: string): boolean {
@@ -61,24 +58,25 @@ export const quantityField = createParsedField(
   `Enter a whole number up to ${limits.MAX_QUANTITY}`,
 );
 
-export const emailField = createOptionalTextField(limits.MAX_EMAIL_LENGTH).check(
-  z.refine((text) => text === null || isValidEmail(text), 'Enter an email like name@example.com'),
+export const emailField = createOptionalTextField(limits.MAX_EMAIL_LENGTH).refine(
+  (text) => text === null || isValidEmail(text),
+  'Enter an email like name@example.com',
 );
 
-export const phoneField = createOptionalTextField(limits.MAX_PHONE_LENGTH).check(
-  z.refine((text) => text === null || /\d/.test(text), 'Enter a phone number'),
+export const phoneField = createOptionalTextField(limits.MAX_PHONE_LENGTH).refine(
+  (text) => text === null || /\d/.test(text),
+  'Enter a phone number',
 );
 
 /** An address without any part becomes null. */
-export const addressField = z.pipe(
-  z.object({
+export const addressField = z
+  .object({
     street: createOptionalTextField(limits.MAX_SHORT_TEXT_LENGTH),
     city: createOptionalTextField(limits.MAX_NAME_LENGTH),
     region: createOptionalTextField(limits.MAX_NAME_LENGTH),
     postalCode: createOptionalTextField(limits.MAX_NAME_LENGTH),
-  }),
-  z.transform((address): Address | null => (Object.values(address).some(Boolean) ? address : null)),
-);
+  })
+  .transform((address): Address | null => (Object.values(address).some(Boolean) ? address : null));
 
 /** `possessive` says in the error messages whose address it is. */
 export function createCompleteAddressField(possessive: 'her' | 'your') {

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { Button } from '../Button';
@@ -12,7 +12,7 @@ import type { TextFieldProps } from './TextField';
 interface ValueSheetProps<Value> {
   title: string;
   initialText: string;
-  schema: z.ZodMiniType<Value, string>;
+  schema: z.ZodType<Value, z.ZodTypeDef, string>;
   field: TextFieldProps;
   saveLabel?: string;
   /** Resolves to whether the value was saved. The sheet stays open otherwise. */
@@ -36,9 +36,9 @@ export function ValueSheet<Value>({
   children,
   extraFields,
 }: ValueSheetProps<Value>) {
-  const { control, handleSubmit } = useForm<{ value: string }, unknown, { value: unknown }>({
+  const { control, handleSubmit } = useForm<{ value: string }, unknown, { value?: unknown }>({
     defaultValues: { value: initialText },
-    resolver: zodResolver(z.object({ value: schema as z.ZodMiniType<unknown, string> })),
+    resolver: zodResolver(z.object({ value: schema as z.ZodType<unknown, z.ZodTypeDef, string> })),
   });
   const [saveValue] = useExclusiveAction(
     handleSubmit(async ({ value }) => {

@@ -1,5 +1,3 @@
-import * as z from 'zod/mini';
-
 import { INPUT_KINDS } from '../../components/form/FormTextField';
 import { ValueSheet } from '../../components/form/ValueSheet';
 import { useSnackbar } from '../../components/SnackbarProvider';
@@ -35,7 +33,7 @@ export function OrderQuantitySheet({ item, onClose }: { item: InventoryEntry; on
     <ValueSheet
       title={formatProductName(item)}
       initialText={String(calculateOrderQuantity(item) || 1)}
-      schema={quantityField.check(z.refine((quantity) => quantity >= minQuantity, minMessage))}
+      schema={quantityField.refine((quantity) => quantity >= minQuantity, minMessage)}
       field={{ label: 'Quantity to order', ...INPUT_KINDS.integer }}
       onSave={saveQuantity}
       onClose={onClose}

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { INPUT_KINDS } from '../../components/form/FormTextField';
 import { ValueSheet } from '../../components/form/ValueSheet';
@@ -7,7 +7,8 @@ import { isValidEmail } from '../../domain/formFields';
 
 const requiredEmailField = z
   .string()
-  .check(z.trim(), z.refine(isValidEmail, 'Enter an email like name@example.com'));
+  .trim()
+  .refine(isValidEmail, 'Enter an email like name@example.com');
 
 export interface EmailAddressSheetProps {
   firstName: string;

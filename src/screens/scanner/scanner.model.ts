@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { MAX_SHORT_TEXT_LENGTH } from '../../domain/limits.generated';
 import {
@@ -28,13 +28,14 @@ export const FAILURE_TEXTS: Record<LookupFailure, { title: string; message: stri
 };
 
 export const manualEntrySchema = z.object({
-  number: z.pipe(z.string(), z.transform(normalizeTrackingNumber)).check(
-    z.refine((number) => /[A-Z0-9]/.test(number), 'Enter the number on the label'),
-    z.refine(
+  number: z
+    .string()
+    .transform(normalizeTrackingNumber)
+    .refine((number) => /[A-Z0-9]/.test(number), 'Enter the number on the label')
+    .refine(
       (number) => number.length <= MAX_SHORT_TEXT_LENGTH,
       `Use up to ${MAX_SHORT_TEXT_LENGTH} characters`,
     ),
-  ),
 });
 
 /** Returns who waits for the line's product, else how its count will change. */

@@ -1,12 +1,12 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { ApiError, NetworkError } from '../../api/errors';
 
 export const SIGN_OUT_FAILURE_MESSAGE = 'Signing out did not finish. Please try again.';
 
 export const signInSchema = z.object({
-  companyAccountId: z.string().check(z.trim(), z.minLength(1, 'Enter your account ID')),
-  password: z.string().check(z.minLength(1, 'Enter your password')),
+  companyAccountId: z.string().trim().min(1, 'Enter your account ID'),
+  password: z.string().min(1, 'Enter your password'),
 });
 
 export function isCredentialsError(error: unknown): boolean {

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { createOptionalTextField, moneyField } from '../../domain/formFields';
 import { MAX_SHORT_TEXT_LENGTH } from '../../domain/limits.generated';
@@ -8,13 +8,12 @@ export const paymentNoteField = createOptionalTextField(MAX_SHORT_TEXT_LENGTH);
 
 export function createPaymentSchema(balanceDueCents: number) {
   return z.object({
-    amountCents: moneyField.check(
-      z.refine((cents) => cents > 0, 'Enter the amount that she paid'),
-      z.refine(
+    amountCents: moneyField
+      .refine((cents) => cents > 0, 'Enter the amount that she paid')
+      .refine(
         (cents) => cents <= balanceDueCents,
         `The balance is ${formatMoney(balanceDueCents)}`,
       ),
-    ),
     note: paymentNoteField,
   });
 }

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useForm, useWatch } from 'react-hook-form';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { Button } from '../../../components/Button';
 import { Chip, ChipGroup } from '../../../components/Chip';

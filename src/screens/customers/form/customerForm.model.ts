@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { isValidAnnualDate } from '../../../domain/annualDate';
 import {
@@ -16,9 +16,9 @@ import type { AnnualDate, Customer } from '../../../domain/records';
 export const SKIN_TYPES = ['Dry', 'Normal', 'Combination', 'Oily', 'Sensitive'];
 
 const annualDateParts = z.object({
-  month: z.nullable(z.number()),
-  day: z.string().check(z.trim()),
-  year: z.string().check(z.trim()),
+  month: z.number().nullable(),
+  day: z.string().trim(),
+  year: z.string().trim(),
 });
 
 export type AnnualDateInput = z.input<typeof annualDateParts>;
@@ -37,32 +37,28 @@ function convertAnnualDate({ month, day, year }: AnnualDateInput): AnnualDate | 
   };
 }
 
-const annualDateField = z.pipe(
-  annualDateParts.check(
-    z.refine(({ year }) => /^((19|20)\d\d)?$/.test(year), {
-      message: 'Enter four digits for the year, or leave it empty',
-      abort: true,
-    }),
-    z.refine((parts) => {
-      const date = convertAnnualDate(parts);
-      return date === null || isValidAnnualDate(date);
-    }, 'Choose a month and a day of that month'),
-  ),
-  z.transform(convertAnnualDate),
-);
+const annualDateField = annualDateParts
+  .refine(
+    ({ year }) => /^((19|20)\d\d)?$/.test(year),
+    'Enter four digits for the year, or leave it empty',
+  )
+  .refine((parts) => {
+    const date = convertAnnualDate(parts);
+    return date === null || isValidAnnualDate(date);
+  }, 'Choose a month and a day of that month')
+  .transform(convertAnnualDate);
 
 export const customerFormSchema = z.object({
   firstName: createRequiredTextField(MAX_NAME_LENGTH, 'Enter a first name'),
   lastName: createOptionalTextField(MAX_NAME_LENGTH),
-  phones: z.pipe(
-    z.array(z.object({ number: phoneField })),
-    z.transform((phones) => phones.flatMap(({ number }) => number ?? [])),
-  ),
+  phones: z
+    .array(z.object({ number: phoneField }))
+    .transform((phones) => phones.flatMap(({ number }) => number ?? [])),
   email: emailField,
   address: addressField,
   birthday: annualDateField,
   anniversary: annualDateField,
-  skinType: z.nullable(z.string()),
+  skinType: z.string().nullable(),
   isSmsOptedOut: z.boolean(),
   note: createOptionalTextField(MAX_NOTE_LENGTH),
 });

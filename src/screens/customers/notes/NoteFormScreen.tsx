@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { FormTextField } from '../../../components/form/FormTextField';
 import { QueryScreen } from '../../../components/QueryScreen';

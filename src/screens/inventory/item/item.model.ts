@@ -1,5 +1,3 @@
-import * as z from 'zod/mini';
-
 import { quantityField } from '../../../domain/formFields';
 import { MAX_QUANTITY } from '../../../domain/limits.generated';
 import type { Movement } from '../../../domain/records';
@@ -29,15 +27,13 @@ const MOVEMENT_REASON_LABELS: Record<Exclude<Movement['reason'], 'manual'>, stri
 
 export function createAdjustmentField(mode: AdjustmentMode, onHand: number) {
   if (mode === 'count') return quantityField;
-  return quantityField.check(
-    z.refine((quantity) => quantity > 0, 'Enter 1 or more'),
-    mode === 'remove'
-      ? z.refine((quantity) => quantity <= onHand, `Only ${onHand} on hand`)
-      : z.refine(
-          (quantity) => onHand + quantity <= MAX_QUANTITY,
-          `You can have up to ${formatInteger(MAX_QUANTITY)} on hand`,
-        ),
-  );
+  const positiveField = quantityField.refine((quantity) => quantity > 0, 'Enter 1 or more');
+  return mode === 'remove'
+    ? positiveField.refine((quantity) => quantity <= onHand, `Only ${onHand} on hand`)
+    : positiveField.refine(
+        (quantity) => onHand + quantity <= MAX_QUANTITY,
+        `You can have up to ${formatInteger(MAX_QUANTITY)} on hand`,
+      );
 }
 
 export function toAdjustment(

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import {
   FIRST_NAME_PLACEHOLDER,
@@ -20,10 +20,10 @@ export interface TextSelection {
 }
 
 function createTemplateField(maxLength: number, requiredMessage: string) {
-  return createRequiredTextField(maxLength, requiredMessage).check(
-    z.refine((text) => findUnknownPlaceholder(text) === undefined, {
-      error: ({ input }) =>
-        `${findUnknownPlaceholder(String(input))} can't be filled in. Only ${FIRST_NAME_PLACEHOLDER} can.`,
+  return createRequiredTextField(maxLength, requiredMessage).refine(
+    (text) => findUnknownPlaceholder(text) === undefined,
+    (text) => ({
+      message: `${findUnknownPlaceholder(text)} can't be filled in. Only ${FIRST_NAME_PLACEHOLDER} can.`,
     }),
   );
 }

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { isAddressComplete } from '../../../domain/address';
 import { createCompleteAddressField, emailField } from '../../../domain/formFields';
@@ -44,6 +44,6 @@ export function groupSkippedNames({ recipients }: CheckedDraft): [ErrorCode, str
 }
 
 export const senderFormSchema = z.object({
-  email: emailField.check(z.refine((email) => email !== null, 'Enter your email')),
+  email: emailField.refine((email) => email !== null, 'Enter your email'),
   address: createCompleteAddressField('your'),
 });

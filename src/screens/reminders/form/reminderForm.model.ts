@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { pickChangedValues } from '../../../domain/changedValues';
 import { createRequiredTextField } from '../../../domain/formFields';
@@ -17,13 +17,11 @@ export function createReminderFormSchema({ storedDueAt, getCurrentTime }: Schema
     title: createRequiredTextField(MAX_SHORT_TEXT_LENGTH, 'Say what to remind you of'),
     dueAt: z
       .string()
-      .check(
-        z.refine(
-          (dueAt) => dueAt === storedDueAt || new Date(dueAt) > getCurrentTime(),
-          'Choose a time that is still to come',
-        ),
+      .refine(
+        (dueAt) => dueAt === storedDueAt || new Date(dueAt) > getCurrentTime(),
+        'Choose a time that is still to come',
       ),
-    customerId: z.nullable(z.string()),
+    customerId: z.string().nullable(),
   });
 }
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import * as z from 'zod/mini';
 
 import { INPUT_KINDS } from '../../../components/form/FormTextField';
 import { ValueSheet } from '../../../components/form/ValueSheet';
@@ -68,11 +67,9 @@ interface DiscountSheetProps {
 function DiscountSheet({ ticket, onSave, onClose }: DiscountSheetProps) {
   const { discountCents, discountRatePpm, subtotalCents } = ticket;
   const [isPercent, setIsPercent] = useState(discountRatePpm !== null);
-  const amountField = optionalMoneyField.check(
-    z.refine(
-      (cents) => cents <= subtotalCents,
-      `The discount can be up to ${formatMoney(subtotalCents)}`,
-    ),
+  const amountField = optionalMoneyField.refine(
+    (cents) => cents <= subtotalCents,
+    `The discount can be up to ${formatMoney(subtotalCents)}`,
   );
   const initialAmountText = discountCents ? formatMoneyInput(discountCents) : '';
   return (

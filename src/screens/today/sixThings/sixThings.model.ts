@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { createOptionalTextField } from '../../../domain/formFields';
 import {
@@ -12,9 +12,7 @@ const ORDINALS = ['second', 'third', 'fourth', 'fifth', 'sixth', 'seventh', 'eig
 export const sixThingsFormSchema = z.object({
   texts: z
     .array(createOptionalTextField(MAX_SIX_THINGS_ITEM_LENGTH))
-    .check(
-      z.refine((texts) => texts.some(Boolean), { error: 'Add at least one thing', path: [0] }),
-    ),
+    .refine((texts) => texts.some(Boolean), { message: 'Add at least one thing', path: [0] }),
 });
 
 export function toSixThingsFormInput(list?: SixThingsList): z.input<typeof sixThingsFormSchema> {
