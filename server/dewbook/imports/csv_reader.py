@@ -38,7 +38,8 @@ def _decode_text(content: bytes) -> str:
         preemptive_behaviour=False,
         enable_fallback=False,
     ).best()
-    if match is None:
+    # NUL is not text. It is what UTF-16 without a byte order mark decodes to in Windows-1252.
+    if match is None or "\x00" in str(match):
         raise SpreadsheetError(
             "The file is neither an .xlsx workbook nor text in UTF-8, Windows-1252 or UTF-16 "
             "with a byte order mark; save it as .xlsx or as CSV in UTF-8"

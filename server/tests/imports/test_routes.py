@@ -98,6 +98,7 @@ def test_workbook_that_expands_past_the_limit_is_refused(device):
         pytest.param(build_zip("not a workbook"), "unreadable_file", id="other_zip"),
         pytest.param(bytes(range(256)) * 5 + b"\x81", "unreadable_file", id="binary"),
         pytest.param("Name\nAna".encode("utf-16-le"), "unreadable_file", id="utf_16_without_mark"),
+        pytest.param("“Łucja”\nAna".encode("utf-16-le"), "unreadable_file", id="utf_16_non_ascii"),
         pytest.param(b'Name,City\nAna,Reno\n"Bo,Salem\nCy,Reno', "unbalanced_quote", id="quote"),
         pytest.param(build_csv([["Name"] * 201, ["Ana"]]), "too_many_columns", id="wide"),
     ],
