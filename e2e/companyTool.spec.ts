@@ -2,12 +2,21 @@ import type { Page } from '@playwright/test';
 
 import { getCompanyToolUrl, placeWebOrder, pullCompanyRecords } from '../dev/testing/companyApi';
 import { createTestAccount, type TestAccount } from '../dev/testing/testAccount';
-import { expect, type Phone, test } from './support/phone';
+import { expect, type Phone, test as phoneTest } from './support/phone';
 
-async function createAccountWithCustomer(): Promise<TestAccount> {
-  const account = await createTestAccount();
-  await placeWebOrder(account);
-  return account;
+const test = phoneTest.extend<{ phone: Phone }>({
+  phone: async ({ installApp }, provideFixture) => {
+    const phone = await installApp(await createTestAccount());
+    await phone.signIn();
+    await provideFixture(phone);
+  },
+});
+
+/** A web order creates the customer Priya Shah. */
+async function addCustomer(phone: Phone): Promise<void> {
+  await placeWebOrder(phone.account);
+  await phone.openTab('Customers');
+  await expect(phone.getControl('button', /^Priya Shah/)).toBeVisible();
 }
 
 async function editInTool(
@@ -24,7 +33,6 @@ async function editInTool(
 }
 
 async function editInApp(phone: Phone, label: string, text: string): Promise<void> {
-  await phone.openTab('Customers');
   await phone.tapButton(/^Priya Shah/);
   await phone.tapButton(/^Edit/);
   await phone.fillField(label, text);
@@ -32,66 +40,51 @@ async function editInApp(phone: Phone, label: string, text: string): Promise<voi
 }
 
 test('an edit in the company tool appears in the open app without a tap', async ({
-  installApp,
+  phone,
   page: tool,
 }) => {
-  const account = await createAccountWithCustomer();
-  const phone = await installApp(account);
-  await phone.signIn();
-  await phone.openTab('Customers');
-  await expect(phone.getControl('button', /^Priya Shah/)).toBeVisible();
-
-  await editInTool(tool, account, 'Last name', 'Raman');
+  await addCustomer(phone);
+  await editInTool(tool, phone.account, 'Last name', 'Raman');
   await expect(phone.getControl('button', /^Priya Raman/)).toBeVisible();
 });
 
 test('an edit in the app appears in the open company tool without a click', async ({
-  installApp,
+  phone,
   page: tool,
 }) => {
-  const account = await createAccountWithCustomer();
-  const phone = await installApp(account);
-  await phone.signIn();
-  await tool.goto(getCompanyToolUrl(account, 'customers'));
+  await addCustomer(phone);
+  await tool.goto(getCompanyToolUrl(phone.account, 'customers'));
 
   await editInApp(phone, 'Last name', 'Raman');
   await expect(tool.getByRole('link', { name: 'Priya Raman' })).toBeVisible();
 });
 
-test('concurrent edits of different fields both survive', async ({ installApp, page: tool }) => {
-  const account = await createAccountWithCustomer();
-  const phone = await installApp(account);
-  await phone.signIn();
+test('concurrent edits of different fields both survive', async ({ phone, page: tool }) => {
+  await addCustomer(phone);
   await phone.setOffline(true);
   await editInApp(phone, 'First name', 'Pri');
-  await editInTool(tool, account, 'Last name', 'Raman');
+  await editInTool(tool, phone.account, 'Last name', 'Raman');
 
   await phone.setOffline(false);
   await expect(phone.getText('Pri Raman').first()).toBeVisible();
   await expect(tool.getByRole('link', { name: 'Pri Raman' })).toBeVisible();
 });
 
-test('live updates resume after the connection returns', async ({ installApp }) => {
-  const account = await createTestAccount();
-  const phone = await installApp(account);
-  await phone.signIn();
+test('live updates resume after the connection returns', async ({ phone }) => {
   await phone.openTab('Tickets');
   await phone.setOffline(true);
   await expect(phone.getText(/^Offline\./)).toBeVisible();
   await phone.setOffline(false);
   await expect(phone.getText(/^Offline\./)).toBeHidden();
 
-  await placeWebOrder(account);
+  await placeWebOrder(phone.account);
   await expect(phone.getControl('button', /^Priya Shah.*\$20\.00/)).toBeVisible();
 });
 
 test('acceptance 8: a customer and a ticket made offline appear in the company tool', async ({
-  installApp,
+  phone,
   page: tool,
 }) => {
-  const account = await createTestAccount();
-  const phone = await installApp(account);
-  await phone.signIn();
   await phone.setOffline(true);
   await phone.openTab('Customers');
   await phone.tapButton(/^Add/);
@@ -106,10 +99,10 @@ test('acceptance 8: a customer and a ticket made offline appear in the company t
   await phone.tapButton('Done · 1 item');
   await phone.tapButton('Complete · $10.00');
   await expect(phone.getControl('button', 'Done')).toBeVisible();
-  expect((await pullCompanyRecords(account)).ticket).toEqual([]);
+  expect((await pullCompanyRecords(phone.account)).ticket).toEqual([]);
 
   await phone.setOffline(false);
-  await tool.goto(getCompanyToolUrl(account, 'tickets'));
+  await tool.goto(getCompanyToolUrl(phone.account, 'tickets'));
   await expect(tool.getByRole('row', { name: /Odette.*Completed.*\$10\.00/ })).toBeVisible();
   await tool.getByRole('link', { name: 'Customers' }).click();
   await expect(tool.getByRole('link', { name: 'Odette' })).toBeVisible();
