@@ -35,7 +35,7 @@ def test_refused_customer_form_names_the_field(client, device, tool_url):
     device.push_record("customer", customer)
     url = f"{tool_url}/customers/{customer['id']}"
     response = client.post(url, data=open_customer_form(client, url) | {"email": "maria"})
-    assert (response.status_code, response.text.split(":")[0]) == (422, "email")
+    assert (response.status_code, response.json()["field"]) == (422, "email")
 
 
 def test_markup_in_a_name_stays_text(client, device, tool_url):

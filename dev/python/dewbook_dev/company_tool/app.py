@@ -4,9 +4,9 @@ from pathlib import Path
 
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
-from fastapi.responses import PlainTextResponse
 from fastapi.staticfiles import StaticFiles
 
+from dewbook.core.error_handlers import create_error_response
 from dewbook.core.errors import ApiError, convert_request_error
 from dewbook_dev.company_tool.client import CompanyClient
 from dewbook_dev.company_tool.page import TOOL_PATH, render_template
@@ -53,10 +53,10 @@ def mount_company_tool(api: FastAPI) -> None:
 def _register_error_handlers(tool: FastAPI) -> None:
     @tool.exception_handler(ApiError)
     async def show_error(request: Request, error: ApiError) -> Response:
-        """A form is submitted by `tool.js`, which shows the text beside its button."""
-        message = error.body.format_text()
+        """A form is submitted by `tool.js`, which shows the message beside its field."""
         if request.method == "POST":
-            return PlainTextResponse(message, error.status_code)
+            return create_error_response(error)
+        message = error.body.format_text()
         return render_template("error.html", status_code=error.status_code, message=message)
 
     @tool.exception_handler(RequestValidationError)

@@ -89,6 +89,13 @@ small {
   white-space: nowrap;
 }
 
+.ellipsis {
+  max-width: 320px;
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
 /* Layout */
 .sidebar {
   position: sticky;
@@ -208,6 +215,10 @@ td,
 .empty {
   border-top: 1px solid var(--border);
 }
+td:empty::before {
+  color: var(--text-muted);
+  content: '–';
+}
 .number {
   font-variant-numeric: tabular-nums;
   text-align: right;
@@ -237,6 +248,10 @@ td,
   font-size: 12px;
   font-weight: 600;
   white-space: nowrap;
+}
+.badge + small {
+  margin-top: 8px;
+  white-space: normal;
 }
 .notice,
 [role='alert'] {
@@ -296,8 +311,19 @@ td,
   gap: 8px;
   justify-content: flex-end;
 }
+.decision {
+  flex-wrap: nowrap;
+}
+.decision input {
+  width: 150px;
+}
 .inline input[type='number'] {
   width: 76px;
+}
+.line-headings {
+  margin-bottom: -8px;
+  font-size: 13px;
+  font-weight: 600;
 }
 label {
   display: flex;
@@ -318,6 +344,19 @@ select {
     15px Inter,
     system-ui,
     sans-serif;
+}
+select {
+  padding-right: 36px;
+  background: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 12 8'%3E%3Cpath d='m1 1 5 5 5-5' fill='none' stroke='%23a08690' stroke-width='2'/%3E%3C/svg%3E")
+    right 14px center / 12px no-repeat var(--surface);
+  appearance: none;
+}
+label [role='alert'] {
+  padding: 0;
+  background: none;
+}
+label:has([role='alert']) input {
+  border-color: light-dark(#a3191c, #ff9c96);
 }
 input[type='search'] {
   width: 280px;

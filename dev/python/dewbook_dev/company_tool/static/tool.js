@@ -9,17 +9,28 @@ async function submitForm(form, submitter) {
   try {
     const response = await fetch(form.action, { method: 'POST', body });
     if (response.ok) return location.assign(response.url);
-    showFormError(form, await response.text());
+    showFormError(form, await response.json());
   } catch {
-    showFormError(form, 'The server is not reachable.');
+    showFormError(form, { message: 'The server did not answer. Try again.' });
   }
   submitter?.removeAttribute('disabled');
 }
 
-function showFormError(form, message) {
-  const alert = form.querySelector('[role=alert]') ?? form.appendChild(document.createElement('p'));
+/** Returns the text input for an error's `field`, such as `address.postalCode`. */
+function findInput(form, field) {
+  const name = field.split('.').at(-1);
+  const snakeCaseName = name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+  return [...form.querySelectorAll('label > input')].find((input) => input.name === snakeCaseName);
+}
+
+function showFormError(form, { field, message }) {
+  form.querySelector('[role=alert]')?.remove();
+  const input = field ? findInput(form, field) : undefined;
+  const alert = document.createElement('p');
   alert.role = 'alert';
-  alert.textContent = message;
+  alert.textContent = field && !input ? `${field}: ${message}` : message;
+  (input?.parentElement ?? form).append(alert);
+  input?.focus();
 }
 
 async function reloadOnChange({ cursor, cursorUrl }) {

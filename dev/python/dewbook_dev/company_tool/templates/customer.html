@@ -11,7 +11,7 @@
     {{ text_field("First name", "first_name", customer.firstName, is_required=true) }}
     {{ text_field("Last name", "last_name", customer.lastName) }}
     {{ text_field("Email", "email", customer.email, type="email") }}
-    {{ text_field("Phones, separated by ;", "phones", customer.phones | join("; ")) }}
+    {{ text_field("Phones (separate with ;)", "phones", customer.phones | join("; ")) }}
     {{ text_field("Company ID", "remote_id", customer.remoteId) }}
   </div>
   <h2>Address</h2>

@@ -24,12 +24,12 @@
         <td>{% for line in order.lines %}<p>{{ line.quantity }} × {{ line | format_product_name }}</p>{% endfor %}</td>
         <td class="number">
           {% if order.status == "submitted" %}
-          <div class="inline">
-            <form method="post" action="{{ decision_url }}"><button name="status" value="accepted">Accept</button></form>
-            <form method="post" action="{{ decision_url }}" class="inline">
+          <div class="inline decision">
+            <form method="post" action="{{ decision_url }}" class="inline decision">
               <input name="reason" placeholder="Reason" aria-label="Reason" maxlength="200" required />
               <button name="status" value="rejected" class="tonal">Reject</button>
             </form>
+            <form method="post" action="{{ decision_url }}"><button name="status" value="accepted">Accept</button></form>
           </div>
           {% elif order.status == "accepted" %}<span class="badge success">Accepted</span>
           {% else %}<span class="badge error">Rejected</span><small>{{ order.rejectionReason }}</small>{% endif %}

@@ -7,6 +7,7 @@
 {% endmacro %}
 
 {% macro line_fields(products) %}
+<div class="line line-headings" aria-hidden="true"><span>Product</span><span>Quantity</span></div>
 {% for row_number in range(1, 4) %}
 <div class="line">
   <select name="sku" aria-label="Product {{ row_number }}" {{ "required" if loop.first }}>

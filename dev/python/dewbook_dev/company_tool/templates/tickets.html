@@ -13,7 +13,7 @@
       <tr>
         <td class="nowrap"><strong>{{ ticket.number }}</strong></td>
         <td class="nowrap">{{ ticket.saleDate | format_date }}</td>
-        <td>{{ ticket.customerName }}<small>{{ ticket.lines | map("format_product_name") | join(" · ") | truncate(56) }}</small></td>
+        <td>{{ ticket.customerName }}<small class="ellipsis">{{ ticket.lines | map("format_product_name") | join(" · ") }}</small></td>
         <td class="nowrap">
           <span class="badge {{ tones[ticket.status] }}">{{ ticket.status | capitalize }}</span>
           {% if ticket.source == "webSite" %}<span class="badge info">Web</span>{% endif %}

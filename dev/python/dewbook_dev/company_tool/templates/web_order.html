@@ -12,7 +12,7 @@
     {{ text_field("Email", "email", type="email") }}
     {{ text_field("Phone", "phone", type="tel") }}
   </div>
-  <h2>Products</h2>
+  <h2>Order</h2>
   {{ line_fields(products) }}
   <div class="fields">
     <label>Tax rate (%)<input name="tax_percent" type="number" value="8.25" min="0" max="100" step="0.0001" required /></label>
