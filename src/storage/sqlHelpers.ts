@@ -10,9 +10,14 @@ export function matchAnyValue(column: SQLWrapper, values: readonly (string | num
   return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
 }
 
-/** Matches rows whose search key has every term of `query`. `instr` has no wildcards. */
+/** Matches rows whose search key has every term of `query`. */
 export function matchSearchText(searchKey: Column, query: string): SQL | undefined {
-  return and(...getSearchTerms(query).map((term) => sql`instr(${searchKey}, ${term}) > 0`));
+  return and(...getSearchTerms(query).map((term) => matchSearchTerm(searchKey, term)));
+}
+
+/** `term` comes from `getSearchTerms`. `instr` has no wildcards. */
+export function matchSearchTerm(searchKey: SQLWrapper, term: string): SQL {
+  return sql`instr(${searchKey}, ${term}) > 0`;
 }
 
 /**

@@ -72,6 +72,16 @@ describe('after the customer is renamed', () => {
     expect(await listNumbers({ searchText: '0143' })).toEqual([]);
   });
 
+  it('finds the ticket by her current name together with its number', async () => {
+    expect(await listNumbers({ searchText: 'okafor 0001' })).toEqual(['A-0001']);
+  });
+
+  it('does not match a name against her email address', async () => {
+    const changes = { email: 'dana@example.com' };
+    await phone.write(updateCustomer, { customerId: sale.customerId, changes });
+    expect(await listNumbers({ searchText: 'dana' })).toEqual([]);
+  });
+
   it('lists the ticket under the current name', async () => {
     expect(await phone.read(listTickets, { limit: 1 })).toMatchObject([
       { customerName: 'Maria Okafor' },

@@ -2,6 +2,7 @@ import { and, between, count, desc, eq, gt, gte, lte, or, type SQL, sql } from '
 
 import { formatFullName } from '../domain/personName';
 import type { Customer, Payment, PaymentMethod, Ticket, TicketStatus } from '../domain/records';
+import { getSearchTerms } from '../domain/searchText';
 import { calculatePaidCents } from '../domain/ticketBalance';
 import { isUnpaid } from './balanceRepository';
 import type { Reader } from './database';
@@ -10,7 +11,7 @@ import { getStockedProducts, type StockedProduct } from './productRepository';
 import { getRecord } from './recordStore';
 import { customers } from './schema/customers';
 import { payments, ticketLines, tickets } from './schema/tickets';
-import { matchSearchText, selectScalar } from './sqlHelpers';
+import { matchSearchTerm, selectScalar } from './sqlHelpers';
 import { paidCents } from './ticketBalances';
 
 export interface TicketSummary extends Pick<
@@ -74,14 +75,13 @@ export const currentCustomerName = sql<string>`coalesce(${selectScalar(
 )}, ${tickets.customerName})`;
 
 /** Matches the ticket's number, and its customer's name both at the time of sale and now. */
-function matchTicketText(searchText: string): SQL | undefined {
-  const isTicketMatch = matchSearchText(tickets.searchKey, searchText);
-  // A customer's key includes her phone numbers, which a ticket number must not match.
-  if (!isTicketMatch || /\d/.test(searchText)) return isTicketMatch;
+function matchTicketTerm(term: string): SQL | undefined {
+  // `customers.searchKey` would also match phone numbers and the email address.
+  const nameKey = sql`' ' || ${customers.sortKey}`;
   // Comparing `rowid` lets SQLite reject a ticket from its index entry alone.
   return or(
-    isTicketMatch,
-    sql`${tickets}.rowid in (select ${tickets}.rowid from ${customers} cross join ${tickets} on ${tickets.customerId} = ${customers.id} where ${matchSearchText(customers.searchKey, searchText)})`,
+    matchSearchTerm(tickets.searchKey, term),
+    sql`${tickets}.rowid in (select ${tickets}.rowid from ${customers} cross join ${tickets} on ${tickets.customerId} = ${customers.id} where ${matchSearchTerm(nameKey, term)})`,
   );
 }
 
@@ -99,7 +99,7 @@ function matchFilter(filter: TicketFilter): SQL | undefined {
   // Repeating the status that `isUnpaid` implies would make SQLite search every completed ticket.
   const isStatusImplied = filter.isUnpaid && status === 'completed';
   return and(
-    matchTicketText(filter.searchText ?? ''),
+    ...getSearchTerms(filter.searchText ?? '').map(matchTicketTerm),
     status && !isStatusImplied ? eq(tickets.status, status) : undefined,
     source && eq(tickets.source, source),
     deliveryOrderStatus && eq(tickets.deliveryOrderStatus, deliveryOrderStatus),
