@@ -39,7 +39,7 @@ const STATUSES: TicketStatus[] = ['draft', 'completed', 'voided'];
 export function TicketListScreen({ navigation }: TabScreenProps<'Tickets'>) {
   const today = useToday();
   const { fontScale } = useWindowDimensions();
-  const isCrowded = useIsNarrow() && fontScale > 1;
+  const isHeaderCompact = useIsNarrow() && fontScale > 1;
   const startTicket = useStartTicket();
   const [filters, setFilters] = useState(INITIAL_LIST_FILTERS);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -74,7 +74,7 @@ export function TicketListScreen({ navigation }: TabScreenProps<'Tickets'>) {
               <IconButton
                 icon={HandCoins}
                 label="Owed to you"
-                isLabelVisible={!isCrowded}
+                isLabelVisible={!isHeaderCompact}
                 onPress={() => navigation.navigate('BalanceList')}
               />
             )}
