@@ -1,3 +1,4 @@
+import { useReducer } from 'react';
 import { WebView, type WebViewProps } from 'react-native-webview';
 
 import type { DocumentViewProps } from '../printing';
@@ -8,13 +9,18 @@ const ANY_ORIGIN = ['*'];
 const NO_DATA_DETECTORS: WebViewProps['dataDetectorTypes'] = ['none'];
 
 export function NativeDocumentView({ html, label }: DocumentViewProps) {
+  // The system can terminate the web process while another app is open, which leaves the view blank.
+  const [viewKey, recreateView] = useReducer((key: number) => key + 1, 0);
   return (
     <WebView
+      key={viewKey}
       aria-label={label}
       source={{ html }}
       originWhitelist={ANY_ORIGIN}
       javaScriptEnabled={false}
       dataDetectorTypes={NO_DATA_DETECTORS}
+      onContentProcessDidTerminate={recreateView}
+      onRenderProcessGone={recreateView}
     />
   );
 }

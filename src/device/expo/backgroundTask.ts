@@ -4,7 +4,7 @@ import { defineTask } from 'expo-task-manager';
 import type { BackgroundTask } from '../backgroundTask';
 
 const TASK_NAME = 'dewbook.sync';
-/** The shortest interval that Android allows. The default is 12 hours. */
+/** The default is 12 hours on iOS and 24 on Android. Both run the task only with a connection. */
 const MINIMUM_INTERVAL_MINUTES = 15;
 
 export const expoBackgroundTask: BackgroundTask = {
