@@ -14,12 +14,14 @@ interface StarterChipsProps {
 export function StarterChips({ text, senderName, onReplace }: StarterChipsProps) {
   const confirmAction = useConfirmation();
   const signBody = ({ body }: StarterText) => `${body}\n\n${senderName}`;
+  const equalsText = (starter: StarterText) =>
+    starter.subject === text.subject && signBody(starter) === text.body;
 
   async function applyStarter(starter: StarterText): Promise<void> {
     const isEmpty = text.subject === '' && text.body === '';
-    const isUnedited = isEmpty || STARTER_TEXTS.map(signBody).includes(text.body);
     const isConfirmed =
-      isUnedited ||
+      isEmpty ||
+      STARTER_TEXTS.some(equalsText) ||
       (await confirmAction({
         title: 'Replace what you wrote?',
         message: `Your message will be replaced with “${starter.label}”.`,
