@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 
+import { useGoBack } from '../hooks/useGoBack';
 import type { LocalQuery } from '../hooks/useLocalQuery';
 import { Button } from './Button';
 import { StackHeader } from './Headers';
@@ -19,7 +19,7 @@ interface QueryScreenProps<Value> {
 
 /** Renders the loading, error and deleted states of a stack screen that shows one result. */
 export function QueryScreen<Value>({ title, query, children }: QueryScreenProps<Value>) {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   if (query.data !== undefined && query.data !== null) return children(query.data);
   return (
     <Screen header={<StackHeader title={title} />}>
@@ -31,7 +31,7 @@ export function QueryScreen<Value>({ title, query, children }: QueryScreenProps<
           title="This is no longer here"
           message="It was deleted, perhaps on another device."
         >
-          <Button label="Go back" variant="tonal" onPress={navigation.goBack} />
+          <Button label="Go back" variant="tonal" onPress={goBack} />
         </MessageView>
       )}
     </Screen>

@@ -7,14 +7,16 @@ import { StackHeader } from '../../../components/Headers';
 import { IconButton } from '../../../components/IconButton';
 import { formatCount } from '../../../domain/text';
 import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
+import { useGoBack } from '../../../hooks/useGoBack';
 import type { StockCountStore } from './stockCountStore';
 
 export function CountHeader({ store }: { store: StockCountStore }) {
   const navigation = useNavigation();
+  const goBack = useGoBack();
   const savedCount = useStore(store, ({ countedSkus }) => countedSkus.size);
   const [finishCount] = useExclusiveAction(async () => {
     const { saveCount, selectedSku } = store.getState();
-    if (await saveCount(selectedSku)) navigation.goBack();
+    if (await saveCount(selectedSku)) goBack();
   });
   return (
     <StackHeader
