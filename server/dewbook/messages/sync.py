@@ -27,6 +27,9 @@ def merge_message_send(unit: UnitOfWork, upsert: Upsert[MessageSend]) -> MergeRe
 
 def _merge_recipient(stored: MessageRecipient, incoming: MessageRecipient) -> MessageRecipient:
     """The first result wins over a stale phone. A higher `retry_count` undoes a skip."""
+    # A text from an earlier attempt still counts, so that it is not sent twice.
+    if incoming.retry_count < stored.retry_count and incoming.status not in ("sent", "opened"):
+        return stored
     is_skip_undone = stored.status == "skipped" and incoming.retry_count > stored.retry_count
     return incoming if stored.status == "queued" or is_skip_undone else stored
 

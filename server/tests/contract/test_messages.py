@@ -172,6 +172,21 @@ def test_results_from_two_phones_are_merged_by_recipient(device):
     assert list_results(device.pull_record("messageSend")) == [("sent", None), ("opened", None)]
 
 
+@pytest.mark.parametrize(
+    ("stale_status", "expected_status"), [("skipped", "queued"), ("sent", "sent")]
+)
+def test_stale_phone_changes_an_undone_skip_only_with_a_text(device, stale_status, expected_status):
+    customer_id = create_id()
+    send = build_pushed_send("device", **{customer_id: "skipped"})
+    device.push_record("messageSend", send)
+    requeued_recipient = {"customerId": customer_id, "status": "queued", "retryCount": 1}
+    device.push_record("messageSend", send | {"recipients": [requeued_recipient]})
+
+    device.push_record("messageSend", build_pushed_send("device", **{customer_id: stale_status}))
+
+    assert list_results(device.pull_record("messageSend")) == [(expected_status, None)]
+
+
 def test_send_pushed_after_a_restore_is_not_left_queued(device):
     device.push_record("messageSend", build_pushed_send("server", **{create_id(): "queued"}))
 
