@@ -11,6 +11,8 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   ticket_voided: 'This ticket was voided on another device.',
   customer_not_found: 'This customer was deleted, so nothing can be sent to her.',
   order_exists: 'The company already has this order.',
+  address_differs:
+    'The company already has this order with the earlier address. Ask them to change it.',
   address_incomplete: 'Her address needs a street, city, state and ZIP code.',
   discount_too_large: 'The discount is more than the subtotal. Change it on the ticket first.',
   email_missing: 'Add her email address first.',

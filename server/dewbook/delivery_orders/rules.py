@@ -52,6 +52,15 @@ def create_order(unit: UnitOfWork, request: DeliveryOrderRequest) -> DeliveryOrd
     )
 
 
+def check_repeated_request(order: DeliveryOrder, request: DeliveryOrderRequest) -> None:
+    """A repeat cannot change `order`, so it must not appear to confirm another address."""
+    if request.address is None or order.recipient is None:
+        return
+    if request.address.model_dump() != order.recipient.address.model_dump():
+        message = f"Attempt {request.attempt} was submitted with another address"
+        raise ConflictError(message, code="address_differs", field="address")
+
+
 def apply_decision(
     unit: UnitOfWork, order: DeliveryOrder, decision: DeliveryDecision
 ) -> DeliveryOrder:

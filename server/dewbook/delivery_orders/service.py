@@ -23,7 +23,9 @@ def submit_order(
     with write_records(session, consultant_id=consultant_id) as unit:
         row = session.get(DeliveryOrderRow, rules.derive_order_id(consultant_id, request))
         if row:
-            return _load_order(session, row)
+            order = _load_order(session, row)
+            rules.check_repeated_request(order, request)
+            return order
         order = rules.create_order(unit, request)
         customer_id = require_ticket(unit, order.ticket_id).customer_id
     values = order.model_dump(by_alias=False)

@@ -87,6 +87,19 @@ def test_repeated_attempt_returns_the_same_order(device):
     assert len(device.pull_records()["payment"]) == 1
 
 
+def test_repeated_attempt_with_the_same_address_succeeds(device):
+    ticket = push_ticket(device)
+    submit_order(device, ticket, address=ADDRESS)
+    assert submit_order(device, ticket, address=ADDRESS).status_code == 200
+
+
+def test_repeated_attempt_with_another_address_is_refused(device):
+    ticket = push_ticket(device)
+    submit_order(device, ticket, address=ADDRESS)
+    response = submit_order(device, ticket, address=ADDRESS | {"street": "9 Oak Ave"})
+    assert get_error(response) == (409, "address_differs")
+
+
 def test_second_attempt_is_refused_while_the_first_is_open(device):
     ticket = push_ticket(device)
     submit_order(device, ticket)

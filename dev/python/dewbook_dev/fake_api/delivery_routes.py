@@ -17,7 +17,9 @@ router = APIRouter()
 @router.post("/delivery-orders")
 async def submit_delivery_order(body: DeliveryOrderRequest, store: Store) -> DeliveryOrder:
     order_id = rules.derive_order_id(store.consultant_id, body)
-    if order_id not in store.delivery_orders:
+    if order_id in store.delivery_orders:
+        rules.check_repeated_request(_get_order(store, order_id), body)
+    else:
         with store.write_records() as unit:
             store.delivery_orders[order_id] = rules.create_order(unit, body)
     return _get_order(store, order_id)
