@@ -6,7 +6,8 @@ import type { EntityName } from '../domain/records';
 import type { Reader, Transaction } from './database';
 import { getEntity } from './entities';
 import type { RecordOf } from './entityDefinition';
-import { pendingChanges, retainedRecords } from './schema/sync';
+import { retainPreviousRecords } from './retainedRecords';
+import { pendingChanges } from './schema/sync';
 import { matchAnyValue, upsertRows } from './sqlHelpers';
 
 export type PendingChange = typeof pendingChanges.$inferSelect;
@@ -38,17 +39,35 @@ export async function enqueueChanges(
   if (edits.length === 0) return;
   await retainPreviousRecords(transaction, name, edits);
   const inheritedFieldsByKey = await removeReplacedChanges(transaction, name, edits);
+  await appendChanges(
+    transaction,
+    name,
+    edits.map((edit) => ({
+      ...edit,
+      changedFields: [
+        ...new Set([...edit.changedFields, ...(inheritedFieldsByKey.get(edit.key) ?? [])]),
+      ],
+    })),
+  );
+}
+
+/** Unlike `enqueueChanges`, it neither retains a server version nor replaces an earlier change. */
+export function appendChanges(
+  transaction: Transaction,
+  name: EntityName,
+  edits: readonly Omit<LocalEdit, 'previous'>[],
+): Promise<void> {
   const changes = edits.map(({ key, record, changedFields }) => ({
     id: transaction.createId(),
     entity: name,
     entityId: key,
     op: record ? 'upsert' : 'delete',
     payload: record,
-    changedFields: [...new Set([...changedFields, ...(inheritedFieldsByKey.get(key) ?? [])])],
+    changedFields,
     attempts: 0,
     status: 'pending',
   }));
-  await upsertRows(transaction, pendingChanges, changes);
+  return upsertRows(transaction, pendingChanges, changes);
 }
 
 export function listUnsentChanges({ db }: Reader, limit: number): Promise<PendingChange[]> {
@@ -99,24 +118,6 @@ export async function recordPushResults(
       .where(eq(pendingChanges.id, changeId));
   }
   await db.delete(pendingChanges).where(matchAnyValue(pendingChanges.id, resolvedIds));
-}
-
-/** Before a record's first local change, its stored version is the server's version. */
-async function retainPreviousRecords(
-  transaction: Transaction,
-  name: EntityName,
-  edits: readonly LocalEdit[],
-): Promise<void> {
-  const keys = edits.map(({ key }) => key);
-  const retainedRows = await transaction.db
-    .select({ key: retainedRecords.entityId })
-    .from(retainedRecords)
-    .where(and(eq(retainedRecords.entity, name), matchAnyValue(retainedRecords.entityId, keys)));
-  const retainedKeys = new Set(retainedRows.map(({ key }) => key));
-  const newRows = edits
-    .filter(({ key }) => !retainedKeys.has(key))
-    .map(({ key, previous }) => ({ entity: name, entityId: key, record: previous }));
-  await upsertRows(transaction, retainedRecords, newRows);
 }
 
 /**

@@ -1,12 +1,12 @@
 /** The customers that are selected for the message draft. The selection does not sync. */
-import { and, type SQL } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Customer } from '../domain/records';
 import { type CustomerCriteria, type CustomerQuery, matchCustomers } from './customerRepository';
 import type { Reader, Transaction } from './database';
-import { defineLocalValue, getLocalValue, setLocalValue } from './localValues';
 import { customers } from './schema/customers';
-import { matchAnyValue } from './sqlHelpers';
+import { draftRecipients } from './schema/messages';
+import { matchAnyValue, selectScalar, upsertRows } from './sqlHelpers';
 
 export type DraftRecipient = Pick<Customer, 'id' | 'firstName' | 'lastName'>;
 
@@ -22,43 +22,41 @@ export interface RecipientCounts {
   selectedCount: number;
 }
 
-const RECIPIENT_IDS = defineLocalValue<string[]>('messageDraftRecipientIds', []);
-
 const nameFields = {
   id: customers.id,
   firstName: customers.firstName,
   lastName: customers.lastName,
 };
 
+const isSelectedCustomer = sql`${customers.id} in (select ${draftRecipients.customerId} from ${draftRecipients})`;
+
 /** Lists the first `limit` selected customers in the order of the customer list. */
-export async function listRecipients(reader: Reader, limit: number): Promise<DraftRecipient[]> {
-  const isSelected = await matchSelection(reader);
-  return reader.db
+export function listRecipients({ db }: Reader, limit: number): Promise<DraftRecipient[]> {
+  return db
     .select(nameFields)
     .from(customers)
-    .where(isSelected)
+    .where(isSelectedCustomer)
     .orderBy(customers.sortKey)
     .limit(limit);
 }
 
 /** Excludes a selected customer who was deleted since. */
-export async function countRecipients(reader: Reader): Promise<number> {
-  return reader.db.$count(customers, await matchSelection(reader));
+export async function countRecipients({ db }: Reader): Promise<number> {
+  return db.$count(customers, isSelectedCustomer);
 }
 
-export async function listRecipientOptions(
-  reader: Reader,
+export function listRecipientOptions(
+  { db }: Reader,
   query: CustomerQuery,
 ): Promise<RecipientOption[]> {
-  const selectedIds = new Set(await getLocalValue(reader, RECIPIENT_IDS));
   const { email, phones, isSmsOptedOut, sortKey } = customers;
-  const rows = await reader.db
-    .select({ ...nameFields, email, phones, isSmsOptedOut, sortKey })
+  const isSelected = selectScalar(isSelectedCustomer).mapWith(Boolean);
+  return db
+    .select({ ...nameFields, email, phones, isSmsOptedOut, sortKey, isSelected })
     .from(customers)
     .where(matchCustomers(query))
     .orderBy(sortKey)
     .limit(query.limit);
-  return rows.map((row) => ({ ...row, isSelected: selectedIds.has(row.id) }));
 }
 
 export async function countRecipientOptions(
@@ -66,30 +64,33 @@ export async function countRecipientOptions(
   criteria: CustomerCriteria,
 ): Promise<RecipientCounts> {
   const isMatch = matchCustomers(criteria);
-  const isSelected = await matchSelection(reader);
   return {
     matchCount: await reader.db.$count(customers, isMatch),
-    selectedMatchCount: await reader.db.$count(customers, and(isMatch, isSelected)),
+    selectedMatchCount: await reader.db.$count(customers, and(isMatch, isSelectedCustomer)),
     selectedCount: await countRecipients(reader),
   };
 }
 
 /** Inverts the stored state, because the screen can still show the state before the last tap. */
 export async function toggleRecipient(transaction: Transaction, customerId: string): Promise<void> {
-  const isSelected = !(await getLocalValue(transaction, RECIPIENT_IDS)).includes(customerId);
-  await selectRecipients(transaction, { customerIds: [customerId], isSelected });
+  const rowCount = await transaction.db.$count(
+    draftRecipients,
+    eq(draftRecipients.customerId, customerId),
+  );
+  await selectRecipients(transaction, { customerIds: [customerId], isSelected: rowCount === 0 });
 }
 
 export async function selectRecipients(
   transaction: Transaction,
   { customerIds, isSelected }: { customerIds: readonly string[]; isSelected: boolean },
 ): Promise<void> {
-  const selectedIds = new Set(await getLocalValue(transaction, RECIPIENT_IDS));
-  for (const customerId of customerIds) {
-    if (isSelected) selectedIds.add(customerId);
-    else selectedIds.delete(customerId);
+  if (isSelected) {
+    await upsertRows(transaction, draftRecipients, customerIds, { customerId: (id) => id });
+  } else {
+    await transaction.db
+      .delete(draftRecipients)
+      .where(matchAnyValue(draftRecipients.customerId, customerIds));
   }
-  await setLocalValue(transaction, RECIPIENT_IDS, [...selectedIds]);
 }
 
 export async function selectMatchingRecipients(
@@ -103,8 +104,8 @@ export async function selectMatchingRecipients(
   await selectRecipients(transaction, { customerIds: rows.map(({ id }) => id), isSelected });
 }
 
-export function clearRecipients(transaction: Transaction): Promise<void> {
-  return setLocalValue(transaction, RECIPIENT_IDS, []);
+export async function clearRecipients({ db }: Transaction): Promise<void> {
+  await db.delete(draftRecipients);
 }
 
 export async function replaceRecipients(
@@ -113,8 +114,4 @@ export async function replaceRecipients(
 ): Promise<void> {
   await clearRecipients(transaction);
   await selectMatchingRecipients(transaction, { criteria, isSelected: true });
-}
-
-async function matchSelection(reader: Reader): Promise<SQL> {
-  return matchAnyValue(customers.id, await getLocalValue(reader, RECIPIENT_IDS));
 }

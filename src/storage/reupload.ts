@@ -1,63 +1,69 @@
 /** Rebuilds the queue for a server that was restored from a backup. */
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
-import { pickChangedValues } from '../domain/changedValues';
+import { advanceTimestamp } from '../domain/dates';
 import type { EntityName } from '../domain/records';
-import { enqueueChanges, isUnresolved, type LocalEdit } from './changeQueue';
+import { appendChanges, isUnresolved, type LocalEdit } from './changeQueue';
 import type { Reader, Transaction } from './database';
 import { ENTITY_NAMES, getEntity } from './entities';
 import { findRecords, getRecordKey } from './recordStore';
-import { pendingChanges, retainedRecords, tombstones } from './schema/sync';
+import { getRetainedRows } from './retainedRecords';
+import { pendingChanges, tombstones } from './schema/sync';
 
-/** Queues every record and tombstone with its original timestamp. */
+type Upload = Omit<LocalEdit, 'previous'>;
+
+/** Queues everything that the server had, and then the local edits, which may depend on it. */
 export async function enqueueAllRecords(transaction: Transaction): Promise<void> {
-  // The records include their unsent changes, which must not arrive ahead of what they depend on.
   await transaction.db.delete(pendingChanges).where(isUnresolved);
+  const editsByEntity = new Map<EntityName, Upload[]>();
   for (const name of ENTITY_NAMES) {
     if (getEntity(name).isReadOnly) continue;
-    await enqueueChanges(transaction, name, await listDeletions(transaction, name));
-    await enqueueRecords(transaction, name);
+    const { serverVersions, localEdits } = await splitRecords(transaction, name);
+    await appendChanges(transaction, name, await listDeletions(transaction, name));
+    await appendChanges(transaction, name, serverVersions);
+    editsByEntity.set(name, localEdits);
   }
+  for (const [name, localEdits] of editsByEntity)
+    await appendChanges(transaction, name, localEdits);
 }
 
 /**
- * A record with a local change is queued twice: the server's last version, then the fields that
- * differ from it. Otherwise the change's timestamp would also apply to the untouched fields, and
- * overwrite another device's edits of them.
+ * A server version keeps its timestamp, which then applies to all its fields. A local edit names
+ * only its own fields and gets the current time, so that another device's upload cannot undo it.
  */
-async function enqueueRecords(transaction: Transaction, name: EntityName): Promise<void> {
-  const serverVersions = await getServerVersions(transaction, name);
-  const serverEdits: LocalEdit[] = [];
-  const localEdits: LocalEdit[] = [];
-  for (const record of await findRecords(transaction, name)) {
+async function splitRecords(
+  transaction: Transaction,
+  name: EntityName,
+): Promise<{ serverVersions: Upload[]; localEdits: Upload[] }> {
+  const records = await findRecords(transaction, name);
+  const keys = records.map((record) => getRecordKey(name, record));
+  const retainedRows = await getRetainedRows(transaction, name, keys);
+  const serverVersions: Upload[] = [];
+  const localEdits: Upload[] = [];
+  for (const record of records) {
     const key = getRecordKey(name, record);
-    const serverVersion = serverVersions.get(key);
-    if (serverVersion) serverEdits.push(buildUpsert(key, serverVersion));
-    localEdits.push(buildUpsert(key, record, serverVersion));
+    const retainedRow = retainedRows.get(key);
+    const serverVersion = retainedRow ? retainedRow.record : record;
+    if (serverVersion) {
+      serverVersions.push({
+        key,
+        record: serverVersion,
+        changedFields: Object.keys(serverVersion),
+      });
+    }
+    if (retainedRow) {
+      const updatedAt = advanceTimestamp(
+        transaction.now,
+        (record as { updatedAt: string }).updatedAt,
+      );
+      const changedFields = retainedRow.editedFields;
+      localEdits.push({ key, record: { ...record, updatedAt }, changedFields });
+    }
   }
-  await enqueueChanges(transaction, name, serverEdits);
-  await enqueueChanges(transaction, name, localEdits);
+  return { serverVersions, localEdits };
 }
 
-function buildUpsert(key: string, record: object, baseVersion: object = {}): LocalEdit {
-  const changedFields = Object.keys(pickChangedValues(baseVersion, record));
-  return { key, previous: record, record, changedFields };
-}
-
-async function getServerVersions({ db }: Reader, name: EntityName): Promise<Map<string, object>> {
-  const rows = await db
-    .select()
-    .from(retainedRecords)
-    .where(and(eq(retainedRecords.entity, name), isNotNull(retainedRecords.record)));
-  return new Map(rows.map(({ entityId, record }) => [entityId, record as object]));
-}
-
-async function listDeletions({ db }: Reader, name: EntityName): Promise<LocalEdit[]> {
+async function listDeletions({ db }: Reader, name: EntityName): Promise<Upload[]> {
   const rows = await db.select().from(tombstones).where(eq(tombstones.entity, name));
-  return rows.map(({ entityId }) => ({
-    key: entityId,
-    previous: null,
-    record: null,
-    changedFields: [],
-  }));
+  return rows.map(({ entityId }) => ({ key: entityId, record: null, changedFields: [] }));
 }

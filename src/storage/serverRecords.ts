@@ -7,6 +7,7 @@ import { isUnresolved } from './changeQueue';
 import type { Transaction } from './database';
 import { ENTITY_NAMES } from './entities';
 import { getRecordKey, removeRecords, storeRecords } from './recordStore';
+import { retainPulledVersions } from './retainedRecords';
 import { pendingChanges, retainedRecords, tombstones } from './schema/sync';
 import { matchAnyValue, upsertRows } from './sqlHelpers';
 
@@ -40,10 +41,11 @@ export async function applyPulledRecords(
     const changedKeys = new Set(
       changedRecords.filter(({ entity }) => entity === name).map(({ entityId }) => entityId),
     );
-    const retainedVersions = versions
-      .filter(({ entityId }) => changedKeys.has(entityId))
-      .map((version) => ({ entity: name, ...version }));
-    await upsertRows(transaction, retainedRecords, retainedVersions);
+    await retainPulledVersions(
+      transaction,
+      name,
+      versions.filter(({ entityId }) => changedKeys.has(entityId)),
+    );
     await storeVersions(
       transaction,
       name,

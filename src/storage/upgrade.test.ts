@@ -54,6 +54,20 @@ it('derives the movement sums of a version 1 database', async () => {
   ]);
 });
 
+it('keeps the selected message recipients of a version 2 database', async () => {
+  const connection = await openEmptyFile();
+  await migrateDatabase(connection, MIGRATIONS.slice(0, 2));
+  await connection.executeQuery(
+    `insert into local_values values ('messageDraftRecipientIds', '["a","b"]')`,
+    [],
+  );
+  await migrateDatabase(connection);
+  expect(await connection.executeQuery('select * from draft_recipients', [])).toEqual([
+    ['a'],
+    ['b'],
+  ]);
+});
+
 it('keeps every row and the version when a migration fails midway', async () => {
   const connection = await openEmptyFile();
   await migrateDatabase(connection);

@@ -1,5 +1,6 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
 
 import { addCustomer, addSale, addStock, BALM_SKU, getOnHand } from '../../dev/testing/factories';
 import { dumpRecords, listRecords } from '../../dev/testing/inspection';
@@ -137,19 +138,64 @@ it('applies an unsent sale after the stock that a restore lost', async () => {
   expect(await getOnHand(phone)).toBe(6);
 });
 
-it("keeps another device's edit of a different field after a restore", async () => {
-  const customerId = await addCustomer(phone);
-  await phone.sync();
-  const tablet = await createSyncedDevice(phone.testAccount);
-  const backup = createBackup();
-  await phone.write(updateCustomer, { customerId, changes: { firstName: 'Mia' } });
-  await phone.sync();
-  await tablet.write(updateCustomer, { customerId, changes: { skinType: 'Dry' } });
+describe('a restore, when two devices edited different fields of a customer', () => {
+  let customerId: string;
+  let tablet: TestDevice;
+  let backup: Buffer;
 
-  restoreBackup(backup);
-  await syncDevices(phone, tablet);
-  expect(await phone.read(getCustomer, customerId)).toMatchObject({
-    firstName: 'Mia',
-    skinType: 'Dry',
+  beforeEach(async () => {
+    tablet = await createSyncedDevice(phone.testAccount);
+    backup = createBackup();
+    customerId = await addCustomer(phone);
+    await syncDevices(phone, tablet);
+  });
+
+  const editOnPhone = () =>
+    phone.write(updateCustomer, { customerId, changes: { firstName: 'Mia' } });
+  const editOnTablet = () =>
+    tablet.write(updateCustomer, { customerId, changes: { skinType: 'Dry' } });
+
+  async function expectBothEditsAfterRestore(): Promise<void> {
+    restoreBackup(backup);
+    await syncDevices(phone, tablet);
+    expect(await phone.read(getCustomer, customerId)).toMatchObject({
+      firstName: 'Mia',
+      skinType: 'Dry',
+    });
+  }
+
+  it('keeps both when the later edit was unsent', async () => {
+    await editOnPhone();
+    await phone.sync();
+    await editOnTablet();
+    await expectBothEditsAfterRestore();
+  });
+
+  it('keeps both when the earlier edit was unsent', async () => {
+    await editOnTablet();
+    await setTimeout(300);
+    await editOnPhone();
+    await phone.sync();
+    await expectBothEditsAfterRestore();
+  });
+
+  it('keeps both when an edit was made while the other was being pulled', async () => {
+    await editOnPhone();
+    await phone.sync();
+    tablet.network.interceptOnce('/sync/pull', async (_, forwardRequest) => {
+      await editOnTablet();
+      return forwardRequest();
+    });
+    await tablet.sync();
+    await expectBothEditsAfterRestore();
+  });
+
+  it('keeps both when the later edit was accepted but not pulled', async () => {
+    await editOnPhone();
+    await phone.sync();
+    await editOnTablet();
+    tablet.network.dropNextReply('/sync/pull');
+    await tablet.account.sync.syncNow();
+    await expectBothEditsAfterRestore();
   });
 });

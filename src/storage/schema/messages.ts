@@ -17,3 +17,8 @@ export const messageSends = sqliteTable(
   },
   (table) => [index('message_sends_by_creation_time').on(table.createdAt)],
 );
+
+/** The customers that are selected for the message draft. Not synced. */
+export const draftRecipients = sqliteTable('draft_recipients', {
+  customerId: text().primaryKey(),
+});

@@ -34,6 +34,8 @@ export const retainedRecords = sqliteTable(
     entity: text().$type<EntityName>().notNull(),
     entityId: text().notNull(),
     record: defineJsonColumn<object>(),
+    /** The fields that this device has changed since the record was last pulled without a change. */
+    editedFields: defineJsonColumn<string[]>().notNull().default([]),
   },
   (table) => [primaryKey({ columns: [table.entity, table.entityId] })],
 );
