@@ -11,5 +11,5 @@ module.exports = {
   orientation,
   userInterfaceStyle,
   platforms: [...expo.platforms, 'web'],
-  web: { output: 'single', favicon: '../assets/splash-icon.png' },
+  web: { output: 'single', favicon: require.resolve('../assets/splash-icon.png') },
 };

@@ -4,6 +4,7 @@ import type { DeviceServices } from '../src/device/deviceServices';
 import { expoNetwork } from '../src/device/expo/network';
 import { expoSqlite } from '../src/device/expo/sqlite';
 import { SsePushGateway } from '../src/device/ssePushGateway';
+import { BrowserConfetti } from './fakes/BrowserConfetti';
 import { BrowserDatePicker } from './fakes/BrowserDatePicker';
 import { BrowserDocumentView } from './fakes/BrowserDocumentView';
 import { BrowserDocumentPicker } from './fakes/browserDocumentPicker';
@@ -30,6 +31,7 @@ export function createPreviewServices(apiUrl: string): DeviceServices {
     network: expoNetwork,
     pushGateway: new SsePushGateway(),
     sqlite: expoSqlite,
+    Confetti: BrowserConfetti,
     DatePicker: BrowserDatePicker,
     DocumentView: BrowserDocumentView,
     secureStore: {

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { App } from '../../src/App';
 import type { DatePickerProps } from '../../src/device/datePicker';
+import { NativeConfetti } from '../../src/device/expo/Confetti';
 import type { DocumentViewProps } from '../../src/device/printing';
 import { createDeviceFakes, type DeviceFakes } from '../fakes/deviceFakes';
 import type { TestDevice } from './testDevice';
@@ -27,6 +28,7 @@ export async function renderApp(
   const services = {
     ...device.services,
     ...fakes,
+    Confetti: NativeConfetti,
     DatePicker: TestDatePicker,
     DocumentView: TestDocumentView,
   };

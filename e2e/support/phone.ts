@@ -15,8 +15,6 @@ const EXPORT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'dev/dist');
 
 // Chromium logs each request that a test fails on purpose.
 const FAILED_REQUEST_MESSAGE = /^Failed to load resource/;
-// react-native-confetti-cannon always requests the native driver, which a browser does not have.
-const NATIVE_DRIVER_MESSAGE = /^Animated: `useNativeDriver`/;
 
 type Name = string | RegExp;
 
@@ -91,13 +89,8 @@ export class Phone {
   }
 }
 
-async function isConsoleProblem(
-  { page, expectedMessages }: Phone,
-  message: ConsoleMessage,
-): Promise<boolean> {
+function isConsoleProblem({ expectedMessages }: Phone, message: ConsoleMessage): boolean {
   if (message.type() !== 'warning' && message.type() !== 'error') return false;
-  if (NATIVE_DRIVER_MESSAGE.test(message.text()))
-    return (await page.getByTestId('confetti').count()) === 0;
   return !expectedMessages.some((pattern) => pattern.test(message.text()));
 }
 
@@ -115,8 +108,8 @@ export const test = baseTest.extend<Fixtures>({
       pages.push(page);
       const phone = new Phone(page, account);
       page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
-      page.on('console', async (message) => {
-        if (await isConsoleProblem(phone, message)) problems.push(message.text());
+      page.on('console', (message) => {
+        if (isConsoleProblem(phone, message)) problems.push(message.text());
       });
       await phone.install();
       return phone;

@@ -1,5 +1,6 @@
 import type { BackgroundTask } from './backgroundTask';
 import type { Camera } from './camera';
+import type { Confetti } from './confetti';
 import type { Contacts } from './contacts';
 import type { DatePicker } from './datePicker';
 import type { DocumentPicker } from './documentPicker';
@@ -28,6 +29,7 @@ export interface CoreServices {
 export interface DeviceServices extends CoreServices {
   backgroundTask: BackgroundTask;
   camera: Camera;
+  Confetti: Confetti;
   contacts: Contacts;
   DatePicker: DatePicker;
   DocumentView: DocumentView;

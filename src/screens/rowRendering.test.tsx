@@ -40,6 +40,32 @@ it('does not render a row again while a search keeps it', async () => {
   expect(renderedSkus).toEqual([]);
 });
 
+it('does not render a product of the picker again while a search keeps it', async () => {
+  await addDraft(phone, { quantities: { [LIPSTICK_SKU]: 1 } });
+  await renderApp(phone);
+  await openTab('Tickets');
+  await pressButton(/Draft$/);
+  await pressButton('Add a product');
+  await screen.findByText(/^Poppy/);
+  const renderedSkus = await recordRenderedSkus(async () => {
+    await userEvent.type(screen.getByRole('searchbox'), 'balm');
+    await waitFor(() => expect(screen.queryByText(/^Poppy/)).not.toBeOnTheScreen());
+  });
+  expect(renderedSkus).toEqual([]);
+});
+
+it('renders no catalog product that a search filters out', async () => {
+  await renderApp(phone);
+  await openTab('More');
+  await pressButton(/^Catalog/);
+  await screen.findByText('Shea Hand Cream');
+  const renderedSkus = await recordRenderedSkus(async () => {
+    await userEvent.type(screen.getByRole('searchbox'), 'honey balm');
+    await waitFor(() => expect(screen.queryByText('Shea Hand Cream')).not.toBeOnTheScreen());
+  });
+  expect(renderedSkus.filter((sku) => sku !== BALM_SKU)).toEqual([]);
+});
+
 it('renders only the counted row and the next one for a count', async () => {
   await openInventory();
   await pressButton('Count stock');

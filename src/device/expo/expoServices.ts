@@ -4,6 +4,7 @@ import type { DeviceServices } from '../deviceServices';
 import { SsePushGateway } from '../ssePushGateway';
 import { expoBackgroundTask } from './backgroundTask';
 import { expoCamera } from './camera';
+import { NativeConfetti } from './Confetti';
 import { expoContacts } from './contacts';
 import { NativeDatePicker } from './DatePicker';
 import { NativeDocumentView } from './DocumentView';
@@ -25,6 +26,7 @@ export function createExpoServices(apiUrl: string): DeviceServices {
     getCurrentTime: () => new Date(),
     backgroundTask: expoBackgroundTask,
     camera: expoCamera,
+    Confetti: NativeConfetti,
     contacts: expoContacts,
     DatePicker: NativeDatePicker,
     DocumentView: NativeDocumentView,

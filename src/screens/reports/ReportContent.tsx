@@ -4,14 +4,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { MessageView } from '../../components/MessageView';
-import { MetricCard } from '../../components/MetricCard';
+import { type Metric, MetricRow } from '../../components/MetricRow';
 import { IconTile, Row } from '../../components/Row';
-import { Stack } from '../../components/Stack';
 import { formatCompactMoney } from '../../domain/money';
 import type { ReportPeriod } from '../../domain/reportPeriod';
 import { formatInteger } from '../../domain/text';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
-import { createStylesHook } from '../../theme/themeContext';
 import { useStartTicket } from '../tickets/useStartTicket';
 import { isReportEmpty, type Report } from './report.model';
 import { CostSection, PaymentSection, RankingSections, StockUseSection } from './ReportSections';
@@ -24,34 +22,33 @@ interface ReportContentProps {
 }
 
 export function ReportContent({ report, onSelectPeriod }: ReportContentProps) {
-  const styles = useStyles();
   const openTickets = useOpenReportTickets(report.range);
   const isNarrow = useIsNarrow();
   const { profitCents, taxCents, ticketCount } = report.totals;
   if (isReportEmpty(report)) return <EmptyReportView />;
+
+  const moneyMetrics: Metric[] = [
+    {
+      label: 'Profit',
+      value: formatCompactMoney(profitCents),
+      color: profitCents < 0 ? 'error' : 'success',
+      onPress: () => openTickets('Profit'),
+    },
+    {
+      label: 'Sales tax',
+      value: formatCompactMoney(taxCents),
+      onPress: () => openTickets('Sales tax'),
+    },
+  ];
+  const ticketMetric = {
+    label: 'Tickets',
+    value: formatInteger(ticketCount),
+    onPress: () => openTickets('Completed tickets'),
+  };
   return (
     <>
       <SalesCard report={report} onSelectPeriod={onSelectPeriod} />
-      <Stack direction="row" gap="sm" style={styles.metrics}>
-        <MetricCard
-          label="Profit"
-          value={formatCompactMoney(profitCents)}
-          color={profitCents < 0 ? 'error' : 'success'}
-          onPress={() => openTickets('Profit')}
-        />
-        <MetricCard
-          label="Sales tax"
-          value={formatCompactMoney(taxCents)}
-          onPress={() => openTickets('Sales tax')}
-        />
-        {!isNarrow && (
-          <MetricCard
-            label="Tickets"
-            value={formatInteger(ticketCount)}
-            onPress={() => openTickets('Completed tickets')}
-          />
-        )}
-      </Stack>
+      <MetricRow metrics={isNarrow ? moneyMetrics : [...moneyMetrics, ticketMetric]} />
       {ticketCount > 0 ? (
         <>
           <RankingSections report={report} />
@@ -84,5 +81,3 @@ function EmptyReportView() {
     </MessageView>
   );
 }
-
-const useStyles = createStylesHook(() => ({ metrics: { flexWrap: 'wrap' } }));

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { MetricCard } from '../../../components/MetricCard';
-import { Stack } from '../../../components/Stack';
+import { MetricRow } from '../../../components/MetricRow';
 import { formatCompactMoney } from '../../../domain/money';
 import { formatInteger } from '../../../domain/text';
 import type { CustomerOverview } from '../../../storage/customerOverviewRepository';
@@ -24,23 +23,25 @@ export function CustomerMetrics({ overview }: { overview: CustomerOverview }) {
     });
 
   return (
-    <Stack direction="row" gap="sm">
-      <MetricCard
-        label="Total spent"
-        value={formatCompactMoney(totalSpentCents)}
-        onPress={orderCount > 0 ? openOrders : undefined}
-      />
-      <MetricCard
-        label="Orders"
-        value={formatInteger(orderCount)}
-        onPress={orderCount > 0 ? openOrders : undefined}
-      />
-      <MetricCard
-        label="Balance"
-        value={formatCompactMoney(balanceDueCents)}
-        color={hasBalance ? 'warning' : undefined}
-        onPress={hasBalance ? openUnpaidTickets : undefined}
-      />
-    </Stack>
+    <MetricRow
+      metrics={[
+        {
+          label: 'Total spent',
+          value: formatCompactMoney(totalSpentCents),
+          onPress: orderCount > 0 ? openOrders : undefined,
+        },
+        {
+          label: 'Orders',
+          value: formatInteger(orderCount),
+          onPress: orderCount > 0 ? openOrders : undefined,
+        },
+        {
+          label: 'Balance',
+          value: formatCompactMoney(balanceDueCents),
+          color: hasBalance ? 'warning' : undefined,
+          onPress: hasBalance ? openUnpaidTickets : undefined,
+        },
+      ]}
+    />
   );
 }

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { Meter } from '../../../components/Meter';
-import { MetricCard } from '../../../components/MetricCard';
+import { MetricRow } from '../../../components/MetricRow';
 import { OfflineBanner } from '../../../components/OfflineBanner';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
@@ -41,16 +41,13 @@ export function SendSummary({ send }: { send: MessageSend }) {
           </Stack>
         </Card>
       )}
-      <Stack direction="row" gap="sm">
-        {statuses.map((status) => (
-          <MetricCard
-            key={status}
-            value={String(counts[status])}
-            label={STATUS_STYLES[status].label}
-            color={counts[status] > 0 ? STATUS_STYLES[status].tone : 'textMuted'}
-          />
-        ))}
-      </Stack>
+      <MetricRow
+        metrics={statuses.map((status) => ({
+          value: String(counts[status]),
+          label: STATUS_STYLES[status].label,
+          color: counts[status] > 0 ? STATUS_STYLES[status].tone : 'textMuted',
+        }))}
+      />
       {counts.opened > 0 && (
         <Banner
           icon={Info}

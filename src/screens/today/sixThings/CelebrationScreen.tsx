@@ -1,9 +1,8 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import Crown from 'lucide-react-native/icons/crown';
-import { useEffect, useRef } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
-import ConfettiCannon from 'react-native-confetti-cannon';
+import { useEffect } from 'react';
+import { ScrollView, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useReducedMotion,
@@ -41,7 +40,7 @@ export function CelebrationScreen({ navigation, route }: StackScreenProps<'Celeb
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
-  const { haptics } = useServices();
+  const { Confetti, haptics } = useServices();
   const isMotionReduced = useReducedMotion();
   const { data: message } = useLocalQuery(loadMessage, route.params.date);
   useEffect(() => haptics.playEffect('success'), [haptics]);
@@ -52,7 +51,11 @@ export function CelebrationScreen({ navigation, route }: StackScreenProps<'Celeb
       style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom + SPACING.lg }]}
     >
       <StatusBar style="light" />
-      {!isMotionReduced && <Confetti />}
+      {!isMotionReduced && (
+        <View aria-hidden testID="confetti" style={styles.confetti}>
+          <Confetti colors={CONFETTI_COLORS} />
+        </View>
+      )}
       <ScrollView contentContainerStyle={styles.content}>
         <CrownArtwork />
         <Text role="heading" variant="display" align="center" style={styles.lightText}>
@@ -77,31 +80,6 @@ export function CelebrationScreen({ navigation, route }: StackScreenProps<'Celeb
         </Text>
       </Touchable>
     </LinearGradient>
-  );
-}
-
-function Confetti() {
-  const { width, height } = useWindowDimensions();
-  const cannonRef = useRef<ConfettiCannon>(null);
-  // `autoStart` leaves its timer and animation running after the screen closes.
-  useEffect(() => {
-    const cannon = cannonRef.current;
-    cannon?.start();
-    return () => cannon?.stop();
-  }, []);
-  return (
-    <View aria-hidden testID="confetti" style={useStyles().confetti}>
-      <ConfettiCannon
-        ref={cannonRef}
-        autoStart={false}
-        count={80}
-        colors={CONFETTI_COLORS}
-        origin={{ x: width / 2, y: height * 0.6 }}
-        explosionSpeed={500}
-        fallSpeed={4_500}
-        fadeOut
-      />
-    </View>
   );
 }
 
