@@ -58,6 +58,16 @@ it('matches an earlier order, up to the last minute of the range', async () => {
   expect(await filterFirstNames({ orderDateRange: MARCH })).toEqual(['Ann']);
 });
 
+it('matches an order in a range of several years', async () => {
+  phone.setClock(LAST_MINUTES_OF_MARCH);
+  await addSale(phone, { customerId: await addCustomer(phone, { firstName: 'Ann' }) });
+  await addDraft(phone);
+  phone.setClock(FIRST_MINUTES_OF_APRIL);
+  await addSale(phone);
+  const orderDateRange = { ...MARCH, startDate: '2020-01-01' };
+  expect(await filterFirstNames({ orderDateRange })).toEqual(['Ann']);
+});
+
 it('does not count a draft as an order', async () => {
   phone.setClock(LAST_MINUTES_OF_MARCH);
   await addDraft(phone);

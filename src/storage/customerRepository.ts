@@ -2,6 +2,7 @@ import { and, between, count, eq, gte, lt, ne, or, type SQL, sql } from 'drizzle
 
 import { type CustomerFilter, EMPTY_CUSTOMER_FILTER } from '../domain/customerFilter';
 import { type DateRange, toTimestampBounds } from '../domain/dateRange';
+import { addLocalDays } from '../domain/dates';
 import { type ContactPoints, DuplicateIndex, getPhoneSuffix } from '../domain/duplicateIndex';
 import { removeCallingCode } from '../domain/phoneNumber';
 import type { Customer } from '../domain/records';
@@ -17,6 +18,8 @@ import { getRecord } from './recordStore';
 import { customers, customerTags, tags } from './schema/customers';
 import { tickets } from './schema/tickets';
 import { matchAnyValue, matchSearchText, selectScalar } from './sqlHelpers';
+
+const MAX_SHORT_RANGE_DAYS = 180;
 
 export type CustomerDetails = Omit<Customer, 'id' | 'remoteId' | 'createdAt' | 'updatedAt'>;
 export type NewCustomer = Partial<CustomerDetails> & Pick<Customer, 'firstName'>;
@@ -91,13 +94,15 @@ function matchAnyTag(tagIds: string[]): SQL {
   return sql`${customers.id} in (select ${customerTags.customerId} from ${customerTags} where ${isMatchingLink})`;
 }
 
+/** A short range has fewer tickets than there are customers, and a long one has more. */
 function matchOrderDate({ startDate, endDate }: DateRange): SQL {
   const isMatchingTicket = and(
-    eq(tickets.customerId, customers.id),
     eq(tickets.status, 'completed'),
     between(tickets.saleDate, startDate, endDate),
   );
-  return sql`exists (select 1 from ${tickets} where ${isMatchingTicket})`;
+  return endDate <= addLocalDays(startDate, MAX_SHORT_RANGE_DAYS)
+    ? sql`${customers.id} in (select ${tickets.customerId} from ${tickets} where ${isMatchingTicket})`
+    : sql`exists (select 1 from ${tickets} where ${tickets.customerId} = ${customers.id} and ${isMatchingTicket})`;
 }
 
 export function listCustomers({ db }: Reader, query: CustomerQuery): Promise<CustomerSummary[]> {
