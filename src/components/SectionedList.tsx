@@ -11,6 +11,10 @@ import { buildListEntries, type ListEntry } from './queryList.model';
 import { useScrollClearance } from './Screen';
 import { Text } from './Text';
 import { useCenteredEntry } from './useCenteredEntry';
+import { useStableValue } from './useStableValue';
+
+/** Half of the gap between two columns. */
+const CELL_INSET = SPACING.sm / 2;
 
 export interface SectionedListProps<Item> {
   items: readonly Item[];
@@ -18,6 +22,7 @@ export interface SectionedListProps<Item> {
   /** Return a memoized component, so that unchanged rows do not render again. */
   renderItem(item: Item): ReactElement;
   getSectionTitle?(item: NoInfer<Item>): string;
+  columnCount?: number;
   listHeader?: ReactElement;
   hasFloatingButton?: boolean;
   /** The key of the item to keep centered. While it is set, a drag leaves the keyboard open. */
@@ -33,6 +38,7 @@ export function SectionedList<Item>({
   getKey,
   renderItem,
   getSectionTitle,
+  columnCount = 1,
   listHeader,
   hasFloatingButton,
   visibleKey,
@@ -55,6 +61,7 @@ export function SectionedList<Item>({
     <FlashList
       ref={listRef}
       data={entries}
+      numColumns={columnCount}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       renderItem={({ item: entry }) =>
@@ -63,7 +70,7 @@ export function SectionedList<Item>({
             {entry.title}
           </Text>
         ) : (
-          <View style={styles.item}>{renderItem(entry.item)}</View>
+          <ItemCell item={entry.item} renderItem={renderItem} />
         )
       }
       ListHeaderComponent={listHeader}
@@ -75,7 +82,11 @@ export function SectionedList<Item>({
       onEndReachedThreshold={2}
       keyboardDismissMode={visibleKey === undefined ? 'on-drag' : 'none'}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingTop: SPACING.xs, paddingBottom }}
+      contentContainerStyle={{
+        paddingTop: SPACING.xs,
+        paddingBottom,
+        paddingHorizontal: SPACING.gutter - CELL_INSET,
+      }}
       refreshControl={
         <RefreshControl
           refreshing={isRefreshing}
@@ -89,7 +100,17 @@ export function SectionedList<Item>({
   );
 }
 
+type ItemCellProps<Item> = { item: Item } & Pick<SectionedListProps<Item>, 'renderItem'>;
+
+/** The query cache reuses objects by index, so an unchanged item that moves is a new object. */
+function ItemCell<Item>({ item, renderItem }: ItemCellProps<Item>) {
+  const styles = useStyles();
+  return <View style={[styles.item, styles.cell]}>{renderItem(useStableValue(item))}</View>;
+}
+
 const useStyles = createStylesHook(({ spacing }) => ({
-  section: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
-  item: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  section: { paddingHorizontal: CELL_INSET, paddingVertical: spacing.sm },
+  item: { paddingHorizontal: CELL_INSET, paddingBottom: spacing.sm },
+  // Fills the height of the tallest cell in its row.
+  cell: { flexGrow: 1 },
 }));

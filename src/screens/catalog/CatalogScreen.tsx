@@ -6,13 +6,11 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
-import { Stack } from '../../components/Stack';
 import { formatCount } from '../../domain/text';
 import { useLocalQuery, usePagedQuery } from '../../hooks/useLocalQuery';
 import type { StackScreenProps } from '../../navigation/routes';
-import { listCategories } from '../../storage/catalogRepository';
+import { listCategories, listProductFamilies } from '../../storage/catalogRepository';
 import { PRODUCT_SEARCH_PLACEHOLDER } from '../inventory/inventory.model';
-import { listGridRows } from './catalog.model';
 import { EmptyCatalogView } from './EmptyCatalogView';
 import { FamilyCard } from './FamilyCard';
 
@@ -20,7 +18,7 @@ export function CatalogScreen({ navigation, route }: StackScreenProps<'Catalog'>
   const target = route.params?.target;
   const [searchText, setSearchText] = useState('');
   const [category, setCategory] = useState<string | null>(null);
-  const rows = usePagedQuery(listGridRows, { searchText, category });
+  const families = usePagedQuery(listProductFamilies, { searchText, category });
   const { data: categories } = useLocalQuery(listCategories);
   const productCount = categories?.reduce((sum, entry) => sum + entry.productCount, 0);
 
@@ -63,17 +61,10 @@ export function CatalogScreen({ navigation, route }: StackScreenProps<'Catalog'>
       }
     >
       <QueryList
-        source={rows}
-        getKey={([[firstProduct]]) => firstProduct.sku}
-        renderItem={(row) => (
-          <Stack direction="row" gap="sm">
-            {row.map((family, columnIndex) => (
-              <Stack key={columnIndex} flex={1}>
-                {family && <FamilyCard family={family} onOpen={openProduct} />}
-              </Stack>
-            ))}
-          </Stack>
-        )}
+        source={families}
+        columnCount={2}
+        getKey={([product]) => JSON.stringify([product.category, product.name])}
+        renderItem={(family) => <FamilyCard family={family} onOpen={openProduct} />}
         onClearFilters={searchText || category ? clearFilters : undefined}
         emptyView={<EmptyCatalogView />}
       />

@@ -1,25 +1,10 @@
 import { formatMoney } from '../../domain/money';
 import { isLowStock } from '../../domain/stock';
 import { formatInteger } from '../../domain/text';
-import {
-  type CatalogQuery,
-  listProductFamilies,
-  type ProductFamily,
-} from '../../storage/catalogRepository';
-import type { Reader } from '../../storage/database';
+import type { ProductFamily } from '../../storage/catalogRepository';
 import type { InventoryEntry } from '../../storage/stockLevelRepository';
 import type { Tone } from '../../theme/colors';
 import { formatOnHand } from '../inventory/inventory.model';
-
-export type GridRow = [left: ProductFamily, right: ProductFamily | undefined];
-
-/** Here `limit` counts grid rows. */
-export async function listGridRows(reader: Reader, query: CatalogQuery): Promise<GridRow[]> {
-  const families = await listProductFamilies(reader, { ...query, limit: 2 * query.limit });
-  return families.flatMap((family, index): GridRow[] =>
-    index % 2 === 0 ? [[family, families[index + 1]]] : [],
-  );
-}
 
 /** Several variants are low only when every one that she stocks is. */
 export function getStockBadge(variants: readonly InventoryEntry[]): { label: string; tone: Tone } {
