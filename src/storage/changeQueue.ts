@@ -21,6 +21,10 @@ export interface LocalEdit {
   changedFields: string[];
 }
 
+export interface NewChange extends Omit<LocalEdit, 'previous'> {
+  entity: EntityName;
+}
+
 export interface ChangeCounts {
   /** Records with a change that waits for a connection. */
   unsentCount: number;
@@ -41,9 +45,9 @@ export async function enqueueChanges(
   const inheritedFieldsByKey = await removeReplacedChanges(transaction, name, edits);
   await appendChanges(
     transaction,
-    name,
     edits.map((edit) => ({
       ...edit,
+      entity: name,
       changedFields: [
         ...new Set([...edit.changedFields, ...(inheritedFieldsByKey.get(edit.key) ?? [])]),
       ],
@@ -54,12 +58,11 @@ export async function enqueueChanges(
 /** Unlike `enqueueChanges`, it neither retains a server version nor replaces an earlier change. */
 export function appendChanges(
   transaction: Transaction,
-  name: EntityName,
-  edits: readonly Omit<LocalEdit, 'previous'>[],
+  newChanges: readonly NewChange[],
 ): Promise<void> {
-  const changes = edits.map(({ key, record, changedFields }) => ({
+  const changes = newChanges.map(({ entity, key, record, changedFields }) => ({
     id: transaction.createId(),
-    entity: name,
+    entity,
     entityId: key,
     op: record ? 'upsert' : 'delete',
     payload: record,

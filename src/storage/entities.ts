@@ -23,7 +23,7 @@ const MOVEMENT_CHILDREN: ChildCollection = {
   orderBy: [movements.occurredAt, movements.id],
 };
 
-/** In the order of an upload after a restore: a sale follows the stock that it took. */
+/** In the order of an upload after a restore: payments and follow-ups follow their ticket. */
 const ENTITIES: { [Name in EntityName]: Entity<Name> } = {
   product: defineEntity({
     name: 'product',

@@ -2,29 +2,50 @@
 import { eq } from 'drizzle-orm';
 
 import { advanceTimestamp } from '../domain/dates';
-import type { EntityName } from '../domain/records';
-import { appendChanges, isUnresolved, type LocalEdit } from './changeQueue';
+import type { EntityName, Movement } from '../domain/records';
+import { appendChanges, isUnresolved, type NewChange } from './changeQueue';
 import type { Reader, Transaction } from './database';
 import { ENTITY_NAMES, getEntity } from './entities';
 import { findRecords, getRecordKey } from './recordStore';
 import { getRetainedRows } from './retainedRecords';
 import { pendingChanges, tombstones } from './schema/sync';
 
-type Upload = Omit<LocalEdit, 'previous'>;
-
 /** Queues everything that the server had, and then the local edits, which may depend on it. */
 export async function enqueueAllRecords(transaction: Transaction): Promise<void> {
   await transaction.db.delete(pendingChanges).where(isUnresolved);
-  const editsByEntity = new Map<EntityName, Upload[]>();
+  const recordsByEntity = [];
   for (const name of ENTITY_NAMES) {
     if (getEntity(name).isReadOnly) continue;
-    const { serverVersions, localEdits } = await splitRecords(transaction, name);
-    await appendChanges(transaction, name, await listDeletions(transaction, name));
-    await appendChanges(transaction, name, serverVersions);
-    editsByEntity.set(name, localEdits);
+    await appendChanges(transaction, await listDeletions(transaction, name));
+    recordsByEntity.push(await splitRecords(transaction, name));
   }
-  for (const [name, localEdits] of editsByEntity)
-    await appendChanges(transaction, name, localEdits);
+  const serverVersions = recordsByEntity.flatMap((records) => records.serverVersions);
+  const localEdits = recordsByEntity.flatMap((records) => records.localEdits);
+  await appendChanges(transaction, sortStockIncreasesFirst(serverVersions));
+  await appendChanges(transaction, sortStockIncreasesFirst(localEdits));
+}
+
+/**
+ * The server reduces a deduction that exceeds its stock, so the changes that can add stock go
+ * first, oldest first. The other changes keep their order.
+ */
+function sortStockIncreasesFirst(changes: readonly NewChange[]): NewChange[] {
+  const increases: { change: NewChange; occurredAtMs: number }[] = [];
+  const otherChanges: NewChange[] = [];
+  for (const change of changes) {
+    const increase = listMovements(change).find(
+      ({ delta, countedQuantity }) => delta > 0 || countedQuantity !== null,
+    );
+    if (increase) increases.push({ change, occurredAtMs: Date.parse(increase.occurredAt) });
+    else otherChanges.push(change);
+  }
+  increases.sort((first, second) => first.occurredAtMs - second.occurredAtMs);
+  return [...increases.map(({ change }) => change), ...otherChanges];
+}
+
+function listMovements({ entity, record }: NewChange): Movement[] {
+  if (entity === 'movement') return [record as Movement];
+  return (record as { movements?: Movement[] }).movements ?? [];
 }
 
 /**
@@ -34,18 +55,19 @@ export async function enqueueAllRecords(transaction: Transaction): Promise<void>
 async function splitRecords(
   transaction: Transaction,
   name: EntityName,
-): Promise<{ serverVersions: Upload[]; localEdits: Upload[] }> {
+): Promise<{ serverVersions: NewChange[]; localEdits: NewChange[] }> {
   const records = await findRecords(transaction, name);
   const keys = records.map((record) => getRecordKey(name, record));
   const retainedRows = await getRetainedRows(transaction, name, keys);
-  const serverVersions: Upload[] = [];
-  const localEdits: Upload[] = [];
+  const serverVersions: NewChange[] = [];
+  const localEdits: NewChange[] = [];
   for (const record of records) {
     const key = getRecordKey(name, record);
     const retainedRow = retainedRows.get(key);
     const serverVersion = retainedRow ? retainedRow.record : record;
     if (serverVersion) {
       serverVersions.push({
+        entity: name,
         key,
         record: serverVersion,
         changedFields: Object.keys(serverVersion),
@@ -57,13 +79,18 @@ async function splitRecords(
         (record as { updatedAt: string }).updatedAt,
       );
       const changedFields = retainedRow.editedFields;
-      localEdits.push({ key, record: { ...record, updatedAt }, changedFields });
+      localEdits.push({ entity: name, key, record: { ...record, updatedAt }, changedFields });
     }
   }
   return { serverVersions, localEdits };
 }
 
-async function listDeletions({ db }: Reader, name: EntityName): Promise<Upload[]> {
+async function listDeletions({ db }: Reader, name: EntityName): Promise<NewChange[]> {
   const rows = await db.select().from(tombstones).where(eq(tombstones.entity, name));
-  return rows.map(({ entityId }) => ({ key: entityId, record: null, changedFields: [] }));
+  return rows.map(({ entityId }) => ({
+    entity: name,
+    key: entityId,
+    record: null,
+    changedFields: [],
+  }));
 }

@@ -15,7 +15,7 @@ import { setLocalValue } from '../storage/localValues';
 import { enqueueAllRecords } from '../storage/reupload';
 import { applyPulledRecords, applyRetainedRecords } from '../storage/serverRecords';
 import { RequestSize } from './requestSize';
-import { getCursor, LAST_SYNC_AT, setClockOffset, setCursor } from './syncState';
+import { getCursor, getOutdatedCursor, LAST_SYNC_AT, setClockOffset, setCursor } from './syncState';
 
 type PullResponse = components['schemas']['PullResponse'];
 
@@ -35,6 +35,7 @@ export class SyncEngine {
 
   async runSync(onProgress: (fraction: number) => void): Promise<void> {
     try {
+      await this.validateOutdatedCursor();
       await this.exchangeChanges(onProgress);
     } catch (error) {
       if (!hasErrorCode(error, 'cursor_expired')) throw error;
@@ -45,6 +46,15 @@ export class SyncEngine {
       });
       await this.exchangeChanges(onProgress);
     }
+  }
+
+  /** The first sync after an upgrade sends no cursor, so it would not detect a restore. */
+  private async validateOutdatedCursor(): Promise<void> {
+    const since = await this.database.read(getOutdatedCursor);
+    if (!since) return;
+    await this.api.sendRequest((client, options) =>
+      client.GET('/sync/pull', { ...options, params: { query: { since, limit: 1 } } }),
+    );
   }
 
   private async exchangeChanges(onProgress: (fraction: number) => void): Promise<void> {

@@ -21,6 +21,12 @@ export async function getCursor(reader: Reader): Promise<string | undefined> {
   return position?.schemaVersion === SCHEMA_VERSION ? position.cursor : undefined;
 }
 
+/** Returns the cursor that an older app stored, until the restarted pull stores its first page. */
+export async function getOutdatedCursor(reader: Reader): Promise<string | undefined> {
+  const position = await getLocalValue(reader, PULL_POSITION);
+  return position?.schemaVersion === SCHEMA_VERSION ? undefined : position?.cursor;
+}
+
 export function setCursor(transaction: Transaction, cursor: string | null): Promise<void> {
   const position = cursor === null ? null : { cursor, schemaVersion: SCHEMA_VERSION };
   return setLocalValue(transaction, PULL_POSITION, position);

@@ -44,7 +44,7 @@ def merge_shipment(unit: UnitOfWork, upsert: Upsert[Shipment]) -> MergeResult:
     """The first application wins. The server derives the movements from the lines."""
     incoming = upsert.record
     stored = unit.get_record(SHIPMENT, incoming.number)
-    if stored and stored.applied_at:
+    if stored and (stored.applied_at or _is_stale_shipment(incoming, stored)):
         unit.put_record(SHIPMENT, stored)
         return SUPERSEDED
 
@@ -65,6 +65,11 @@ def merge_shipment(unit: UnitOfWork, upsert: Upsert[Shipment]) -> MergeResult:
                 movements.append(add_movement(unit, movement))
     unit.put_record(SHIPMENT, incoming.model_copy(update={"movements": movements}))
     return ACCEPTED
+
+
+def _is_stale_shipment(incoming: Shipment, stored: Shipment) -> bool:
+    """After a restore, a phone can upload lines that the company has corrected since."""
+    return incoming.applied_at is None and incoming.updated_at < stored.updated_at
 
 
 INVENTORY_ITEM: SyncEntity[InventoryItem] = SyncEntity(

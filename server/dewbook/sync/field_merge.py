@@ -1,4 +1,5 @@
 from collections.abc import Mapping
+from datetime import timedelta
 
 from dewbook.core.clock import format_timestamp
 from dewbook.sync.entity import ACCEPTED, SUPERSEDED, MergeResult, RecordT, SyncEntity, Upsert
@@ -19,7 +20,10 @@ def merge_fields(unit: UnitOfWork, upsert: Upsert[RecordT]) -> MergeResult:
         name for name in upsert.changed_fields if write_time >= stored.field_times.get(name, "")
     ]
     values = {name: getattr(incoming, name) for name in winning_fields}
-    values["updated_at"] = max(stored.record.updated_at, incoming.updated_at)
+    # After a restore, `updated_at` orders the devices' copies, so each change must advance it.
+    is_changed = any(getattr(stored.record, name) != value for name, value in values.items())
+    min_updated_at = stored.record.updated_at + timedelta(milliseconds=1 if is_changed else 0)
+    values["updated_at"] = max(min_updated_at, incoming.updated_at)
     unit.put_record(
         entity,
         stored.record.model_copy(update=values),

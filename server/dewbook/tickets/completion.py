@@ -19,9 +19,17 @@ def complete_ticket(unit: UnitOfWork, ticket: Ticket, incoming: Ticket) -> None:
         if quantity > 0:
             deduct_stock(unit, ticket, line, quantity=quantity, occurred_at=completed_at)
     apply_new_deductions(unit, ticket, incoming)
-    # Only a ticket that is pushed again after a database restore can be a delivery order here.
-    if incoming.delivery_order_status != "none":
-        restore_stock(unit, ticket, reason="deliveryOrder", occurred_at=incoming.updated_at)
+    restore_delivery_stock(unit, ticket, incoming)
+
+
+def restore_delivery_stock(unit: UnitOfWork, ticket: Ticket, incoming: Ticket) -> None:
+    """Return the stock of a delivery order that `incoming` has and a database restore lost."""
+    is_order_lost = incoming.delivery_attempt_count > ticket.delivery_attempt_count
+    if not is_order_lost or incoming.delivery_order_status == "none":
+        return
+    times = (entry.occurred_at for entry in incoming.movements if entry.reason == "deliveryOrder")
+    occurred_at = max(times, default=incoming.updated_at)
+    restore_stock(unit, ticket, reason="deliveryOrder", occurred_at=occurred_at)
 
 
 def apply_new_deductions(unit: UnitOfWork, ticket: Ticket, incoming: Ticket) -> None:

@@ -3,7 +3,12 @@
 from dewbook.inventory.sync import MOVEMENT
 from dewbook.sync.entity import ACCEPTED, SUPERSEDED, MergeResult, SyncEntity, Upsert
 from dewbook.sync.unit_of_work import UnitOfWork
-from dewbook.tickets.completion import apply_new_deductions, compare_completions, complete_ticket
+from dewbook.tickets.completion import (
+    apply_new_deductions,
+    compare_completions,
+    complete_ticket,
+    restore_delivery_stock,
+)
 from dewbook.tickets.models import TicketRow
 from dewbook.tickets.schemas import SERVER_OWNED_FIELDS, Ticket
 from dewbook.tickets.stock import restore_stock
@@ -65,6 +70,7 @@ def _update_sale(unit: UnitOfWork, incoming: Ticket, stored: Ticket) -> Ticket:
     ticket.remote_id = incoming.remote_id or stored.remote_id
     if ticket.status == "completed":
         apply_new_deductions(unit, ticket, incoming)
+        restore_delivery_stock(unit, ticket, incoming)
     return ticket
 
 
