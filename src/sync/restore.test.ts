@@ -1,18 +1,21 @@
-import { execFileSync } from 'node:child_process';
-
-import { sendCompanyRequest } from '../../dev/testing/companyApi';
+import { createBackup, restoreBackup } from '../../dev/testing/backup';
+import { requestCompanyPath, sendCompanyRequest } from '../../dev/testing/companyApi';
 import { addCustomer, addSale, addStock, BALM_SKU, getOnHand } from '../../dev/testing/factories';
 import { listRecords } from '../../dev/testing/inspection';
 import { CUSTOMER_ADDRESS } from '../../dev/testing/invoices';
 import { type PrivateStack, startPrivateStack } from '../../dev/testing/privateStack';
 import { SHIPMENT_NUMBER } from '../../dev/testing/stockFactories';
 import { createSyncedDevice, syncDevices, type TestDevice } from '../../dev/testing/testDevice';
-import { postDeliveryOrder } from '../api/deliveryApi';
-import { getCustomer, updateCustomer } from '../storage/customerRepository';
+import { postDeliveryOrder, postFillFromStock } from '../api/deliveryApi';
+import type { components } from '../api/schema.generated';
+import type { Ticket } from '../domain/records';
+import { deleteCustomer, getCustomer, updateCustomer } from '../storage/customerRepository';
 import { defineLocalValue, getLocalValue, setLocalValue } from '../storage/localValues';
 import { SCHEMA_VERSION } from '../storage/migrate';
 import { voidTicket } from '../storage/saleRepository';
 import { adjustStock } from '../storage/stockRepository';
+
+type CompanyOrder = components['schemas']['CompanyDeliveryOrder'];
 
 let stack: PrivateStack;
 let phone: TestDevice;
@@ -27,45 +30,116 @@ beforeEach(async () => {
   phone = await createSyncedDevice({ serverUrl: stack.apiUrl });
 });
 
-function createBackup(): Buffer {
-  return execFileSync(...stack.getClientCommand('pg_dump', '--format=custom'));
-}
-
-function restoreBackup(backup: Buffer): void {
-  execFileSync(...stack.getClientCommand('pg_restore', '--clean'), { input: backup });
-  stack.runPythonModule('dewbook.cli', 'sync-epoch', 'replace');
-}
-
 it.each(['synced', 'unsent'])(
   'applies a removal (%s) after the void that returned its stock',
   async (state) => {
     await addStock(phone, 5);
     const sale = await addSale(phone, { quantities: { [BALM_SKU]: 5 } });
     await phone.sync();
-    const backup = createBackup();
+    const backup = createBackup(stack);
     await phone.write(voidTicket, sale.id);
     await phone.write(adjustStock, [{ sku: BALM_SKU, delta: -3 }]);
     if (state === 'synced') await phone.sync();
 
-    restoreBackup(backup);
+    restoreBackup(stack, backup);
     await phone.sync();
     expect(await getOnHand(phone)).toBe(2);
   },
 );
 
-it('keeps the stock that a delivery order returned after the backup', async () => {
-  await addStock(phone, 5);
-  const customerId = await addCustomer(phone, { address: CUSTOMER_ADDRESS });
-  const sale = await addSale(phone, { customerId, quantities: { [BALM_SKU]: 2 } });
-  await phone.sync();
-  const backup = createBackup();
-  const { id: ticketId, totalCents, saleDate } = sale;
-  await postDeliveryOrder(phone.account.api, { ticketId, attempt: 1, totalCents, saleDate });
-  await phone.sync();
+describe('a delivery order that was sent after the backup', () => {
+  let sale: Ticket;
+  let tablet: TestDevice;
+  let backup: Buffer;
 
-  restoreBackup(backup);
-  await phone.sync();
-  expect(await getOnHand(phone)).toBe(5);
+  beforeEach(async () => {
+    await addStock(phone, 5);
+    const customerId = await addCustomer(phone, { address: CUSTOMER_ADDRESS });
+    sale = await addSale(phone, { customerId, quantities: { [BALM_SKU]: 2 } });
+    await phone.sync();
+    tablet = await createSyncedDevice(phone.testAccount);
+    backup = createBackup(stack);
+    const { id: ticketId, totalCents, saleDate } = sale;
+    await postDeliveryOrder(phone.account.api, { ticketId, attempt: 1, totalCents, saleDate });
+    await phone.sync();
+  });
+
+  async function listSubmittedOrders(): Promise<CompanyOrder[]> {
+    const path = `/delivery-orders?companyAccountId=${phone.testAccount.companyAccountId}`;
+    const page = await requestCompanyPath<{ items: CompanyOrder[] }>(
+      phone.testAccount,
+      'GET',
+      path,
+    );
+    return page.items;
+  }
+
+  async function decideOrder(status: 'accepted' | 'rejected'): Promise<void> {
+    const [order] = await listSubmittedOrders();
+    const path = `/delivery-orders/${order?.id}/decision`;
+    await requestCompanyPath(phone.testAccount, 'POST', path, { status, reason: 'Sold out' });
+    await phone.sync();
+  }
+
+  async function rejectAndFillFromStock(): Promise<void> {
+    await decideOrder('rejected');
+    await postFillFromStock(phone.account.api, { ticketId: sale.id, attempt: 1 });
+    await phone.sync();
+  }
+
+  it('keeps the stock that it returned', async () => {
+    restoreBackup(stack, backup);
+    await phone.sync();
+    expect(await getOnHand(phone)).toBe(5);
+  });
+
+  it('reaches the company again with the same ID and recipient', async () => {
+    const [order] = await listSubmittedOrders();
+    restoreBackup(stack, backup);
+    await phone.sync();
+    expect(await listSubmittedOrders()).toEqual([{ ...order, submittedAt: expect.any(String) }]);
+  });
+
+  it('has no recipient when its customer was deleted', async () => {
+    await phone.write(deleteCustomer, sale.customerId);
+    restoreBackup(stack, backup);
+    await phone.sync();
+    expect(await listSubmittedOrders()).toMatchObject([{ recipient: null }]);
+  });
+
+  it.each(['accepted', 'rejected'] as const)('stays %s', async (status) => {
+    await decideOrder(status);
+    restoreBackup(stack, backup);
+    await phone.sync();
+    expect(await listRecords(phone, 'ticket')).toMatchObject([{ deliveryOrderStatus: status }]);
+    expect(await listSubmittedOrders()).toEqual([]);
+  });
+
+  it('stays filled from stock when an outdated device uploads it as submitted', async () => {
+    await tablet.sync();
+    await rejectAndFillFromStock();
+    restoreBackup(stack, backup);
+    await syncDevices(phone, tablet);
+    expect(await getOnHand(tablet)).toBe(3);
+  });
+
+  it('stays filled from stock when the company repeats its rejection', async () => {
+    const laterBackup = createBackup(stack);
+    await rejectAndFillFromStock();
+    restoreBackup(stack, laterBackup);
+    await phone.sync();
+    await decideOrder('rejected');
+    expect(await listRecords(phone, 'ticket')).toMatchObject([{ deliveryOrderStatus: 'none' }]);
+  });
+});
+
+it('does not reuse the ticket numbers of a phone that signed in after the backup', async () => {
+  const backup = createBackup(stack);
+  const earlierSale = await addSale(await createSyncedDevice(phone.testAccount));
+
+  restoreBackup(stack, backup);
+  const laterSale = await addSale(await createSyncedDevice(phone.testAccount));
+  expect(laterSale.number).not.toBe(earlierSale.number);
 });
 
 it('keeps an offline edit that reached the server after a later edit of another field', async () => {
@@ -79,7 +153,7 @@ it('keeps an offline edit that reached the server after a later edit of another 
   await tablet.sync();
   await phone.sync();
 
-  restoreBackup(createBackup());
+  restoreBackup(stack, createBackup(stack));
   await syncDevices(phone, tablet);
   expect(await phone.read(getCustomer, customerId)).toMatchObject({
     firstName: 'Mia',
@@ -96,13 +170,13 @@ it('keeps a shipment correction that the phone has not pulled', async () => {
   await phone.sync();
   await putShipment(6);
 
-  restoreBackup(createBackup());
+  restoreBackup(stack, createBackup(stack));
   await phone.sync();
   expect(await listRecords(phone, 'shipment')).toMatchObject([{ lines: [{ quantity: 6 }] }]);
 });
 
 it('uploads what the server lost when the app was upgraded since its last sync', async () => {
-  const backup = createBackup();
+  const backup = createBackup(stack);
   await addStock(phone, 5);
   await phone.sync();
   const pullPosition = defineLocalValue('pullPosition', {});
@@ -111,7 +185,7 @@ it('uploads what the server lost when the app was upgraded since its last sync',
     schemaVersion: SCHEMA_VERSION - 1,
   });
 
-  restoreBackup(backup);
+  restoreBackup(stack, backup);
   await phone.sync();
   expect(await getOnHand(await createSyncedDevice(phone.testAccount))).toBe(5);
 });

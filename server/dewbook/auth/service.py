@@ -5,11 +5,12 @@ from sqlmodel import Session, col, delete, func, select
 
 from dewbook.auth.models import AuthSession, Consultant, Installation
 from dewbook.auth.schemas import LoginResponse, TokenPair
-from dewbook.auth.ticket_prefix import format_ticket_prefix
+from dewbook.auth.ticket_prefix import build_restore_marker, format_ticket_prefix
 from dewbook.auth.tokens import TokenClaims, create_token_pair, decode_token
 from dewbook.core.clock import get_current_time
 from dewbook.core.errors import UnauthorizedError
 from dewbook.core.settings import Settings
+from dewbook.sync.server_state import get_restore_time
 
 SELECT_SESSION_OWNER = select(AuthSession.consultant_id).where(AuthSession.id == bindparam("id"))
 
@@ -88,10 +89,11 @@ def _get_or_create_installation(
     installation = session.get(Installation, (consultant_id, installation_id))
     if installation is None:
         count_query = select(func.count()).where(Installation.consultant_id == consultant_id)
+        restore_marker = build_restore_marker(get_restore_time(session))
         installation = Installation(
             consultant_id=consultant_id,
             id=installation_id,
-            ticket_prefix=format_ticket_prefix(session.exec(count_query).one()),
+            ticket_prefix=restore_marker + format_ticket_prefix(session.exec(count_query).one()),
         )
         session.add(installation)
     return installation

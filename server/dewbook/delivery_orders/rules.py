@@ -4,6 +4,7 @@ from dewbook.core.errors import ConflictError, InvalidInputError
 from dewbook.core.identifiers import derive_id
 from dewbook.core.schemas import Address
 from dewbook.customers.schemas import Customer
+from dewbook.customers.sync import CUSTOMER
 from dewbook.delivery_orders.schemas import (
     DeliveryDecision,
     DeliveryOrder,
@@ -21,8 +22,8 @@ from dewbook.tickets.sync import TICKET
 from dewbook.tickets.validation import validate_ticket
 
 
-def derive_order_id(consultant_id: str, request: TicketAttempt) -> str:
-    return derive_id("deliveryOrder", consultant_id, request.ticket_id, request.attempt)
+def derive_order_id(consultant_id: str, ticket_id: str, attempt: int) -> str:
+    return derive_id("deliveryOrder", consultant_id, ticket_id, attempt)
 
 
 def create_order(unit: UnitOfWork, request: DeliveryOrderRequest) -> DeliveryOrder:
@@ -30,7 +31,7 @@ def create_order(unit: UnitOfWork, request: DeliveryOrderRequest) -> DeliveryOrd
     ticket = require_ticket(unit, request.ticket_id)
     _check_ticket_can_be_sent(ticket, request)
     recipient = _build_recipient(require_customer(unit, ticket), request.address)
-    order_id = derive_order_id(unit.consultant_id, request)
+    order_id = derive_order_id(unit.consultant_id, ticket.id, request.attempt)
 
     if ticket.status == "draft":
         _complete_draft(unit, ticket, request, completion_id=order_id)
@@ -39,17 +40,17 @@ def create_order(unit: UnitOfWork, request: DeliveryOrderRequest) -> DeliveryOrd
     ticket.delivery_attempt_count = request.attempt
     ticket.delivery_rejection_reason = None
     _save_ticket(unit, ticket)
-    return DeliveryOrder(
-        id=order_id,
-        ticket_id=ticket.id,
-        ticket_number=ticket.number,
-        attempt=request.attempt,
-        status="submitted",
-        recipient=recipient,
-        lines=[DeliveryOrderLine.model_validate(line.model_dump()) for line in ticket.lines],
-        total_cents=ticket.total_cents,
-        submitted_at=unit.now,
-    )
+    return _build_order(unit, ticket, recipient)
+
+
+def rebuild_order(unit: UnitOfWork, ticket: Ticket) -> DeliveryOrder | None:
+    """Return the lost order of a submitted `ticket`, or None until its customer is uploaded."""
+    customer = unit.get_record(CUSTOMER, ticket.customer_id)
+    if customer is None and not unit.is_deleted(CUSTOMER, ticket.customer_id):
+        return None
+    if customer is None or customer.address is None or not customer.address.is_complete:
+        return _build_order(unit, ticket, recipient=None)
+    return _build_order(unit, ticket, _build_recipient(customer, customer.address))
 
 
 def check_repeated_request(order: DeliveryOrder, request: DeliveryOrderRequest) -> None:
@@ -71,9 +72,11 @@ def apply_decision(
         raise ConflictError(f"The order is already {order.status}", code="order_already_decided")
     reason = decision.reason if decision.status == "rejected" else None
     ticket = require_ticket(unit, order.ticket_id)
-    ticket.delivery_order_status = decision.status
-    ticket.delivery_rejection_reason = reason
-    _save_ticket(unit, ticket)
+    # After a restore, the company repeats decisions that the ticket may have advanced beyond.
+    if ticket.delivery_attempt_count == order.attempt and ticket.delivery_order_status != "none":
+        ticket.delivery_order_status = decision.status
+        ticket.delivery_rejection_reason = reason
+        _save_ticket(unit, ticket)
     return order.model_copy(
         update={"status": decision.status, "rejection_reason": reason, "decided_at": unit.now}
     )
@@ -108,6 +111,22 @@ def _check_ticket_can_be_sent(ticket: Ticket, request: DeliveryOrderRequest) -> 
     if request.total_cents != ticket.total_cents:
         message = f"totalCents is {request.total_cents}, expected {ticket.total_cents}"
         raise ConflictError(message, code="ticket_changed", field="totalCents")
+
+
+def _build_order(
+    unit: UnitOfWork, ticket: Ticket, recipient: DeliveryRecipient | None
+) -> DeliveryOrder:
+    return DeliveryOrder(
+        id=derive_order_id(unit.consultant_id, ticket.id, ticket.delivery_attempt_count),
+        ticket_id=ticket.id,
+        ticket_number=ticket.number,
+        attempt=ticket.delivery_attempt_count,
+        status="submitted",
+        recipient=recipient,
+        lines=[DeliveryOrderLine.model_validate(line.model_dump()) for line in ticket.lines],
+        total_cents=ticket.total_cents,
+        submitted_at=unit.now,
+    )
 
 
 def _build_recipient(customer: Customer, confirmed_address: Address | None) -> DeliveryRecipient:

@@ -57,7 +57,9 @@ class DeliveryOrder(ApiModel):
     attempt: int
     status: DeliveryOrderStatus
     rejection_reason: str | None = None
-    recipient: DeliveryRecipient | None = Field(description="Null once the customer is deleted.")
+    recipient: DeliveryRecipient | None = Field(
+        description="Null once the customer is deleted, or when a restore lost the address."
+    )
     lines: list[DeliveryOrderLine]
     total_cents: int
     submitted_at: Timestamp

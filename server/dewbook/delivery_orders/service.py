@@ -12,8 +12,9 @@ from dewbook.delivery_orders.schemas import (
     DeliveryOrderRequest,
     DeliveryOrderStatus,
 )
-from dewbook.sync.service import write_records
+from dewbook.sync.service import read_records, write_records
 from dewbook.tickets.attempts import require_ticket
+from dewbook.tickets.models import IS_DELIVERY_SUBMITTED, TicketRow
 
 
 def submit_order(
@@ -21,27 +22,43 @@ def submit_order(
 ) -> DeliveryOrder:
     """A repeated attempt returns its order. The consultant's lock serializes concurrent ones."""
     with write_records(session, consultant_id=consultant_id) as unit:
-        row = session.get(DeliveryOrderRow, rules.derive_order_id(consultant_id, request))
+        order_id = rules.derive_order_id(consultant_id, request.ticket_id, request.attempt)
+        row = session.get(DeliveryOrderRow, order_id)
         if row:
             order = _load_order(session, row)
             rules.check_repeated_request(order, request)
             return order
         order = rules.create_order(unit, request)
         customer_id = require_ticket(unit, order.ticket_id).customer_id
-    values = order.model_dump(by_alias=False)
-    recipient = values.pop("recipient")
-    session.add(DeliveryOrderRow(consultant_id=consultant_id, **values))
-    # Without a relationship, SQLAlchemy does not order inserts by their foreign keys.
-    session.flush()
-    session.add(
-        DeliveryRecipientRow(
-            order_id=order.id,
-            consultant_id=consultant_id,
-            customer_id=customer_id,
-            recipient=recipient,
-        )
-    )
+    _insert_order(session, order, consultant_id=consultant_id, customer_id=customer_id)
     return order
+
+
+def recover_lost_orders(session: Session, *, consultant_id: str) -> None:
+    """Store the order of each submitted ticket that has none since a restore.
+
+    The caller holds the consultant's lock.
+    """
+    query = select(TicketRow.id, TicketRow.delivery_attempt_count).where(
+        TicketRow.consultant_id == consultant_id,
+        TicketRow.status == "completed",
+        IS_DELIVERY_SUBMITTED,
+    )
+    ticket_ids_by_order_id = {
+        rules.derive_order_id(consultant_id, ticket_id, attempt): ticket_id
+        for ticket_id, attempt in session.exec(query)
+    }
+    if not ticket_ids_by_order_id:
+        return
+    is_listed = col(DeliveryOrderRow.id).in_(ticket_ids_by_order_id)
+    stored_order_ids = set(session.exec(select(DeliveryOrderRow.id).where(is_listed)))
+    unit = read_records(session, consultant_id=consultant_id)
+    for order_id in ticket_ids_by_order_id.keys() - stored_order_ids:
+        ticket = require_ticket(unit, ticket_ids_by_order_id[order_id])
+        if order := rules.rebuild_order(unit, ticket):
+            _insert_order(
+                session, order, consultant_id=consultant_id, customer_id=ticket.customer_id
+            )
 
 
 def decide_order(session: Session, *, order_id: str, decision: DeliveryDecision) -> DeliveryOrder:
@@ -85,6 +102,26 @@ def list_orders(
         )
         for row, recipient, account_id in session.exec(query)
     ]
+
+
+def _insert_order(
+    session: Session, order: DeliveryOrder, *, consultant_id: str, customer_id: str
+) -> None:
+    values = order.model_dump(by_alias=False)
+    recipient = values.pop("recipient")
+    session.add(DeliveryOrderRow(consultant_id=consultant_id, **values))
+    if recipient is None:
+        return
+    # Without a relationship, SQLAlchemy does not order inserts by their foreign keys.
+    session.flush()
+    session.add(
+        DeliveryRecipientRow(
+            order_id=order.id,
+            consultant_id=consultant_id,
+            customer_id=customer_id,
+            recipient=recipient,
+        )
+    )
 
 
 def _load_order(session: Session, row: DeliveryOrderRow) -> DeliveryOrder:

@@ -31,6 +31,8 @@ class ServerState(SQLModel, table=True):
     id: int = Field(primary_key=True)
     sync_epoch: str = Field(sa_type=UUID_COLUMN)
     catalog_version: int = Field(sa_type=BigInteger)
+    # When `sync_epoch` was last replaced.
+    restored_at: datetime | None = Field(default=None, sa_type=TIMESTAMP_COLUMN)
 
 
 class SyncCounter(ConsultantOwnedRow, table=True):

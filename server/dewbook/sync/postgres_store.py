@@ -11,6 +11,7 @@ from dewbook.core.upsert import upsert_rows
 from dewbook.sync import statements
 from dewbook.sync.entity import RecordT, StoredRecord, SyncEntity
 from dewbook.sync.record_json import convert_to_row
+from dewbook.sync.server_state import get_restore_time
 from dewbook.sync.stock_history import StockHistory
 from dewbook.sync.unit_of_work import AnyEntity, Write
 
@@ -53,6 +54,9 @@ class PostgresStore:
         ).one()
         later_movements = [entity.schema.model_validate(row) for row in later_rows]
         return StockHistory(split_time, opening_balance, later_movements)
+
+    def load_restore_time(self) -> datetime | None:
+        return get_restore_time(self._session)
 
     def save_writes(self, writes: Iterable[Write], *, last_version: int) -> int:
         """Store `writes` with consecutive versions after `last_version`; return the last one."""

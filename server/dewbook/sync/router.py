@@ -6,6 +6,7 @@ from dewbook.auth.dependencies import ConsultantId
 from dewbook.core.database import begin_snapshot, begin_transaction
 from dewbook.core.limits import MAX_PULL_PAGE_SIZE
 from dewbook.core.resources import ResourcesDependency
+from dewbook.delivery_orders.service import recover_lost_orders
 from dewbook.sync.cursor import validate_cursor
 from dewbook.sync.pull import get_latest_cursor, read_page_json
 from dewbook.sync.schemas import PullResponse, PushRequest, PushResponse
@@ -32,7 +33,9 @@ def push_records(
     with begin_transaction(resources.engine) as session:
         if since:
             validate_cursor(since, get_latest_cursor(session, consultant_id=consultant_id))
-        return push_changes(session, consultant_id=consultant_id, raw_changes=body.changes)
+        response = push_changes(session, consultant_id=consultant_id, raw_changes=body.changes)
+        recover_lost_orders(session, consultant_id=consultant_id)
+        return response
 
 
 @router.get("/pull", response_model=PullResponse)

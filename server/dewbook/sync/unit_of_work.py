@@ -28,6 +28,8 @@ class RecordSource(Protocol):
         excluded_keys: Collection[str],
     ) -> StockHistory[RecordT]: ...
 
+    def load_restore_time(self) -> datetime | None: ...
+
 
 @dataclass(frozen=True)
 class Write:
@@ -101,6 +103,10 @@ class UnitOfWork:
         )
         history.add_movements(cached_movements)
         return history
+
+    def read_restore_time(self) -> datetime | None:
+        """Return when the database was last restored from a backup."""
+        return self._source.load_restore_time()
 
     def put_record(
         self,

@@ -2,8 +2,9 @@
 
 from dewbook.sync.entity import ACCEPTED, SUPERSEDED, MergeResult
 from dewbook.sync.unit_of_work import UnitOfWork
+from dewbook.tickets.delivery_recovery import recover_delivery_state
 from dewbook.tickets.schemas import Ticket, TicketLine
-from dewbook.tickets.stock import deduct_stock, list_line_movements, restore_stock
+from dewbook.tickets.stock import deduct_stock, list_line_movements
 
 COMPLETION_CONFLICT = MergeResult("superseded", "completion_conflict")
 
@@ -18,18 +19,8 @@ def complete_ticket(unit: UnitOfWork, ticket: Ticket, incoming: Ticket) -> None:
         line.backordered_quantity = line.quantity
         if quantity > 0:
             deduct_stock(unit, ticket, line, quantity=quantity, occurred_at=completed_at)
+    recover_delivery_state(unit, ticket, incoming)
     apply_new_deductions(unit, ticket, incoming)
-    restore_delivery_stock(unit, ticket, incoming)
-
-
-def restore_delivery_stock(unit: UnitOfWork, ticket: Ticket, incoming: Ticket) -> None:
-    """Return the stock of a delivery order that `incoming` has and a database restore lost."""
-    is_order_lost = incoming.delivery_attempt_count > ticket.delivery_attempt_count
-    if not is_order_lost or incoming.delivery_order_status == "none":
-        return
-    times = (entry.occurred_at for entry in incoming.movements if entry.reason == "deliveryOrder")
-    occurred_at = max(times, default=incoming.updated_at)
-    restore_stock(unit, ticket, reason="deliveryOrder", occurred_at=occurred_at)
 
 
 def apply_new_deductions(unit: UnitOfWork, ticket: Ticket, incoming: Ticket) -> None:

@@ -1,16 +1,26 @@
 from datetime import date, datetime
 from typing import Any
 
-from sqlalchemy import BigInteger
+from sqlalchemy import BigInteger, Index, text
 from sqlmodel import Field
 
 from dewbook.core.database import JSON_COLUMN, TIMESTAMP_COLUMN, UUID_COLUMN
 from dewbook.sync.models import SyncedRow, create_owner_indexes
 
+# A literal, because a prepared statement with a parameter cannot use the partial index.
+IS_DELIVERY_SUBMITTED = text("delivery_order_status = 'submitted'")
+
 
 class TicketRow(SyncedRow, table=True):
     __tablename__ = "ticket"
-    __table_args__ = create_owner_indexes("version")
+    __table_args__ = (
+        *create_owner_indexes("version"),
+        Index(
+            "ix_ticket_submitted_deliveries",
+            "consultant_id",
+            postgresql_where=IS_DELIVERY_SUBMITTED,
+        ),
+    )
 
     id: str = Field(primary_key=True, sa_type=UUID_COLUMN)
     remote_id: str | None

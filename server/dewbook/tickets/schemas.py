@@ -65,7 +65,8 @@ class Ticket(SyncedRecord):
     voided_at: Timestamp | None = None
     movements: list[Movement] = Field(default_factory=list, max_length=10 * MAX_LINE_COUNT)
 
-    # The server owns the remaining fields and ignores pushed values.
+    # The server owns the remaining fields and ignores pushed values, except in
+    # `recover_delivery_state`.
     delivery_order_status: Literal["none", "submitted", "accepted", "rejected"] = "none"
     delivery_attempt_count: int = 0
     delivery_rejection_reason: ShortText | None = None

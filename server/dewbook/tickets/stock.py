@@ -9,10 +9,16 @@ from dewbook.inventory.sync import add_movement
 from dewbook.sync.unit_of_work import UnitOfWork
 from dewbook.tickets.schemas import Ticket, TicketLine
 
+RestoreReason = Literal["ticketVoid", "deliveryOrder"]
+
 
 def list_line_movements(ticket: Ticket, line: TicketLine) -> list[Movement]:
     movements = [movement for movement in ticket.movements if movement.line_id == line.id]
     return sorted(movements, key=lambda movement: movement.occurred_at)
+
+
+def get_deducted_quantity(ticket: Ticket, line: TicketLine) -> int:
+    return -sum(movement.delta for movement in list_line_movements(ticket, line))
 
 
 def deduct_stock(
@@ -27,15 +33,26 @@ def restore_stock(
     unit: UnitOfWork,
     ticket: Ticket,
     *,
-    reason: Literal["ticketVoid", "deliveryOrder"],
+    reason: RestoreReason,
     occurred_at: datetime,
 ) -> None:
     """Return exactly what the ticket took, and clear its backorders."""
     for line in ticket.lines:
-        deducted_quantity = -sum(movement.delta for movement in list_line_movements(ticket, line))
-        if deducted_quantity > 0:
-            _add_line_movement(unit, ticket, line, deducted_quantity, reason, occurred_at)
+        if get_deducted_quantity(ticket, line) > 0:
+            restore_line_stock(unit, ticket, line, reason=reason, occurred_at=occurred_at)
         line.backordered_quantity = 0
+
+
+def restore_line_stock(
+    unit: UnitOfWork,
+    ticket: Ticket,
+    line: TicketLine,
+    *,
+    reason: RestoreReason,
+    occurred_at: datetime,
+) -> None:
+    delta = get_deducted_quantity(ticket, line)
+    _add_line_movement(unit, ticket, line, delta, reason, occurred_at)
 
 
 def _add_line_movement(

@@ -3,12 +3,8 @@
 from dewbook.inventory.sync import MOVEMENT
 from dewbook.sync.entity import ACCEPTED, SUPERSEDED, MergeResult, SyncEntity, Upsert
 from dewbook.sync.unit_of_work import UnitOfWork
-from dewbook.tickets.completion import (
-    apply_new_deductions,
-    compare_completions,
-    complete_ticket,
-    restore_delivery_stock,
-)
+from dewbook.tickets.completion import apply_new_deductions, compare_completions, complete_ticket
+from dewbook.tickets.delivery_recovery import recover_delivery_state
 from dewbook.tickets.models import TicketRow
 from dewbook.tickets.schemas import SERVER_OWNED_FIELDS, Ticket
 from dewbook.tickets.stock import restore_stock
@@ -68,9 +64,9 @@ def _update_sale(unit: UnitOfWork, incoming: Ticket, stored: Ticket) -> Ticket:
     ticket = stored.model_copy(deep=True)
     ticket.updated_at = max(stored.updated_at, incoming.updated_at)
     ticket.remote_id = incoming.remote_id or stored.remote_id
+    recover_delivery_state(unit, ticket, incoming)
     if ticket.status == "completed":
         apply_new_deductions(unit, ticket, incoming)
-        restore_delivery_stock(unit, ticket, incoming)
     return ticket
 
 

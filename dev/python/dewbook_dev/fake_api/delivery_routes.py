@@ -16,7 +16,7 @@ router = APIRouter()
 
 @router.post("/delivery-orders")
 async def submit_delivery_order(body: DeliveryOrderRequest, store: Store) -> DeliveryOrder:
-    order_id = rules.derive_order_id(store.consultant_id, body)
+    order_id = rules.derive_order_id(store.consultant_id, body.ticket_id, body.attempt)
     if order_id in store.delivery_orders:
         rules.check_repeated_request(_get_order(store, order_id), body)
     else:

@@ -55,6 +55,9 @@ class MemoryStore:
         )
         return history
 
+    def load_restore_time(self) -> None:
+        return None
+
     @contextmanager
     def write_records(self) -> Iterator[UnitOfWork]:
         unit = UnitOfWork(self, consultant_id=self.consultant_id, now=get_current_time())
