@@ -40,9 +40,10 @@ function createPlatformProject(platform) {
     resolver: 'react-native-reanimated/jest/resolver',
     transform: createTransform(platform),
     setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+    // `afterEach` hooks run in this order, and the app must unmount before its database closes.
     setupFilesAfterEnv: [
-      '<rootDir>/dev/testing/jestSetup.ts',
       '<rootDir>/dev/testing/jestNativeSetup.ts',
+      '<rootDir>/dev/testing/jestSetup.ts',
     ],
   };
 }
