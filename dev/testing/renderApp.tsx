@@ -36,11 +36,12 @@ export async function renderApp(
   return fakes;
 }
 
+/** Waits until the control accepts a press, because a disabled or busy one ignores it. */
 export async function pressControl(
   role: Parameters<typeof screen.findByRole>[0],
   name: Name,
 ): Promise<void> {
-  await userEvent.press(await screen.findByRole(role, { name }));
+  await userEvent.press(await screen.findByRole(role, { name, disabled: false, busy: false }));
 }
 
 export function pressButton(name: Name): Promise<void> {
