@@ -192,6 +192,19 @@ describe('Count stock', () => {
     await pressButton('Count stock');
   }
 
+  it('is disabled until the summary that selects its scope has loaded', async () => {
+    await renderApp(phone);
+    const readRelease = Promise.withResolvers<void>();
+    // Reads run one at a time, so this one blocks the summary.
+    void phone.read(() => readRelease.promise);
+    try {
+      await openTab('Inventory');
+      expect(await screen.findByRole('button', { name: 'Count stock' })).toBeDisabled();
+    } finally {
+      readRelease.resolve();
+    }
+  });
+
   it('saves each count with Next and the last one with Done', async () => {
     await openCount();
     await fillField(BALM_LABEL, '3');

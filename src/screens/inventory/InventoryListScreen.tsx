@@ -55,6 +55,7 @@ export function InventoryListScreen({ navigation, route }: TabScreenProps<'Inven
               <IconButton
                 icon={ClipboardList}
                 label="Count stock"
+                isDisabled={!summary}
                 onPress={() =>
                   navigation.navigate('CountStock', {
                     scope: summary?.trackedCount ? 'tracked' : 'sellable',
