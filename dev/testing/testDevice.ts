@@ -12,6 +12,9 @@ import { registerTestDevice } from './openDevices';
 import { createTestAccount, type TestAccount, type TestAccountOptions } from './testAccount';
 import { TestNetwork } from './testNetwork';
 
+/** For `setClock` in a test that expects "today". The server keeps timestamps from the past. */
+export const PAST_NOON = new Date(2026, 2, 9, 12);
+
 /** The app's real accounts, storage and sync, without screens. It syncs only when told to. */
 export class TestDevice {
   readonly network = new TestNetwork();

@@ -20,7 +20,9 @@ def test_demo_tickets_are_valid(demo_records):
 
 
 def test_demo_sales_run_up_to_today(demo_records):
-    today = datetime.now().astimezone().date().isoformat()
+    # The date can change between the seeding and this test.
+    seeded_at = datetime.fromisoformat(demo_records["reminder"][0]["updatedAt"])
+    today = seeded_at.astimezone().date().isoformat()
     assert max(ticket["saleDate"] for ticket in demo_records["ticket"]) == today
 
 

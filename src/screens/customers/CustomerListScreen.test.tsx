@@ -8,7 +8,7 @@ import {
   pressControl,
   renderApp,
 } from '../../../dev/testing/renderApp';
-import { createSyncedDevice, type TestDevice } from '../../../dev/testing/testDevice';
+import { createSyncedDevice, PAST_NOON, type TestDevice } from '../../../dev/testing/testDevice';
 import { addCustomerTags } from '../../storage/tagRepository';
 
 let phone: TestDevice;
@@ -36,6 +36,7 @@ it('acceptance 1: shows the empty state with Add and Import on a fresh account',
 
 describe('with Maria, who is a VIP and has ordered, and Úrsula', () => {
   beforeEach(async () => {
+    phone.setClock(PAST_NOON);
     const { customerId } = await addSale(phone);
     await phone.write(addCustomerTags, [{ customerId, tagName: 'VIP' }]);
     await addCustomer(phone, { firstName: 'Úrsula', lastName: "O'Neil" });

@@ -17,7 +17,7 @@ import {
   renderApp,
 } from '../../../dev/testing/renderApp';
 import { addTrackedItem, getOrderQuantity } from '../../../dev/testing/stockFactories';
-import { createSyncedDevice, type TestDevice } from '../../../dev/testing/testDevice';
+import { createSyncedDevice, PAST_NOON, type TestDevice } from '../../../dev/testing/testDevice';
 import type { DeviceFakes } from '../../../dev/fakes/deviceFakes';
 import { setOrderQuantity } from '../../storage/orderListRepository';
 
@@ -172,6 +172,7 @@ describe('item detail', () => {
   });
 
   it('opens the ticket of a sale in the history', async () => {
+    phone.setClock(PAST_NOON);
     await addStock(phone, 5);
     await addSale(phone);
     await openInventory();

@@ -4,7 +4,7 @@ import { openCustomerDetail } from '../../../../dev/testing/customerNavigation';
 import { addCustomer, addSale, LIPSTICK_SKU } from '../../../../dev/testing/factories';
 import { listRecords } from '../../../../dev/testing/inspection';
 import { fillField, pressButton } from '../../../../dev/testing/renderApp';
-import { createSyncedDevice, type TestDevice } from '../../../../dev/testing/testDevice';
+import { createSyncedDevice, PAST_NOON, type TestDevice } from '../../../../dev/testing/testDevice';
 
 const ADDRESS = { street: '48 Alder St', city: 'Austin', region: 'TX', postalCode: '78704' };
 const DETAILS = { phones: ['202-555-0143'], email: 'maria@example.com', address: ADDRESS };
@@ -73,6 +73,7 @@ describe('contact actions', () => {
 
 describe('after an unpaid sale of one lipstick', () => {
   beforeEach(async () => {
+    phone.setClock(PAST_NOON);
     await addSale(phone, { quantities: { [LIPSTICK_SKU]: 1 }, taxRatePpm: 0, method: 'later' });
     await openCustomerDetail(phone);
   });

@@ -2,10 +2,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { addCustomer, addSale } from '../../../../dev/testing/factories';
 import { openTab, pressButton, pressControl, renderApp } from '../../../../dev/testing/renderApp';
-import { createSyncedDevice } from '../../../../dev/testing/testDevice';
+import { createSyncedDevice, PAST_NOON } from '../../../../dev/testing/testDevice';
 
 async function openTicketsTab(): ReturnType<typeof renderApp> {
   const phone = await createSyncedDevice();
+  phone.setClock(PAST_NOON);
   await addSale(phone);
   const priya = { firstName: 'Priya', lastName: 'Chandra', phones: ['202-555-0143'] };
   await addSale(phone, { customerId: await addCustomer(phone, priya), method: 'later' });
