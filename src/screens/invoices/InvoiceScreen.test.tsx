@@ -18,10 +18,11 @@ import {
   setConnected,
 } from '../../../dev/testing/renderApp';
 import { createSyncedDevice, type TestDevice } from '../../../dev/testing/testDevice';
+import { startTestServer } from '../../../dev/testing/testServer';
 import { updateProfile } from '../../storage/profileRepository';
 
-async function createPhoneWithSale(email: string | null): Promise<TestDevice> {
-  const phone = await createSyncedDevice();
+async function createPhoneWithSale(email: string | null, serverUrl?: string): Promise<TestDevice> {
+  const phone = await createSyncedDevice({ serverUrl });
   await phone.write(updateProfile, { address: CUSTOMER_ADDRESS });
   await addSale(phone, { customerId: await addCustomer(phone, { email }) });
   return phone;
@@ -56,13 +57,19 @@ it('shares the previewed document as a named PDF while offline', async () => {
 });
 
 it("shows the company's terms while offline", async () => {
-  const phone = await createPhoneWithSale(null);
-  await requestCompanyPath(phone.testAccount, 'PUT', '/invoice-terms', {
-    text: 'Keep invoice {invoiceNumber}.',
-  });
-  await phone.sync();
-  phone.network.setConnected(false);
-  await openInvoice(phone);
+  // Every account pulls the terms, so the shared server would send them to concurrent tests.
+  const server = await startTestServer('real');
+  try {
+    const phone = await createPhoneWithSale(null, server.apiUrl);
+    await requestCompanyPath(phone.testAccount, 'PUT', '/invoice-terms', {
+      text: 'Keep invoice {invoiceNumber}.',
+    });
+    await phone.sync();
+    phone.network.setConnected(false);
+    await openInvoice(phone);
+  } finally {
+    await server.stop();
+  }
   expect(screen.getByLabelText('Invoice preview').props.html).toContain('Keep invoice A-0001.');
 });
 
@@ -99,14 +106,22 @@ it('sends one email when she retries after a lost reply', async () => {
   const email = createUniqueEmail('maria');
   const phone = await createPhoneWithSale(email);
   await openInvoice(phone);
+  const pullRelease = Promise.withResolvers<void>();
   phone.network.interceptOnce('/invoices/email', async (_, forwardRequest) => {
     await forwardRequest();
-    phone.network.failNextRequest('/sync/pull', 503, 'service_unavailable');
+    // A pull before the retry would show the email as sent.
+    phone.network.interceptOnce('/sync/pull', (_, forwardPull) =>
+      pullRelease.promise.then(forwardPull),
+    );
     throw new TypeError('Network request failed');
   });
-  await pressButton('Email');
-  await screen.findByText(/^The connection dropped/);
-  await pressButton('Email');
+  try {
+    await pressButton('Email');
+    await screen.findByText(/^The connection dropped/);
+    await pressButton('Email');
+  } finally {
+    pullRelease.resolve();
+  }
   await waitUntil(
     'the retry',
     () => phone.network.requestedPaths.filter((path) => path === '/invoices/email').length === 2,
