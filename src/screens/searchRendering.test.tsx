@@ -18,12 +18,13 @@ it.each(['Customers', 'Tickets'])(
     await renderApp(phone);
     await openTab(tabName);
     await screen.findByText('Ana Alvarez');
+    const searchField = await screen.findByRole('searchbox');
     const avatarMock = jest.mocked(Avatar);
     const listRenderedNames = () => avatarMock.mock.calls.map(([{ name }]) => name);
     expect(listRenderedNames()).toContain('Ana Alvarez');
     avatarMock.mockClear();
 
-    await userEvent.type(screen.getByRole('searchbox'), 'bea');
+    await userEvent.type(searchField, 'bea');
     await waitFor(() => expect(screen.queryByText('Ana Alvarez')).not.toBeOnTheScreen());
     expect(listRenderedNames().filter((name) => name !== 'Bea Alvarez')).toEqual([]);
   },

@@ -64,6 +64,7 @@ it('recognizes the typed number of a scanned USPS shipment', async () => {
   await openScanner();
   await scanBarcodes(']C142078745\u001d9400111206206406260787');
   await pressButton('Add 4 items to inventory');
+  await screen.findByText('4 items · $40 at retail');
   await pressButton('Scan label');
   await pressButton('Type the number');
   await fillField('Shipment number', '9400 1112 0620 6406 2607 87');
@@ -80,6 +81,9 @@ it('skips a routing barcode and looks up a repeated barcode once', async () => {
 });
 
 it('keeps scanning after an unknown number', async () => {
+  // With a stopped clock, the unknown barcode counts as still in view however long its lookup takes.
+  const now = new Date();
+  phone.services.getCurrentTime = () => now;
   await registerShipment(phone);
   await openScanner();
   await scanBarcodes('PO-7731');
