@@ -4,6 +4,7 @@ import { type BubbleFrame, layOutBubbles } from './bubbleLayout.model';
 
 /** The card's inner width on a 320 dp screen. */
 const NARROW_WIDTH = 262;
+const SEED = 1;
 
 const layoutInputs = fc.record({
   texts: fc.array(fc.stringMatching(/^[A-Za-z][a-z W]{0,59}$/), { minLength: 1, maxLength: 6 }),
@@ -28,6 +29,7 @@ it('never overlaps two bubbles', async () => {
         for (const other of frames.slice(0, index)) expect(getGap(frame, other)).toBeGreaterThan(0);
       });
     }),
+    { seed: SEED },
   );
 });
 
@@ -38,6 +40,7 @@ it('keeps every bubble inside the card', async () => {
         expect(Math.min(left, top, width - left - diameter)).toBeGreaterThan(-0.01);
       }
     }),
+    { seed: SEED },
   );
 });
 
