@@ -32,7 +32,8 @@ export async function startPrivateStack() {
     POSTGRES_USER,
   );
 
-  const [postgresPort, redisPort] = [await findFreePort(), await findFreePort()];
+  const postgresPort = await findFreePort();
+  const redisPort = await findFreePort(postgresPort);
   const databaseUrl = `postgresql://dewbook@127.0.0.1:${postgresPort}/postgres`;
   const postgres = new ServerProcess(
     postgresPort,

@@ -8,12 +8,13 @@ import { PYTHON_ENVIRONMENT, PYTHON_PATH } from '../scripts/paths';
 const POLL_INTERVAL_MS = 50;
 const TIMEOUT_MS = 60_000;
 
-export async function findFreePort(): Promise<number> {
+/** The port stays unbound, so pass an earlier result as `excludedPort` until its server starts. */
+export async function findFreePort(excludedPort?: number): Promise<number> {
   const server = createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');
   const { port } = server.address() as AddressInfo;
   await new Promise((resolve) => server.close(resolve));
-  return port;
+  return port === excludedPort ? findFreePort(excludedPort) : port;
 }
 
 /** Polls `getValue`, and returns its first truthy result. */
