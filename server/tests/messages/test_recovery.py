@@ -2,6 +2,7 @@
 
 import os
 import signal
+import smtplib
 import subprocess
 import sys
 from collections import Counter
@@ -13,7 +14,7 @@ from sqlmodel import func, select
 
 from dewbook.core.database import begin_transaction
 from dewbook.outbound.models import OutboundMessageRow
-from dewbook_dev.capture.smtp_receiver import find_free_port, run_smtp_receiver
+from dewbook_dev.capture.smtp_receiver import HOST, find_free_port, run_smtp_receiver
 from tests.messaging import (
     build_recipient,
     build_send,
@@ -55,6 +56,25 @@ def count_attempts(resources, send_id):
         return session.exec(query.where(OutboundMessageRow.reference_id == send_id)).one()
 
 
+def count_sent_rows(resources, send_id):
+    query = select(func.count()).where(
+        OutboundMessageRow.reference_id == send_id, OutboundMessageRow.status == "sent"
+    )
+    with begin_transaction(resources.engine) as session:
+        return session.exec(query).one()
+
+
+def count_emails_by_customer(captured, customers):
+    email_counts = Counter(email.recipients[0] for email in captured.list_messages())
+    return [email_counts[customer["email"]] for customer in customers]
+
+
+def wait_for_buffered_commands(smtp_port):
+    """The receiver has one event loop, so it handles earlier input before this session ends."""
+    with smtplib.SMTP(HOST, smtp_port, local_hostname="localhost") as client:
+        client.noop()
+
+
 def flush_queue(resources):
     for key in resources.redis.scan_iter(f"{resources.settings.redis_key_prefix}:celery:*", 1000):
         resources.redis.delete(key)
@@ -91,11 +111,14 @@ def test_200_emails_arrive_once_across_an_outage_a_crash_and_a_flushed_queue(
             wait_until(lambda: count_attempts(resources, body["id"]) >= 10)
             receiver_stack.enter_context(run_smtp_receiver(store, port))
             wait_until(lambda: store.refusal_count >= 10)
+            # A crash between the relay's acceptance and the commit repeats that email.
+            accepted_count = sum(count_emails_by_customer(captured, customers))
+            wait_until(lambda: count_sent_rows(resources, body["id"]) == accepted_count)
+        wait_for_buffered_commands(port)
         flush_queue(resources)
         store.capacity = 1000
         with run_worker_process(resources.settings, port, tmp_path / "second"):
             results = wait_for_results(device, body["id"])
 
-    email_counts = Counter(email.recipients[0] for email in captured.list_messages())
     assert results == [("sent", None)] * 200
-    assert [email_counts[customer["email"]] for customer in customers] == [1] * 200
+    assert count_emails_by_customer(captured, customers) == [1] * 200
