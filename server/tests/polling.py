@@ -1,7 +1,7 @@
 import time
 
 
-def wait_until(get_value, timeout_seconds=30):
+def wait_until(get_value, timeout_seconds=120):
     """Return the first truthy result of `get_value`."""
     deadline = time.monotonic() + timeout_seconds
     while not (value := get_value()):

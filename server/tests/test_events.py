@@ -39,7 +39,7 @@ def second_api(settings, real_client):
             pass_fds=[listener.fileno()],
         ) as process:
             try:
-                wait_until(lambda: redis.pubsub_numsub(channel_name)[0][1] == 2, 120)
+                wait_until(lambda: redis.pubsub_numsub(channel_name)[0][1] == 2)
                 base_url = f"http://127.0.0.1:{listener.getsockname()[1]}"
                 with httpx2.Client(base_url=base_url, timeout=10, trust_env=False) as client:
                     yield client

@@ -47,7 +47,9 @@ def find_free_port() -> int:
 
 @contextmanager
 def run_smtp_receiver(store: CaptureStore, port: int) -> Iterator[None]:
-    controller = Controller(CaptureHandler(store), HOST, port, server_hostname="localhost")
+    controller = Controller(
+        CaptureHandler(store), HOST, port, server_hostname="localhost", ready_timeout=30
+    )
     controller.start()
     try:
         yield
