@@ -6,8 +6,10 @@ const ITEM_TEXT = 'Book two facials';
 test('holding a bubble opens the editor without popping it', async ({ installApp }) => {
   const phone = await installApp(await createTestAccount({ dataset: 'demo' }));
   await phone.signIn();
-  await phone.getControl('checkbox', ITEM_TEXT).click({ delay: 1_500 });
+  await phone.getControl('checkbox', ITEM_TEXT).hover();
+  await phone.page.mouse.down();
   await expect(phone.getControl('textbox', 'Thing 5')).toHaveValue(ITEM_TEXT);
+  await phone.page.mouse.up();
   await phone.tapButton('Close');
   await expect(phone.getControl('checkbox', ITEM_TEXT)).not.toBeChecked();
 });

@@ -10,10 +10,14 @@ test('a 5,000-row import shows its progress', async ({ installApp }) => {
   await phone.tapButton(/^Import customers/);
   await chooseCsvFile(phone, generateCustomerCsv(5000));
   await phone.tapButton('Continue');
-  await phone.tapButton('Import 5,000 customers');
+  await expect(phone.getControl('button', 'Import 5,000 customers')).toBeVisible();
 
-  await phone.page.waitForFunction(() =>
-    /[1-9][\d,]+ of 5,000 customers/.test(document.body.innerText),
-  );
+  // The progress is transient, so the wait starts before the tap.
+  await Promise.all([
+    phone.page.waitForFunction(() =>
+      /[1-9][\d,]+ of 5,000 customers/.test(document.body.innerText),
+    ),
+    phone.tapButton('Import 5,000 customers'),
+  ]);
   await expect(phone.getText('5,000 customers imported')).toBeVisible({ timeout: 60_000 });
 });
