@@ -21,26 +21,34 @@ export async function enqueueAllRecords(transaction: Transaction): Promise<void>
   }
   const serverVersions = recordsByEntity.flatMap((records) => records.serverVersions);
   const localEdits = recordsByEntity.flatMap((records) => records.localEdits);
-  await appendChanges(transaction, sortStockIncreasesFirst(serverVersions));
-  await appendChanges(transaction, sortStockIncreasesFirst(localEdits));
+  await appendChanges(transaction, sortByMovementOrder(serverVersions));
+  await appendChanges(transaction, sortByMovementOrder(localEdits));
 }
 
 /**
- * The server reduces a deduction that exceeds its stock, so the changes that can add stock go
- * first, oldest first. The other changes keep their order.
+ * The server reduces a deduction that exceeds its stock, so its results depend on the order of
+ * arrival. Changes with movements go first, in their original order; the others keep theirs.
  */
-function sortStockIncreasesFirst(changes: readonly NewChange[]): NewChange[] {
-  const increases: { change: NewChange; occurredAtMs: number }[] = [];
+function sortByMovementOrder(changes: readonly NewChange[]): NewChange[] {
+  const stockChanges: { change: NewChange; movement: Movement }[] = [];
   const otherChanges: NewChange[] = [];
   for (const change of changes) {
-    const increase = listMovements(change).find(
-      ({ delta, countedQuantity }) => delta > 0 || countedQuantity !== null,
-    );
-    if (increase) increases.push({ change, occurredAtMs: Date.parse(increase.occurredAt) });
+    const movements = listMovements(change);
+    // A ticket must return stock before others take it, and can take it only after it arrived.
+    const movement = movements.find(({ delta }) => delta > 0) ?? movements.at(-1);
+    if (movement) stockChanges.push({ change, movement });
     else otherChanges.push(change);
   }
-  increases.sort((first, second) => first.occurredAtMs - second.occurredAtMs);
-  return [...increases.map(({ change }) => change), ...otherChanges];
+  stockChanges.sort((first, second) => compareArrivals(first.movement, second.movement));
+  return [...stockChanges.map(({ change }) => change), ...otherChanges];
+}
+
+/** The server sets `updatedAt` on arrival, to one value for a whole push. */
+function compareArrivals(first: Movement, second: Movement): number {
+  return (
+    Date.parse(first.updatedAt) - Date.parse(second.updatedAt) ||
+    Date.parse(first.occurredAt) - Date.parse(second.occurredAt)
+  );
 }
 
 function listMovements({ entity, record }: NewChange): Movement[] {

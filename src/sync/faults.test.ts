@@ -2,6 +2,7 @@ import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 
+import { createBackup, restoreBackup } from '../../dev/testing/backup';
 import { addCustomer, addSale, addStock, BALM_SKU, getOnHand } from '../../dev/testing/factories';
 import { dumpRecords, listRecords } from '../../dev/testing/inspection';
 import { type PrivateStack, startPrivateStack } from '../../dev/testing/privateStack';
@@ -32,15 +33,6 @@ async function expectOneSaleOnServer(): Promise<void> {
   expect([(await listRecords(newPhone, 'ticket')).length, await getOnHand(newPhone)]).toEqual([
     1, 3,
   ]);
-}
-
-function createBackup(): Buffer {
-  return execFileSync(...stack.getClientCommand('pg_dump', '--format=custom'));
-}
-
-function restoreBackup(backup: Buffer): void {
-  execFileSync(...stack.getClientCommand('pg_restore', '--clean'), { input: backup });
-  stack.runPythonModule('dewbook.cli', 'sync-epoch', 'replace');
 }
 
 /** Starts a sync and holds its push between writing the records and committing. */
@@ -102,7 +94,7 @@ it('uploads what the server lost when it was restored from an older backup', asy
   const renamedId = await addCustomer(phone, { firstName: 'Renamed later' });
   const deletedId = await addCustomer(phone, { firstName: 'Deleted later' });
   await phone.sync();
-  const backup = createBackup();
+  const backup = createBackup(stack);
 
   await phone.write(updateCustomer, { customerId: renamedId, changes: { firstName: 'Mia' } });
   await phone.write(deleteCustomer, deletedId);
@@ -113,7 +105,7 @@ it('uploads what the server lost when it was restored from an older backup', asy
   await syncDevices(tablet, phone);
   const recordKeys = Object.keys(await dumpRecords(phone));
 
-  restoreBackup(backup);
+  restoreBackup(stack, backup);
   await syncDevices(phone, tablet);
 
   const newPhone = await createSyncedDevice(phone.testAccount);
@@ -128,12 +120,12 @@ it('uploads what the server lost when it was restored from an older backup', asy
 
 it('applies an unsent sale after the stock that a restore lost', async () => {
   await phone.sync();
-  const backup = createBackup();
+  const backup = createBackup(stack);
   await addStock(phone, 10);
   await phone.sync();
   await addSale(phone, { quantities: { [BALM_SKU]: 7 } });
 
-  restoreBackup(backup);
+  restoreBackup(stack, backup);
   await phone.sync();
   expect(await getOnHand(phone)).toBe(6);
 });
@@ -145,7 +137,7 @@ describe('a restore, when two devices edited different fields of a customer', ()
 
   beforeEach(async () => {
     tablet = await createSyncedDevice(phone.testAccount);
-    backup = createBackup();
+    backup = createBackup(stack);
     customerId = await addCustomer(phone);
     await syncDevices(phone, tablet);
   });
@@ -156,7 +148,7 @@ describe('a restore, when two devices edited different fields of a customer', ()
     tablet.write(updateCustomer, { customerId, changes: { skinType: 'Dry' } });
 
   async function expectBothEditsAfterRestore(): Promise<void> {
-    restoreBackup(backup);
+    restoreBackup(stack, backup);
     await syncDevices(phone, tablet);
     expect(await phone.read(getCustomer, customerId)).toMatchObject({
       firstName: 'Mia',

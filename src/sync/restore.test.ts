@@ -47,6 +47,22 @@ it.each(['synced', 'unsent'])(
   },
 );
 
+it("keeps on hand when another device's sale had reduced a recount", async () => {
+  await addStock(phone, 2);
+  await phone.sync();
+  const tablet = await createSyncedDevice(phone.testAccount);
+  const backup = createBackup(stack);
+  await phone.write(adjustStock, [{ sku: BALM_SKU, countedQuantity: 0 }]);
+  await addSale(tablet, { quantities: { [BALM_SKU]: 2 } });
+  await syncDevices(tablet, phone);
+  await addStock(phone, 2);
+  await phone.sync();
+
+  restoreBackup(stack, backup);
+  await phone.sync();
+  expect(await getOnHand(phone)).toBe(2);
+});
+
 describe('a delivery order that was sent after the backup', () => {
   let sale: Ticket;
   let tablet: TestDevice;
