@@ -9,7 +9,7 @@ from dewbook.cli.main import run_cli
 from dewbook.core.database import begin_transaction
 from dewbook.sync.server_state import lock_server_state
 from tests.company_api import describe_error
-from tests.factories import build_sale, get_timestamp
+from tests.factories import build_movement, build_sale, get_timestamp
 
 
 @pytest.fixture
@@ -20,9 +20,11 @@ def replace_sync_epoch(settings, resources):
         lock_server_state(session).restored_at = None
 
 
-def push_accepted_sale(device, *, updated_at):
+def push_accepted_sale(device, *, updated_at, **overrides):
     """Return the delivery status that the server stored."""
-    sale = build_sale(deliveryOrderStatus="accepted", deliveryAttemptCount=1, updatedAt=updated_at)
+    sale = build_sale(
+        deliveryOrderStatus="accepted", deliveryAttemptCount=1, updatedAt=updated_at, **overrides
+    )
     device.push_record("ticket", sale)
     return device.pull_record("ticket")["deliveryOrderStatus"]
 
@@ -45,6 +47,26 @@ def test_delivery_state_from_after_the_restore_is_ignored(device, replace_sync_e
 
 def test_delivery_state_is_ignored_without_a_restore(device):
     assert push_accepted_sale(device, updated_at=get_timestamp(-60)) == "none"
+
+
+def test_ticket_with_an_ignored_delivery_state_is_sold_from_stock(device):
+    movement = build_movement(5)
+    device.push_record("movement", movement)
+    push_accepted_sale(device, updated_at=get_timestamp())
+    assert device.get_on_hand(movement["sku"]) == 4
+
+
+def test_delivery_state_of_a_conflicting_completion_is_ignored(device, replace_sync_epoch):
+    replace_sync_epoch()
+    sale = build_sale(quantity=4)
+    device.push_record("ticket", sale)
+    assert push_accepted_sale(device, id=sale["id"], updated_at=get_timestamp(-60)) == "none"
+
+
+def test_attempt_count_above_the_limit_is_rejected(device, replace_sync_epoch):
+    replace_sync_epoch()
+    sale = build_sale(deliveryAttemptCount=2**31, updatedAt=get_timestamp(-60))
+    assert device.push_record("ticket", sale)["status"] == "rejected"
 
 
 def test_restores_within_minutes_get_distinct_markers_of_two_letters():

@@ -2,13 +2,14 @@
 import { eq } from 'drizzle-orm';
 
 import { advanceTimestamp } from '../domain/dates';
-import type { EntityName, Movement } from '../domain/records';
+import type { EntityName } from '../domain/records';
 import { appendChanges, isUnresolved, type NewChange } from './changeQueue';
 import type { Reader, Transaction } from './database';
 import { ENTITY_NAMES, getEntity } from './entities';
 import { findRecords, getRecordKey } from './recordStore';
 import { getRetainedRows } from './retainedRecords';
 import { pendingChanges, tombstones } from './schema/sync';
+import { orderUploads } from './uploadOrder';
 
 /** Queues everything that the server had, and then the local edits, which may depend on it. */
 export async function enqueueAllRecords(transaction: Transaction): Promise<void> {
@@ -21,39 +22,8 @@ export async function enqueueAllRecords(transaction: Transaction): Promise<void>
   }
   const serverVersions = recordsByEntity.flatMap((records) => records.serverVersions);
   const localEdits = recordsByEntity.flatMap((records) => records.localEdits);
-  await appendChanges(transaction, sortByMovementOrder(serverVersions));
-  await appendChanges(transaction, sortByMovementOrder(localEdits));
-}
-
-/**
- * The server reduces a deduction that exceeds its stock, so its results depend on the order of
- * arrival. Changes with movements go first, in their original order; the others keep theirs.
- */
-function sortByMovementOrder(changes: readonly NewChange[]): NewChange[] {
-  const stockChanges: { change: NewChange; movement: Movement }[] = [];
-  const otherChanges: NewChange[] = [];
-  for (const change of changes) {
-    const movements = listMovements(change);
-    // A ticket must return stock before others take it, and can take it only after it arrived.
-    const movement = movements.find(({ delta }) => delta > 0) ?? movements.at(-1);
-    if (movement) stockChanges.push({ change, movement });
-    else otherChanges.push(change);
-  }
-  stockChanges.sort((first, second) => compareArrivals(first.movement, second.movement));
-  return [...stockChanges.map(({ change }) => change), ...otherChanges];
-}
-
-/** The server sets `updatedAt` on arrival, to one value for a whole push. */
-function compareArrivals(first: Movement, second: Movement): number {
-  return (
-    Date.parse(first.updatedAt) - Date.parse(second.updatedAt) ||
-    Date.parse(first.occurredAt) - Date.parse(second.occurredAt)
-  );
-}
-
-function listMovements({ entity, record }: NewChange): Movement[] {
-  if (entity === 'movement') return [record as Movement];
-  return (record as { movements?: Movement[] }).movements ?? [];
+  await appendChanges(transaction, orderUploads(serverVersions));
+  await appendChanges(transaction, orderUploads(localEdits));
 }
 
 /**

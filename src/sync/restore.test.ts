@@ -116,6 +116,19 @@ describe('a delivery order that was sent after the backup', () => {
     expect(await listSubmittedOrders()).toEqual([{ ...order, submittedAt: expect.any(String) }]);
   });
 
+  it('has the new address of its customer when the upload takes several pushes', async () => {
+    const address = { ...CUSTOMER_ADDRESS, street: '9 Birch Ave' };
+    await phone.write(updateCustomer, { customerId: sale.customerId, changes: { address } });
+    await phone.write(
+      adjustStock,
+      Array.from({ length: 250 }, (_, index) => ({ sku: `SKU${index}`, delta: 1 })),
+    );
+    await phone.sync();
+    restoreBackup(stack, backup);
+    await phone.sync();
+    expect(await listSubmittedOrders()).toMatchObject([{ recipient: { address } }]);
+  });
+
   it('has no recipient when its customer was deleted', async () => {
     await phone.write(deleteCustomer, sale.customerId);
     restoreBackup(stack, backup);
@@ -137,6 +150,19 @@ describe('a delivery order that was sent after the backup', () => {
     restoreBackup(stack, backup);
     await syncDevices(phone, tablet);
     expect(await getOnHand(tablet)).toBe(3);
+  });
+
+  it('stays filled from stock that arrived after the order', async () => {
+    await phone.write(adjustStock, [{ sku: BALM_SKU, delta: -5 }]);
+    await addStock(phone, 3);
+    await phone.sync();
+    await rejectAndFillFromStock();
+    restoreBackup(stack, backup);
+    await phone.sync();
+    expect(await getOnHand(phone)).toBe(1);
+    expect(await listRecords(phone, 'ticket')).toMatchObject([
+      { lines: [{ backorderedQuantity: 0 }] },
+    ]);
   });
 
   it('stays filled from stock when the company repeats its rejection', async () => {

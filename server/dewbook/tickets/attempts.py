@@ -7,10 +7,8 @@ from dewbook.core.schemas import ApiModel, Uuid
 from dewbook.customers.schemas import Customer
 from dewbook.customers.sync import CUSTOMER
 from dewbook.sync.unit_of_work import UnitOfWork
-from dewbook.tickets.schemas import Ticket
+from dewbook.tickets.schemas import MAX_ATTEMPT, Ticket
 from dewbook.tickets.sync import TICKET
-
-MAX_ATTEMPT = 1000
 
 
 class TicketAttempt(ApiModel):

@@ -14,12 +14,13 @@ def complete_ticket(unit: UnitOfWork, ticket: Ticket, incoming: Ticket) -> None:
     ticket.status = "completed"
     ticket.completed_at = completed_at = min(incoming.completed_at or unit.now, unit.now)
     for line in ticket.lines:
-        quantity = _get_implied_deduction(incoming, line)
         # Every unit is backordered until `deduct_stock` finds it on hand.
         line.backordered_quantity = line.quantity
-        if quantity > 0:
-            deduct_stock(unit, ticket, line, quantity=quantity, occurred_at=completed_at)
     recover_delivery_state(unit, ticket, incoming)
+    for line, incoming_line in zip(ticket.lines, incoming.lines, strict=True):
+        quantity = _get_implied_deduction(incoming, incoming_line)
+        if quantity > 0 and ticket.delivery_order_status == "none":
+            deduct_stock(unit, ticket, line, quantity=quantity, occurred_at=completed_at)
     apply_new_deductions(unit, ticket, incoming)
 
 
@@ -47,8 +48,7 @@ def _get_implied_deduction(incoming: Ticket, line: TicketLine) -> int:
 
     A phone pushes each line's movements, whereas a `/company` client may omit them.
     """
-    is_sold_from_stock = incoming.status == "completed" and incoming.delivery_order_status == "none"
-    if not is_sold_from_stock or list_line_movements(incoming, line):
+    if incoming.status != "completed" or list_line_movements(incoming, line):
         return 0
     return line.quantity - line.backordered_quantity
 

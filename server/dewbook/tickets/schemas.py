@@ -20,6 +20,8 @@ from dewbook.core.schemas import (
 from dewbook.inventory.schemas import Movement
 from dewbook.sync.entity import SyncedRecord
 
+MAX_ATTEMPT = 1000
+
 PaymentMethod = Literal["cash", "card", "check", "other"]
 
 
@@ -68,7 +70,7 @@ class Ticket(SyncedRecord):
     # The server owns the remaining fields and ignores pushed values, except in
     # `recover_delivery_state`.
     delivery_order_status: Literal["none", "submitted", "accepted", "rejected"] = "none"
-    delivery_attempt_count: int = 0
+    delivery_attempt_count: int = Field(default=0, ge=0, le=MAX_ATTEMPT)
     delivery_rejection_reason: ShortText | None = None
     invoice_email_status: Literal["none", "sending", "sent", "failed"] = "none"
     invoice_email_attempt_count: int = 0

@@ -3,7 +3,12 @@
 from dewbook.inventory.sync import MOVEMENT
 from dewbook.sync.entity import ACCEPTED, SUPERSEDED, MergeResult, SyncEntity, Upsert
 from dewbook.sync.unit_of_work import UnitOfWork
-from dewbook.tickets.completion import apply_new_deductions, compare_completions, complete_ticket
+from dewbook.tickets.completion import (
+    COMPLETION_CONFLICT,
+    apply_new_deductions,
+    compare_completions,
+    complete_ticket,
+)
 from dewbook.tickets.delivery_recovery import recover_delivery_state
 from dewbook.tickets.models import TicketRow
 from dewbook.tickets.schemas import SERVER_OWNED_FIELDS, Ticket
@@ -64,7 +69,9 @@ def _update_sale(unit: UnitOfWork, incoming: Ticket, stored: Ticket) -> Ticket:
     ticket = stored.model_copy(deep=True)
     ticket.updated_at = max(stored.updated_at, incoming.updated_at)
     ticket.remote_id = incoming.remote_id or stored.remote_id
-    recover_delivery_state(unit, ticket, incoming)
+    # The order of a conflicting completion has other lines or amounts than `ticket`.
+    if compare_completions(incoming, stored) != COMPLETION_CONFLICT:
+        recover_delivery_state(unit, ticket, incoming)
     if ticket.status == "completed":
         apply_new_deductions(unit, ticket, incoming)
     return ticket
