@@ -139,8 +139,8 @@ describe('pull', () => {
     });
     await phone.sync();
     expect([...new Set(pushedEntities)]).toEqual([
-      'profile',
       'customer',
+      'profile',
       'ticket',
       'payment',
       'reminder',
